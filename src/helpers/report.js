@@ -1,0 +1,31 @@
+import { levelOf } from './cycle.js'
+import { Refusal } from './refusal.js'
+import { localTime } from './time.js'
+
+/** @import { Asset, AssetRecord, Cycle, Decision, Level } from './schema.js' */
+
+/** @typedef {{ from: string, to: string }} Range Days as 2027-03-01. An empty end is open. */
+/** @typedef {{ asset: Asset, cycle: Cycle, level: Level, decision: Decision, recordedAt: string }} Row */
+
+/**
+ * One row per decision in the range, by asset, cycle and order of recording.
+ * The days are the device's, and both ends are included.
+ * @type {(records: AssetRecord[], range: Range) => Row[]}
+ */
+export function reportRows(records, { from, to }) {
+  if (from && to && from > to) throw new Refusal('The From date is after the To date.')
+  /** @type {Row[]} */
+  const rows = []
+  for (const { asset, cycles } of records) {
+    for (const cycle of cycles) {
+      for (const decision of cycle.decisions) {
+        const recordedAt = localTime(decision.recordedAt)
+        const day = recordedAt.slice(0, 10)
+        if (day < from || (to && day > to)) continue
+        rows.push({ asset, cycle, level: levelOf(cycle, decision), decision, recordedAt })
+      }
+    }
+  }
+  if (rows.length > 0) return rows
+  throw new Refusal(`No decisions were recorded ${from || to ? 'in this range' : 'yet'}.`)
+}

@@ -1,0 +1,76 @@
+import { Capacitor } from '@capacitor/core'
+import { Directory, Encoding, Filesystem } from '@capacitor/filesystem'
+import { Share } from '@capacitor/share'
+
+const REPORTS = 'reports'
+const directory = Directory.Cache
+
+/** This platform's store page, once the owner has set it. */
+export const storeUrl = /** @type {string | undefined} */ (
+  {
+    ios: import.meta.env.VITE_APP_STORE_URL,
+    android: import.meta.env.VITE_PLAY_STORE_URL,
+  }[Capacitor.getPlatform()] || undefined
+)
+
+/**
+ * A phone reports a cancelled share by its message alone.
+ * @param {Error} error
+ */
+function unlessCancelled(error) {
+  if (error.name !== 'AbortError' && error.message !== 'Share canceled') throw error
+}
+
+/**
+ * Hands a report to the share sheet, or downloads it in a browser that cannot share it.
+ * @param {{ name: string, type: string, text: string }} report
+ * @returns {Promise<'downloaded' | void>}
+ */
+export async function shareReport({ name, type, text }) {
+  if (Capacitor.isNativePlatform()) {
+    const { uri } = await Filesystem.writeFile({
+      path: `${REPORTS}/${name}`,
+      data: text,
+      directory,
+      encoding: Encoding.UTF8,
+      recursive: true,
+    })
+    await Share.share({ title: name, files: [uri] }).catch(unlessCancelled)
+    return
+  }
+  // The plugin's web part drops files, so this calls the browser itself.
+  const file = new File([text], name, { type })
+  if (!navigator.canShare?.({ files: [file] })) return download(file)
+  return navigator
+    .share({ files: [file] })
+    .catch(unlessCancelled)
+    .catch(() => download(file))
+}
+
+/** @type {(file: File) => 'downloaded'} */
+function download(file) {
+  const href = URL.createObjectURL(file)
+  Object.assign(document.createElement('a'), { href, download: file.name }).click()
+  setTimeout(() => URL.revokeObjectURL(href), 60_000)
+  return 'downloaded'
+}
+
+/** Deletes the reports left in a phone's cache. The call rejects when there are none. */
+export async function deleteReports() {
+  if (!Capacitor.isNativePlatform()) return
+  await Filesystem.rmdir({ path: REPORTS, directory, recursive: true }).catch(() => {})
+}
+
+/**
+ * Shares the app, or copies the line about it in a browser with no share sheet.
+ * @returns {Promise<'copied' | void>}
+ */
+export async function shareApp() {
+  const title = 'Crypto Trading Journal'
+  const text = `${title}: set your levels, arm the plan and review how closely you kept to it.`
+  if (!(await Share.canShare()).value) {
+    await navigator.clipboard.writeText(text)
+    return 'copied'
+  }
+  await Share.share({ title, text, url: storeUrl }).catch(unlessCancelled)
+}

@@ -1,0 +1,43 @@
+/** @param {number} value */
+const pad = (value) => String(value).padStart(2, '0')
+
+/**
+ * An ISO time on the device's clock, with its offset: 2027-03-01T00:30:00+01:00.
+ * @param {string | number} time
+ */
+export function localTime(time) {
+  const date = new Date(time)
+  const offset = -date.getTimezoneOffset()
+  const size = Math.abs(offset)
+  const day = `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`
+  const clock = `${pad(date.getHours())}:${pad(date.getMinutes())}:${pad(date.getSeconds())}`
+  return `${day}T${clock}${offset < 0 ? '-' : '+'}${pad(Math.floor(size / 60))}:${pad(size % 60)}`
+}
+
+/** @param {string | number} time */
+export const localDay = (time) => localTime(time).slice(0, 10)
+
+/**
+ * Reads "2027-01-05 14:03:01" in a named time zone. NaN if either is not real.
+ * @type {(text: unknown, timeZone: unknown) => number}
+ */
+export function parseZonedTime(text, timeZone) {
+  if (typeof text !== 'string' || typeof timeZone !== 'string') return NaN
+  const iso = `${text.replace(' ', 'T')}.000Z`
+  const wall = Date.parse(iso)
+  // Date.parse rolls 30 February over into March.
+  if (new Date(wall).toJSON() !== iso) return NaN
+  if (timeZone === 'UTC') return wall
+  try {
+    return wall - offsetAt(wall - offsetAt(wall, timeZone), timeZone)
+  } catch {
+    return NaN
+  }
+}
+
+/** @type {(time: number, timeZone: string) => number} */
+function offsetAt(time, timeZone) {
+  const named = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }).format(time)
+  const offset = named.split('GMT')[1] || 'Z'
+  return -Date.parse(`1970-01-01T00:00${offset}`)
+}
