@@ -1,0 +1,39 @@
+<script setup>
+import { IonFooter } from '@ionic/vue'
+
+defineProps({ error: { type: String, default: '' }, status: { type: String, default: '' } })
+</script>
+
+<template>
+  <IonFooter class="ion-no-border" role="none">
+    <div class="bar">
+      <p v-if="error" class="fault" role="alert">{{ error }}</p>
+      <p v-else-if="status" class="small" role="status">{{ status }}</p>
+      <div class="actions"><slot /></div>
+    </div>
+  </IonFooter>
+</template>
+
+<style scoped>
+.bar {
+  padding: 10px var(--gutter) 6px;
+  border-top: 1px solid var(--rule);
+  background: var(--paper);
+}
+
+p {
+  max-height: 25cqh;
+  margin-bottom: 8px;
+  overflow-y: auto;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px 10px;
+
+  > :slotted(*) {
+    flex: 1 1 auto;
+  }
+}
+</style>

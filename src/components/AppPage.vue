@@ -1,0 +1,50 @@
+<script setup>
+import { IonBackButton, IonHeader, IonPage } from '@ionic/vue'
+
+defineProps({
+  title: { type: String, required: true },
+  /** Where Back leads when this screen was opened directly. No button without it. */
+  back: { type: String, default: '' },
+})
+</script>
+
+<template>
+  <IonPage>
+    <IonHeader class="ion-no-border">
+      <div class="bar">
+        <IonBackButton v-if="back" :default-href="back" text="" aria-label="Back" />
+        <h1>{{ title }}</h1>
+        <slot name="tools" />
+      </div>
+    </IonHeader>
+    <slot />
+  </IonPage>
+</template>
+
+<style scoped>
+.bar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 16px;
+  min-height: calc(56px + var(--ion-safe-area-top));
+  padding: var(--ion-safe-area-top) var(--gutter) 0;
+  border-bottom: 3px double var(--rule);
+  background: var(--paper);
+}
+
+h1 {
+  flex: 1 1 4em;
+  padding-block: 4px;
+  font-size: min(1.375rem, 11vw);
+  line-height: 1.1;
+}
+
+ion-back-button {
+  --color: var(--accent);
+  --min-width: 44px;
+  --min-height: 44px;
+  --icon-font-size: 26px;
+  margin-inline: -12px;
+}
+</style>

@@ -1,0 +1,88 @@
+<script setup>
+import { IonButton, IonIcon } from '@ionic/vue'
+import { close } from 'ionicons/icons'
+import { useTemplateRef, watch } from 'vue'
+import ActionBar from './ActionBar.vue'
+import { useAction } from './useAction.js'
+import { useFieldCheck } from './useFieldCheck.js'
+
+const props = defineProps({
+  title: { type: String, default: '' },
+  message: { type: String, default: '' },
+  action: { type: String, required: true },
+  /** Does the action. The sheet closes once it succeeds, and keeps its form if it fails. */
+  submit: { type: Function, default: () => {} },
+  /** A worded way out, for a question that has two answers. */
+  cancel: { type: String, default: '' },
+  failure: { type: String, default: undefined },
+  destructive: Boolean,
+  disabled: Boolean,
+  dirty: Boolean,
+})
+const emit = defineEmits(['close', 'dirty'])
+
+const form = useTemplateRef('form')
+const fieldsAreValid = useFieldCheck()
+const { error, run } = useAction(props.failure)
+let done = false
+
+watch(
+  () => props.dirty,
+  (dirty) => emit('dirty', dirty),
+)
+
+const act = () =>
+  run(async () => {
+    if (done || props.disabled || !(await fieldsAreValid(form.value))) return
+    const result = await props.submit()
+    done = true
+    emit('close', result ?? true)
+  })
+</script>
+
+<template>
+  <div class="sheet">
+    <form ref="form" class="stack" novalidate @submit.prevent="act">
+      <div class="head">
+        <h2>{{ title }}</h2>
+        <button type="button" class="link" aria-label="Close" @click="emit('close')">
+          <IonIcon :icon="close" aria-hidden="true" />
+        </button>
+      </div>
+      <p v-if="message">{{ message }}</p>
+      <slot />
+    </form>
+    <ActionBar :error>
+      <IonButton v-if="cancel" fill="outline" @click="emit('close')">{{ cancel }}</IonButton>
+      <IonButton :class="{ destructive }" :disabled @click="act">{{ action }}</IonButton>
+    </ActionBar>
+  </div>
+</template>
+
+<style scoped>
+.sheet {
+  display: flex;
+  flex-direction: column;
+  min-height: 0;
+}
+
+form {
+  padding: 10px var(--gutter) 20px;
+  overflow-y: auto;
+}
+
+.head {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  margin-bottom: -8px;
+}
+
+.head button {
+  flex: none;
+  justify-content: center;
+  margin-inline-end: -10px;
+  font-size: 22px;
+  color: var(--faint-ink);
+}
+</style>

@@ -1,0 +1,54 @@
+<script setup>
+import { computed } from 'vue'
+import { formatDistance, formatLevel, formatMarketPrice } from '../helpers/format.js'
+import { highestFirst, isReached } from '../helpers/level.js'
+import AppSheet from './AppSheet.vue'
+
+/** @import { PropType } from 'vue' */
+/** @import { ShownPrice } from '../helpers/feedStatus.js' */
+/** @import { PlannedLevel } from '../helpers/level.js' */
+
+const props = defineProps({
+  levels: { type: /** @type {PropType<PlannedLevel[]>} */ (Array), required: true },
+  currency: { type: String, required: true },
+  /** A getter, so that the marks follow a price that arrives while the sheet is open. */
+  price: { type: /** @type {PropType<() => ShownPrice>} */ (Function), required: true },
+})
+
+const quote = computed(() => props.price().quote)
+</script>
+
+<template>
+  <AppSheet
+    action="Arm plan"
+    message="Its levels will be locked for this cycle, and checked while the app is open."
+  >
+    <p v-if="quote" class="small">
+      Measured from {{ formatMarketPrice(quote.price, currency) }} ({{ quote.source }},
+      {{ price().age }}{{ price().fresh ? '' : ', not current' }}).
+    </p>
+    <p v-else class="small">There is no price to measure these levels from.</p>
+    <ul class="ruled">
+      <li v-for="(level, index) in highestFirst(levels)" :key="index" class="row">
+        <span>{{ formatLevel(level, currency) }}</span>
+        <template v-if="quote">
+          <span class="small">{{ formatDistance(level.price, quote.price) }}</span>
+          <strong v-if="isReached(level, quote.price)">
+            Already reached: this price would flag it at once.
+          </strong>
+        </template>
+      </li>
+    </ul>
+  </AppSheet>
+</template>
+
+<style scoped>
+strong {
+  width: 100%;
+  padding: 6px 8px;
+  border-radius: var(--radius);
+  background: var(--wash);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+</style>

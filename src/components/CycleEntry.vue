@@ -1,0 +1,40 @@
+<script setup>
+import { computed } from 'vue'
+import { levelOf } from '../helpers/cycle.js'
+import { formatDay } from '../helpers/format.js'
+import CycleSummary from './CycleSummary.vue'
+import LevelRow from './LevelRow.vue'
+
+/** @import { PropType } from 'vue' */
+/** @import { Asset, Cycle } from '../helpers/schema.js' */
+
+const props = defineProps({
+  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
+  cycle: { type: /** @type {PropType<Cycle>} */ (Object), required: true },
+})
+
+const dates = computed(() => {
+  const { createdAt, armedAt, closedAt } = props.cycle
+  return Object.entries({ Started: createdAt, armed: armedAt, closed: closedAt })
+    .flatMap(([event, time]) => (time ? `${event} ${formatDay(time)}` : []))
+    .join(', ')
+})
+</script>
+
+<template>
+  <article class="leaf" :aria-label="`Cycle ${cycle.number}`">
+    <CycleSummary :cycle />
+    <p class="small">{{ dates }}</p>
+    <ul v-if="cycle.decisions.length > 0" class="ruled">
+      <li v-for="decision in cycle.decisions" :key="decision.id">
+        <LevelRow :asset :level="levelOf(cycle, decision)" :decision />
+      </li>
+    </ul>
+  </article>
+</template>
+
+<style scoped>
+ul {
+  margin-block: 10px -10px;
+}
+</style>

@@ -1,0 +1,90 @@
+<script setup>
+import { computed } from 'vue'
+import { numberEntry, typedNumber } from '../helpers/entry.js'
+import { formatEditable } from '../helpers/format.js'
+import FormField from './FormField.vue'
+
+/** @import { PropType } from 'vue' */
+
+const entry = defineModel({
+  type: /** @type {PropType<import('../helpers/entry.js').Entry>} */ (Object),
+  required: true,
+})
+const props = defineProps({
+  label: { type: String, required: true },
+  kind: {
+    type: /** @type {PropType<import('../helpers/parseNumber.js').NumberKind>} */ (String),
+    required: true,
+  },
+  unit: { type: String, required: true },
+  hint: { type: String, default: '' },
+  placeholder: { type: String, default: 'Optional' },
+  required: Boolean,
+  readonly: Boolean,
+})
+const emit = defineEmits(['settle'])
+
+const error = computed(
+  () => entry.value.error ?? (props.required && !entry.value.value ? 'Enter a number.' : ''),
+)
+
+const text = computed({
+  get: () => entry.value.text,
+  set: (typed) => (entry.value = typedNumber(typed, props.kind, props.unit)),
+})
+
+/** @param {string} reading */
+function choose(reading) {
+  entry.value = numberEntry(reading)
+  emit('settle')
+}
+</script>
+
+<template>
+  <FormField :label="`${label} (${unit})`" :hint :error>
+    <template #default="{ control }">
+      <!-- A number input would turn a typed "0,5" into "05". -->
+      <input
+        v-model="text"
+        v-bind="control"
+        type="text"
+        inputmode="decimal"
+        autocomplete="off"
+        :placeholder="required || readonly ? '' : placeholder"
+        :aria-required="required"
+        :readonly
+        :style="{ '--length': Math.max(text.length, 1) }"
+        @change="emit('settle')"
+      />
+    </template>
+    <template #remedy>
+      <div v-if="entry.readings" class="readings">
+        <button v-for="value in entry.readings" :key="value" type="button" @click="choose(value)">
+          {{ formatEditable(value) }} {{ unit }}
+        </button>
+      </div>
+    </template>
+  </FormField>
+</template>
+
+<style scoped>
+/* A long number shrinks to stay whole. */
+input {
+  font-size: clamp(11px, (100cqi - 24px) / var(--length) / 0.58, 1rem);
+}
+
+.readings {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+
+  button {
+    min-height: 44px;
+    padding-inline: 12px;
+    border-radius: var(--radius);
+    background: var(--accent-wash);
+    color: var(--accent);
+    font-weight: 600;
+  }
+}
+</style>

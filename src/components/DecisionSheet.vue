@@ -1,0 +1,57 @@
+<script setup>
+import { computed, shallowRef } from 'vue'
+import { noteEntry, numberEntry } from '../helpers/entry.js'
+import AppSheet from './AppSheet.vue'
+import ChoiceGroup from './ChoiceGroup.vue'
+import DecimalInput from './DecimalInput.vue'
+import LevelRow from './LevelRow.vue'
+import NoteInput from './NoteInput.vue'
+
+/** @import { PropType } from 'vue' */
+/** @import { Asset, Level } from '../helpers/schema.js' */
+
+const OUTCOMES = { followed: 'Followed', missed: 'Missed' }
+
+const props = defineProps({
+  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
+  level: { type: /** @type {PropType<Level>} */ (Object), required: true },
+  save: { type: Function, required: true },
+})
+
+const outcome = shallowRef('')
+const price = shallowRef(numberEntry())
+const amount = shallowRef(numberEntry())
+const note = shallowRef(noteEntry())
+const dirty = computed(() => [price, amount, note].some((entry) => entry.value.text !== ''))
+
+async function submit() {
+  const choice = {
+    outcome: outcome.value,
+    executedPrice: price.value.value,
+    amount: amount.value.value,
+    note: note.value.value,
+  }
+  await props.save(choice)
+  return choice
+}
+</script>
+
+<template>
+  <AppSheet action="Save decision" :submit :disabled="!outcome" :dirty>
+    <LevelRow :asset :level />
+    <div class="stack tight">
+      <ChoiceGroup v-model="outcome" label="Outcome" :options="OUTCOMES" />
+      <p class="small">Choose what you did. A saved decision is final.</p>
+    </div>
+    <div class="pair">
+      <DecimalInput
+        v-model="price"
+        label="Executed price"
+        kind="price"
+        :unit="asset.quoteCurrency"
+      />
+      <DecimalInput v-model="amount" label="Amount" kind="amount" :unit="asset.symbol" />
+    </div>
+    <NoteInput v-model="note" />
+  </AppSheet>
+</template>

@@ -1,0 +1,66 @@
+<script setup>
+import { computed, reactive, shallowRef } from 'vue'
+import { SOURCES } from '../helpers/sources.js'
+import AppNotice from './AppNotice.vue'
+import AppSheet from './AppSheet.vue'
+import ChoiceGroup from './ChoiceGroup.vue'
+import { FEED_LABELS } from './feedLabels.js'
+import FormField from './FormField.vue'
+import OutsideLink from './OutsideLink.vue'
+
+/** @import { PropType } from 'vue' */
+/** @import { FeedState } from '../helpers/feedStatus.js' */
+/** @import { Settings } from '../helpers/schema.js' */
+
+const props = defineProps({
+  /** A getter, because a sheet's props are set once and the feed moves on. */
+  state: { type: /** @type {PropType<() => FeedState>} */ (Function), required: true },
+  settings: { type: /** @type {PropType<Settings>} */ (Object), required: true },
+  save: { type: Function, required: true },
+})
+
+const NAMES = Object.fromEntries(Object.entries(SOURCES).map(([id, { name }]) => [id, name]))
+
+const id = shallowRef(props.settings.source)
+const keys = reactive({ ...props.settings.keys })
+const source = computed(() => SOURCES[id.value])
+const dirty = computed(() => JSON.stringify(keys) !== JSON.stringify(props.settings.keys))
+
+const keyError = computed(() => {
+  const key = keys[id.value]
+  if (!key) return source.value.needsKey ? `${source.value.name} needs a key.` : ''
+  return /^[!-~]{1,200}$/.test(key) ? '' : 'A key is one word of up to 200 plain characters.'
+})
+</script>
+
+<template>
+  <AppSheet action="Save source" :submit="() => save(id, { ...keys })" :dirty>
+    <AppNotice>
+      <h3>{{ FEED_LABELS[state().status].word }}</h3>
+      <p>{{ state().reason }}</p>
+      <p v-if="state().retryInSec">Next try in {{ state().retryInSec }} s.</p>
+      <p v-else-if="state().status === 'retrying'">Trying again now.</p>
+    </AppNotice>
+    <ChoiceGroup v-model="id" label="Source" :options="NAMES" />
+    <p>{{ source.terms }}</p>
+    <div class="stack tight">
+      <FormField
+        v-slot="{ control }"
+        label="API key"
+        :hint="`Kept on this device, and sent only to ${source.name}.`"
+        :error="keyError"
+      >
+        <input
+          v-model.trim="keys[id]"
+          v-bind="control"
+          :placeholder="source.needsKey ? '' : 'Optional'"
+          autocomplete="off"
+          autocapitalize="off"
+          autocorrect="off"
+          spellcheck="false"
+        />
+      </FormField>
+      <OutsideLink :href="source.keyPage">Get a free key</OutsideLink>
+    </div>
+  </AppSheet>
+</template>

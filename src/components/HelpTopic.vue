@@ -1,0 +1,51 @@
+<script setup>
+import { IonIcon } from '@ionic/vue'
+import { chevronDown } from 'ionicons/icons'
+
+defineProps({
+  title: { type: String, required: true },
+  paragraphs: { type: Array, required: true },
+})
+</script>
+
+<template>
+  <details>
+    <summary>{{ title }} <IonIcon :icon="chevronDown" aria-hidden="true" /></summary>
+    <p v-for="(paragraph, index) in paragraphs" :key="index">{{ paragraph }}</p>
+  </details>
+</template>
+
+<style scoped>
+details {
+  border-top: 1px solid var(--rule);
+}
+
+summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  min-height: 50px;
+  padding-block: 8px;
+  font-weight: 500;
+  cursor: pointer;
+
+  &::-webkit-details-marker {
+    display: none;
+  }
+}
+
+ion-icon {
+  font-size: 18px;
+  color: var(--faint-ink);
+}
+
+[open] ion-icon {
+  rotate: 180deg;
+}
+
+p {
+  margin-bottom: 12px;
+  color: var(--faint-ink);
+}
+</style>

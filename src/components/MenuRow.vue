@@ -1,0 +1,30 @@
+<script setup>
+import { IonIcon } from '@ionic/vue'
+
+defineProps({
+  icon: { type: String, required: true },
+  /** An outside address makes the row a link. */
+  href: { type: String, default: undefined },
+})
+</script>
+
+<template>
+  <component
+    :is="href ? 'a' : 'button'"
+    class="link"
+    v-bind="href ? { href, target: '_blank', rel: 'noopener noreferrer' } : { type: 'button' }"
+  >
+    <IonIcon :icon aria-hidden="true" />
+    <slot />
+  </component>
+</template>
+
+<style scoped>
+.link {
+  display: flex;
+  gap: 12px;
+  width: 100%;
+  min-height: 50px;
+  font-weight: 500;
+}
+</style>

@@ -1,0 +1,30 @@
+<script setup>
+import { shallowRef } from 'vue'
+import AppSheet from './AppSheet.vue'
+import FormField from './FormField.vue'
+
+defineProps({ symbol: { type: String, required: true } })
+
+const typed = shallowRef('')
+</script>
+
+<template>
+  <AppSheet
+    :message="`This deletes the holdings, plan and decision history of ${symbol} from this device. It cannot be undone.`"
+    action="Remove"
+    failure="Not removed"
+    destructive
+    :disabled="typed.trim().toUpperCase() !== symbol"
+  >
+    <FormField v-slot="{ control }" label="Symbol" :hint="`Type ${symbol} to confirm.`">
+      <input
+        v-model="typed"
+        v-bind="control"
+        autocomplete="off"
+        autocapitalize="characters"
+        autocorrect="off"
+        spellcheck="false"
+      />
+    </FormField>
+  </AppSheet>
+</template>

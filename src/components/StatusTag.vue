@@ -1,0 +1,64 @@
+<script setup>
+import { IonIcon } from '@ionic/vue'
+import {
+  alertCircle,
+  checkmarkCircleOutline,
+  checkmarkDoneOutline,
+  ellipseOutline,
+  lockClosedOutline,
+  pencilOutline,
+  removeCircleOutline,
+  swapHorizontalOutline,
+} from 'ionicons/icons'
+import { STATUS_LABELS } from '../helpers/format.js'
+
+const ICONS = {
+  pending: ellipseOutline,
+  attention: alertCircle,
+  followed: checkmarkCircleOutline,
+  missed: removeCircleOutline,
+  draft: pencilOutline,
+  armed: lockClosedOutline,
+  completed: checkmarkDoneOutline,
+  replaced: swapHorizontalOutline,
+}
+
+defineProps({
+  /** A level's status or a cycle's state. */
+  status: {
+    type: /** @type {import('vue').PropType<keyof typeof STATUS_LABELS>} */ (String),
+    required: true,
+  },
+})
+</script>
+
+<template>
+  <span class="tag" :class="status">
+    <IonIcon :icon="ICONS[status]" aria-hidden="true" />
+    <span>{{ STATUS_LABELS[status] }}<slot /></span>
+  </span>
+</template>
+
+<style scoped>
+.tag {
+  display: inline-flex;
+  align-items: center;
+  gap: 5px;
+  font-size: 0.875rem;
+  font-weight: 600;
+  color: var(--faint-ink);
+}
+
+.armed,
+.completed,
+.followed {
+  color: var(--accent);
+}
+
+.attention {
+  padding: 3px 8px;
+  border-radius: var(--radius);
+  background: var(--amber-wash);
+  color: var(--amber);
+}
+</style>

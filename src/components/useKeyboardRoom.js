@@ -1,0 +1,18 @@
+import { useEventListener } from '@vueuse/core'
+
+/**
+ * iOS lays its keyboard over the page. Fitting the page to what stays visible keeps the
+ * main button above the keys, and the field in view.
+ */
+export function useKeyboardRoom() {
+  const viewport = /** @type {VisualViewport} */ (visualViewport)
+  useEventListener(viewport, ['resize', 'scroll'], ({ type }) => {
+    // Pinching shrinks the visible part too, and must not move the page.
+    const covered = viewport.scale === 1 && viewport.height < document.documentElement.clientHeight
+    document.body.style.height = covered ? `${viewport.height}px` : ''
+    document.body.style.top = covered ? `${viewport.offsetTop}px` : ''
+    if (type === 'resize' && document.activeElement?.matches('input, textarea')) {
+      document.activeElement.scrollIntoView({ block: 'nearest' })
+    }
+  })
+}

@@ -1,0 +1,26 @@
+import { IonicVue } from '@ionic/vue'
+import { createPinia } from 'pinia'
+import { createApp } from 'vue'
+import App from './App.vue'
+import { deleteReports } from './helpers/sharing.js'
+import { createAppRouter, preloadViews } from './router.js'
+import { useJournal } from './stores/journal.js'
+import { useSettings } from './stores/settings.js'
+import './theme.css'
+
+const app = createApp(App)
+  .use(createPinia())
+  .use(IonicVue, {
+    animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+    focusManagerPriority: ['heading', 'content'],
+  })
+
+const loaded = Promise.all([useSettings().load(), useJournal().load()])
+const router = createAppRouter(loaded)
+app.use(router)
+
+router.isReady().then(() => {
+  app.mount('#app')
+  deleteReports()
+  preloadViews()
+})

@@ -1,0 +1,254 @@
+@import '@ionic/vue/css/core.css';
+@import '@ionic/vue/css/structure.css';
+@import '@ionic/vue/css/typography.css';
+
+@font-face {
+  font-family: 'Source Serif';
+  font-weight: 600;
+  font-display: swap;
+  src: url('@fontsource/source-serif-4/files/source-serif-4-latin-600-normal.woff2');
+}
+
+/* Text is sized in rem and spacing in px, so that large text gets the room. */
+:root {
+  --paper: #fdfdff;
+  --wash: #f0f2f9;
+  --ink: #18213a;
+  --faint-ink: #535d77;
+  --rule: #d9deec;
+  --edge: #7f89a3;
+  --accent: #2743a6;
+  --accent-wash: #e6ebfb;
+  --on-accent: #ffffff;
+  --amber: #734500;
+  --amber-wash: #fdeec9;
+  --fault: #a1213a;
+  --serif: 'Source Serif', Georgia, serif;
+  --radius: 6px;
+  --gutter: max(16px, (100vw - 640px) / 2, var(--ion-safe-area-left), var(--ion-safe-area-right));
+
+  --ion-background-color: var(--paper);
+  --ion-text-color: var(--ink);
+  --ion-color-primary: var(--accent);
+  --ion-color-primary-contrast: var(--on-accent);
+  --ion-color-primary-shade: color-mix(in srgb, var(--accent) 80%, var(--ink));
+  --ion-color-primary-tint: var(--ion-color-primary-shade);
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --paper: #11151f;
+    --wash: #1b2131;
+    --ink: #e7eaf4;
+    --faint-ink: #a3acc3;
+    --rule: #2d364c;
+    --edge: #707b98;
+    --accent: #a9baff;
+    --accent-wash: #222b4d;
+    --on-accent: #10173a;
+    --amber: #f6cd75;
+    --amber-wash: #3a2c0c;
+    --fault: #ffa9b5;
+  }
+}
+
+html.ion-ce body {
+  container: app / size;
+  display: flex;
+  flex-direction: column;
+  line-height: 1.4;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: anywhere;
+}
+
+#app {
+  display: contents;
+}
+
+h1,
+h2,
+h3,
+p,
+ul,
+ol {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+h1,
+h2,
+.figure {
+  font-family: var(--serif);
+  font-weight: 600;
+}
+
+h2 {
+  font-size: 1.25rem;
+}
+
+h3 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+
+button,
+input,
+select,
+textarea {
+  margin: 0;
+  font: inherit;
+  color: inherit;
+}
+
+button {
+  padding: 0;
+  border: 0;
+  background: none;
+  text-align: start;
+  cursor: pointer;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 1px;
+}
+
+ion-icon {
+  flex: none;
+  font-size: 1.15em;
+}
+
+ion-content {
+  --padding-top: 16px;
+  --padding-bottom: 24px;
+  --padding-start: var(--gutter);
+  --padding-end: var(--gutter);
+}
+
+ion-button.md,
+ion-button.ios {
+  --border-radius: var(--radius);
+  --border-width: 1px;
+  --box-shadow: none;
+  --padding-top: 6px;
+  --padding-bottom: 6px;
+  --padding-start: 14px;
+  --padding-end: 14px;
+  min-height: 48px;
+  margin: 0;
+  font-size: 1rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+ion-button.destructive {
+  --ion-color-primary: var(--fault);
+  --ion-color-primary-shade: var(--fault);
+  --ion-color-primary-tint: var(--fault);
+}
+
+/* A sheet is as tall as its content, up to nearly the whole screen. */
+ion-app > ion-modal.modal-default.show-modal {
+  --width: min(100%, 672px);
+  --height: auto;
+  --max-height: calc(100% - var(--ion-safe-area-top) - 8px);
+  --border-radius: 14px 14px 0 0;
+  --backdrop-opacity: 0.5;
+  --gutter: 16px;
+  align-items: flex-end;
+}
+
+ion-modal::part(content) {
+  display: flex;
+  flex-direction: column;
+  border-top: 1px solid var(--rule);
+}
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+
+.stack.tight {
+  gap: 4px;
+}
+
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+}
+
+/* Side by side while both fit. */
+.pair {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+
+  > * {
+    flex: 1 1 9rem;
+    min-width: 0;
+  }
+}
+
+.ruled > * {
+  padding-block: 12px;
+  border-top: 1px solid var(--rule);
+}
+
+/* A notebook page with its margin line. */
+.leaf {
+  --margin-line: var(--rule);
+  display: block;
+  padding: 12px 14px 14px 26px;
+  border: 1px solid var(--rule);
+  border-radius: var(--radius);
+  background: linear-gradient(var(--margin-line) 0 0) 12px 0 / 2px 100% no-repeat;
+  color: inherit;
+  text-decoration: none;
+}
+
+.small {
+  font-size: 0.875rem;
+  color: var(--faint-ink);
+}
+
+.note {
+  white-space: pre-wrap;
+  font-style: italic;
+}
+
+.fault {
+  font-size: 0.875rem;
+  font-weight: 500;
+  color: var(--fault);
+}
+
+.link {
+  display: inline-flex;
+  align-items: center;
+  align-self: flex-start;
+  gap: 6px;
+  min-width: 44px;
+  min-height: 44px;
+  color: var(--accent);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+:is(button, a, summary):active {
+  opacity: 0.6;
+}
+
+.unseen {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
