@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs'
+import { createServer } from 'node:http'
+import { createInterface } from 'node:readline'
+import { fileURLToPath } from 'node:url'
+import sirv from 'sirv'
+import { searchCoins } from '../src/helpers/coins.js'
+import { createStandIn } from './standIn.js'
+
+// Its own port gives the demo its own journal, so a made-up price never flags a real level.
+const PORT = 4748
+
+const path = (relative) => fileURLToPath(new URL(relative, import.meta.url))
+const files = sirv(path('../dist'))
+const pageScript = readFileSync(path('./demoPage.js'))
+const page = readFileSync(path('../dist/index.html'), 'utf8').replace(
+  '<script',
+  '<script type="module" src="/demo.js"></script><script',
+)
+
+const standIn = createStandIn()
+const centres = { BTC: 50000, ETH: 3000, SOL: 150, DOGE: 0.1, PEPE: 0.0000089, SHIB: 0.000012 }
+const fixed = {}
+
+/** Each price swings 3% around its centre every six minutes, unless one was typed. */
+function movePrices() {
+  const swing = 1 + 0.03 * Math.sin((Date.now() / 360_000) * 2 * Math.PI)
+  for (const { symbol } of searchCoins('')) {
+    standIn.prices[symbol] = fixed[symbol] ?? ((centres[symbol] ?? 10) * swing).toPrecision(7)
+  }
+}
+
+function obey(line) {
+  const [word, price] = line.trim().split(/\s+/)
+  if (['ok', 'note', 'drop'].includes(word)) standIn.mode = word
+  else if (word === 'age' && price) standIn.time = () => Date.now() - Number(price) * 1000
+  else if (Number(price) > 0) fixed[word.toUpperCase()] = price
+  else return console.log(USAGE)
+  console.log('Set for the next poll. Save source, in the Price feed sheet, polls at once.')
+}
+
+const USAGE = 'Type "BTC 49900" to set a price, "age 600" to date prices, or "note", "drop", "ok".'
+
+createServer((request, response) => {
+  const send = (type, body) => response.writeHead(200, { 'content-type': type }).end(body)
+  movePrices()
+  if (request.url === '/demo.js') return send('text/javascript', pageScript)
+  if (request.headers.accept?.includes('text/html')) return send('text/html; charset=utf-8', page)
+  standIn.handle(request, response, () => files(request, response))
+})
+  .on('error', (error) => {
+    console.error(`The demo cannot use port ${PORT}: ${error.message}`)
+    process.exitCode = 1
+  })
+  .listen(PORT, '127.0.0.1', () => {
+    console.log(`Demo with made-up prices: http://127.0.0.1:${PORT}\n${USAGE}`)
+    createInterface(process.stdin).on('line', obey)
+  })

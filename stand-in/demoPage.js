@@ -1,0 +1,17 @@
+// Runs before the app in the demo: marks the page, and sends every request to the stand-in.
+
+const banner = document.createElement('aside')
+banner.textContent = 'Demo: all prices are made up'
+banner.style.cssText =
+  'padding: 4px; background: var(--ink); color: var(--paper); font-weight: 600; text-align: center'
+document.body.prepend(banner)
+document.title = `Demo · ${document.title}`
+
+const send = window.fetch
+window.fetch = (address, options) => {
+  const { pathname, search } = new URL(address, location.href)
+  return send(pathname + search, options)
+}
+
+// The stand-in answers on a computer with no network too.
+Object.defineProperty(navigator, 'onLine', { value: true })

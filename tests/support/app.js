@@ -1,0 +1,151 @@
+import { test as base, expect } from '@playwright/test'
+import { settings } from './builders.js'
+import { byKey, readDatabase, writeDatabase } from './database.js'
+import { routeProviders, serveBuild, startStandIn } from './servers.js'
+
+export { expect }
+
+export const SOURCES = {
+  CoinGecko: { source: 'coinGecko' },
+  'Alpha Vantage': { source: 'alphaVantage', keys: { coinGecko: '', alphaVantage: 'AVKEY123' } },
+}
+
+/** Drives the app as a user does: by the names of its controls. */
+export function drive(page) {
+  const screen = page.locator('ion-router-outlet > .ion-page:not(.ion-page-hidden)').last()
+  const sheet = page.locator('ion-modal:not(.overlay-hidden)').last()
+  const button = (name, within = page) => within.getByRole('button', { name, exact: true })
+  const field = (name, within = page) => within.getByRole('textbox', { name: RegExp(`^${name}`) })
+
+  const app = {
+    page,
+    screen,
+    sheet,
+    button,
+    field,
+    chip: page.getByRole('button', { name: /^Price feed/ }),
+    card: (symbol) => page.getByRole('link', { name: RegExp(`^${symbol} `) }),
+    level: (number) => page.getByRole('group', { name: `Level ${number}`, exact: true }),
+    rung: (text) => screen.getByRole('listitem').filter({ hasText: text }),
+    tap: (name, within) => button(name, within).click(),
+    choose: (name, within = page) => within.getByRole('radio', { name, exact: true }).check(),
+    stored: () => readDatabase(page),
+    record: async (symbol = 'BTC') => (await app.stored())[`asset-${symbol}`],
+
+    /** Waits until this screen is the only one that shows. */
+    at: (title) => expect(page.getByRole('heading', { level: 1 })).toHaveText([title]),
+
+    /** Stores records as an earlier launch would have, then launches. */
+    async launch(records = [], { path = '/', raw, ...chosen } = {}) {
+      await page.goto('/icon.svg')
+      await writeDatabase(page, { settings: settings(chosen), ...byKey(records), ...raw })
+      await page.goto(path)
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible()
+    },
+
+    async open(symbol) {
+      await app.card(symbol).click()
+      await app.at(symbol)
+    },
+
+    async back(title) {
+      await app.tap('Back')
+      await app.at(title)
+    },
+
+    async addAsset(symbol, { holdings = '', currency } = {}) {
+      await app.tap('Add asset')
+      await page.getByRole('searchbox', { name: 'Search assets' }).fill(symbol)
+      await page.getByRole('button', { name: RegExp(`^${symbol} `) }).click()
+      await field('Holdings').fill(holdings)
+      if (currency) await page.getByLabel('Quote currency').selectOption(currency)
+      await app.tap('Save asset')
+      await app.at(`${symbol} plan`)
+    },
+
+    async addLevel(side, price, { amount = '', note = '' } = {}) {
+      await app.tap('Add level')
+      const level = page.getByRole('group').last()
+      await app.choose(side, level)
+      await field('Price', level).fill(price)
+      await field('Amount', level).fill(amount)
+      await field('Note', level).fill(note)
+    },
+
+    async confirm(name) {
+      await app.tap(name, sheet)
+      await expect(button(name, page.locator('ion-modal'))).toHaveCount(0)
+    },
+
+    async arm(symbol = 'BTC') {
+      await app.tap('Arm')
+      await app.confirm('Arm plan')
+      await app.at(symbol)
+    },
+
+    async fillDecision(price, outcome, fields = {}) {
+      await app.tap('Record decision', app.rung(price))
+      await app.choose(outcome, sheet)
+      for (const [name, text] of Object.entries(fields)) await field(name, sheet).fill(text)
+    },
+
+    async decide(...decision) {
+      await app.fillDecision(...decision)
+      await app.confirm('Save decision')
+    },
+
+    async remove(symbol) {
+      await app.tap('Remove asset')
+      await field('Symbol').fill(symbol)
+      await app.tap('Remove')
+    },
+  }
+  return app
+}
+
+export const test = base.extend({
+  build: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find fixtures.
+    async ({}, use) => {
+      const server = await serveBuild('dist')
+      await use(server)
+      server.close()
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ build }, use) => use(build.url),
+
+  standIn: async ({ context }, use) => {
+    const standIn = await startStandIn()
+    standIn.prices = { BTC: '51000', ETH: '3000' }
+    await routeProviders(context, standIn)
+    await use(standIn)
+    standIn.close()
+  },
+
+  /** Moves the page's clock and the stand-in's together. */
+  clock: async ({ page, standIn }, use) => {
+    await page.clock.install()
+    let ahead = 0
+    const clock = {
+      now: () => Date.now() + ahead,
+      async pass(seconds) {
+        ahead += seconds * 1000
+        await page.clock.fastForward(seconds * 1000)
+      },
+    }
+    standIn.time = clock.now
+    await use(clock)
+  },
+
+  app: async ({ page, standIn }, use) => {
+    const errors = []
+    page.on('pageerror', (error) => errors.push(error.message))
+    page.on('console', (message) => {
+      const isExpected = /Failed to load resource|navigator\.vibrate/.test(message.text())
+      if (message.type() === 'error' && !isExpected) errors.push(message.text())
+    })
+    await use({ ...drive(page), standIn, errors })
+    expect(errors).toEqual([])
+  },
+})

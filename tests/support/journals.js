@@ -1,0 +1,55 @@
+import { applyQuote } from '../../src/helpers/asset.js'
+import { searchCoins } from '../../src/helpers/coins.js'
+import { roundPrice } from '../../src/helpers/decimal.js'
+import { arming, buy, choice, decided, draft, quote, renewed, sell, withPlan } from './builders.js'
+
+const DAY = 86_400_000
+const PRICES = { BTC: 92013.57, ETH: 3412.8, SOL: 187.254, DOGE: 0.0932321, SHIB: 0.0000089 }
+const NOTES = [null, null, 'First third only', 'Waited for the weekly close, as planned', null]
+
+function seeded(seed) {
+  return () => (seed = (seed * 48271) % 2147483647) / 2147483647
+}
+
+/** Made-up history, built by the app's own rules. Each asset ends on an armed cycle. */
+export function makeJournal({ assets, decisions, perCycle = [2, 8], openLevels = 5, seed = 1 }) {
+  const random = seeded(seed)
+  const pick = (list) => list[Math.floor(random() * list.length)]
+  const prices = {}
+
+  const records = searchCoins('')
+    .slice(0, assets)
+    .map(({ symbol }, sortOrder) => {
+      const price = (prices[symbol] = PRICES[symbol] ?? Number((random() * 40 + 1).toFixed(4)))
+      const levels = (count) =>
+        Array.from({ length: count }, (_, index) => {
+          const offset = 0.02 * (index + 1) + random() * 0.01
+          const more = { amount: pick(['0.25', '1', null]), note: pick(NOTES) }
+          const [side, factor] = index % 2 ? [sell, 1 + offset] : [buy, 1 - offset]
+          return side(roundPrice((price * factor).toPrecision(3)), more)
+        })
+      const quoteAt = (value, at) => quote(String(value), { symbol, at })
+
+      let left = decisions / assets
+      let at = Date.now() - left * DAY
+      const id = crypto.randomUUID()
+      let record = draft([], { id, symbol, sortOrder, holdings: '2.5', at })
+      while (left > 0) {
+        const [fewest, most] = perCycle
+        const plan = levels(Math.min(left, fewest + Math.floor(random() * (most - fewest + 1))))
+        record = arming(withPlan(record, plan, roundPrice(price)), at)
+        record = applyQuote(record, quoteAt(roundPrice(price * 0.5), at), at, 300)
+        const choices = plan.map(({ price: executedPrice, amount }) =>
+          random() < 0.7
+            ? choice('followed', { executedPrice, amount, note: pick(NOTES) })
+            : choice('missed'),
+        )
+        at += plan.length * DAY * 0.9
+        record = renewed(decided(record, choices, at), null, at)
+        left -= plan.length
+      }
+      record = arming(withPlan(record, levels(openLevels), roundPrice(price)), at)
+      return { ...record, quote: quoteAt(roundPrice(price), at) }
+    })
+  return { records, prices }
+}
