@@ -56,10 +56,11 @@ ion-app {
 
 footer {
   padding: 0 8px var(--ion-safe-area-bottom);
+  background: var(--wash);
 }
 
 .disclaimer {
-  padding-block: 2px 6px;
+  padding-block: 5px;
   font-size: 0.75rem;
   line-height: 1.2;
   color: var(--faint-ink);

@@ -83,6 +83,11 @@ h2,
   font-weight: 600;
 }
 
+/* A long figure shrinks to stay on one line. */
+.fitted {
+  font-size: clamp(14px, (100vw - 76px) / var(--length) / 0.56, var(--size));
+}
+
 h2 {
   font-size: 1.25rem;
 }
@@ -141,6 +146,10 @@ ion-button.ios {
   font-weight: 600;
   letter-spacing: 0;
   text-transform: none;
+}
+
+ion-button ion-icon {
+  margin-inline-end: 6px;
 }
 
 ion-button.destructive {
@@ -218,11 +227,6 @@ ion-modal::part(content) {
   color: var(--faint-ink);
 }
 
-.note {
-  white-space: pre-wrap;
-  font-style: italic;
-}
-
 .fault {
   font-size: 0.875rem;
   font-weight: 500;
@@ -232,7 +236,7 @@ ion-modal::part(content) {
 .link {
   display: inline-flex;
   align-items: center;
-  align-self: flex-start;
+  width: fit-content;
   gap: 6px;
   min-width: 44px;
   min-height: 44px;

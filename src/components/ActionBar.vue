@@ -16,7 +16,7 @@ defineProps({ error: { type: String, default: '' }, status: { type: String, defa
 
 <style scoped>
 .bar {
-  padding: 10px var(--gutter) 6px;
+  padding: 10px var(--gutter);
   border-top: 1px solid var(--rule);
   background: var(--paper);
 }

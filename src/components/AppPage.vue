@@ -31,12 +31,15 @@ defineProps({
   padding: var(--ion-safe-area-top) var(--gutter) 0;
   border-bottom: 3px double var(--rule);
   background: var(--paper);
+  font-size: min(1rem, 7.5vw);
 }
 
 h1 {
-  flex: 1 1 4em;
+  flex: 1 1 0;
+  min-width: min-content;
+  overflow-wrap: normal;
   padding-block: 4px;
-  font-size: min(1.375rem, 11vw);
+  font-size: 1.375em;
   line-height: 1.1;
 }
 

@@ -20,6 +20,7 @@ const props = defineProps({
 })
 
 const asset = computed(() => props.record.asset)
+const name = computed(() => findCoin(asset.value.symbol)?.name)
 const cycle = computed(() => currentCycle(props.record))
 const flagged = computed(() => highestFirst(cycle.value.levels.filter(needsAttention)))
 
@@ -38,7 +39,7 @@ const summary = computed(() => {
   <RouterLink :to="`/asset/${asset.symbol}`" class="leaf" :class="{ flagged: flagged.length }">
     <div class="row">
       <h3>
-        {{ asset.symbol }} <span class="small">{{ findCoin(asset.symbol)?.name }}</span>
+        {{ asset.symbol }} <span v-if="name !== asset.symbol" class="small">{{ name }}</span>
       </h3>
       <StatusTag :status="cycle.state" />
     </div>

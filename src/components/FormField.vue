@@ -50,7 +50,15 @@ label {
   border: 1px solid var(--edge);
   border-radius: var(--radius);
   background: var(--paper);
+  outline-offset: -1px;
   scroll-margin-block: 8px;
+  appearance: none;
+}
+
+:slotted(select.control) {
+  padding-inline-end: 34px;
+  background: conic-gradient(from -45deg at bottom, var(--edge) 90deg, transparent 0) right 14px
+    center / 12px 6px no-repeat var(--paper);
 }
 
 :slotted(.control)::placeholder {

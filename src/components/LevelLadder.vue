@@ -75,8 +75,22 @@ li {
   background: var(--amber);
 }
 
-.link {
-  margin-bottom: -8px;
+ol {
+  margin-top: 8px;
+}
+
+.pending .link {
+  margin-bottom: -10px;
+}
+
+.attention .link {
+  justify-content: center;
+  width: 100%;
+  margin-top: 8px;
+  border-radius: var(--radius);
+  background: var(--accent);
+  color: var(--on-accent);
+  text-align: center;
 }
 
 .market {

@@ -21,8 +21,10 @@ const price = computed(() =>
 </script>
 
 <template>
-  <div v-if="quote" class="line">
-    <p class="price figure" :class="{ fresh }" :style="{ '--length': price.length }">{{ price }}</p>
+  <div v-if="quote">
+    <p class="price figure fitted" :class="{ fresh }" :style="{ '--length': price.length }">
+      {{ price }}
+    </p>
     <p class="small">
       {{ quote.source }} · {{ age }}<template v-if="!fresh"> · not current</template>
     </p>
@@ -34,13 +36,8 @@ const price = computed(() =>
 </template>
 
 <style scoped>
-.line {
-  container-type: inline-size;
-}
-
-/* A long price shrinks to stay on one line. */
 .price {
-  font-size: clamp(16px, 100cqi / var(--length) / 0.56, 2rem);
+  --size: 2rem;
   line-height: 1.2;
 }
 

@@ -42,11 +42,14 @@ defineProps({
 <style scoped>
 .tag {
   display: inline-flex;
-  align-items: center;
   gap: 5px;
   font-size: 0.875rem;
   font-weight: 600;
   color: var(--faint-ink);
+}
+
+ion-icon {
+  margin-top: 0.1em;
 }
 
 .armed,

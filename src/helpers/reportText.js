@@ -1,12 +1,6 @@
 import { findCoin } from './coins.js'
-import {
-  formatCoins,
-  formatCount,
-  formatLevel,
-  formatMarketPrice,
-  formatPrice,
-  STATUS_LABELS,
-} from './format.js'
+import { formatCount, formatLevel, STATUS_LABELS } from './format.js'
+import { levelFacts } from './levelFacts.js'
 import { localTime } from './time.js'
 
 /** @import { Range, Row } from './report.js' */
@@ -22,7 +16,7 @@ export function reportText(rows, { from, to }, now) {
   const blocks = [
     [
       'Crypto Trading Journal',
-      `Exported ${readable(localTime(now))}`,
+      `Exported ${readable(now)}`,
       `Range: ${range || 'all time'}`,
       `${formatCount(rows.length, 'decision')}: ${followed} followed, ${rows.length - followed} missed`,
     ].join('\n'),
@@ -38,8 +32,11 @@ export function reportText(rows, { from, to }, now) {
   return blocks.join('\n\n')
 }
 
-/** @param {string} time A local ISO time. */
-const readable = (time) => `${time.slice(0, 10)} ${time.slice(11, 19)} ${time.slice(19)}`
+/** @param {string | number} time */
+function readable(time) {
+  const iso = localTime(time)
+  return `${iso.slice(0, 10)} ${iso.slice(11, 19)} ${iso.slice(19)}`
+}
 
 /** @param {Asset} asset */
 function assetHeading({ symbol, quoteCurrency }) {
@@ -52,23 +49,11 @@ const cycleHeading = ({ number, state, score }) =>
   `Cycle ${number}: ${STATUS_LABELS[state]}, ${score === null ? 'no score' : `score ${score}%`}`
 
 /** @param {Row} row */
-function decisionBlock({ asset: { symbol, quoteCurrency }, level, decision, recordedAt }) {
-  const { flaggedBy } = level
-  const details = {
-    Planned: level.amount && formatCoins(level.amount, symbol),
-    'Plan note': level.note,
-    Flagged:
-      flaggedBy &&
-      `${formatMarketPrice(flaggedBy.price, quoteCurrency)}, ${flaggedBy.source}, ` +
-        readable(localTime(flaggedBy.providerTime)),
-    Executed: decision.executedPrice && formatPrice(decision.executedPrice, quoteCurrency),
-    Amount: decision.amount && formatCoins(decision.amount, symbol),
-    Note: decision.note,
-    Recorded: readable(recordedAt),
-  }
-  let block = `  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, quoteCurrency)}`
-  for (const [label, text] of Object.entries(details)) {
-    if (text) block += `\n    ${label.padEnd(11)}${text.replaceAll('\n', '\n'.padEnd(16))}`
+function decisionBlock(row) {
+  const { asset, level, decision } = row
+  let block = `  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`
+  for (const [label, text] of levelFacts(row, readable)) {
+    block += `\n    ${label.padEnd(11)}${text.replaceAll('\n', '\n'.padEnd(16))}`
   }
   return block
 }

@@ -54,7 +54,8 @@ const save = () =>
 
 <template>
   <AppPage title="Add asset" back="/">
-    <IonContent>
+    <!-- The key starts each step at the top. -->
+    <IonContent :key="coin?.symbol">
       <CoinPicker v-if="!coin" :is-added="journal.has" @pick="pick" />
       <form v-else ref="form" class="stack" @submit.prevent="save">
         <div class="leaf">

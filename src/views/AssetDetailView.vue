@@ -1,6 +1,6 @@
 <script setup>
 import { IonButton, IonContent } from '@ionic/vue'
-import { bookOutline, trashOutline } from 'ionicons/icons'
+import { trashOutline } from 'ionicons/icons'
 import { computed } from 'vue'
 import { useRouter } from 'vue-router'
 import ActionBar from '../components/ActionBar.vue'
@@ -87,6 +87,11 @@ async function remove() {
 
 <template>
   <AppPage :title="symbol" back="/">
+    <template v-if="asset" #tools>
+      <button type="button" class="link" @click="router.push(`/asset/${symbol}/history`)">
+        History
+      </button>
+    </template>
     <template v-if="asset && cycle && price">
       <IonContent>
         <div class="stack">
@@ -111,9 +116,6 @@ async function remove() {
             </section>
             <HoldingsField :holdings="asset.holdings" :symbol :save="holdingsSaver(asset)" />
             <DisciplineRing :label="`${symbol} discipline`" v-bind="tally" compact />
-            <MenuRow :icon="bookOutline" @click="router.push(`/asset/${symbol}/history`)">
-              History
-            </MenuRow>
             <MenuRow :icon="trashOutline" class="remove" @click="remove">Remove asset</MenuRow>
           </div>
         </div>

@@ -21,7 +21,7 @@ const SLIDES = [
   },
   {
     step: 'record',
-    title: 'Record what you did',
+    title: 'Record what you did at each level',
     text: 'Mark each level as followed or missed. You trade elsewhere: the app has no wallet and places no orders.',
   },
   {
@@ -89,23 +89,18 @@ const finish = () => run(() => settings.finishIntro().then(() => returnTo('/')))
 }
 
 section {
-  display: grid;
   flex: 0 0 100%;
-  padding: 24px calc(var(--gutter) + 8px);
+  padding: max(24px, 35vh - 10rem) calc(var(--gutter) + 8px) 24px;
   overflow-y: auto;
   outline-offset: -2px;
   scroll-snap-align: start;
   scroll-snap-stop: always;
 }
 
-.stack {
-  min-width: 0;
-  margin-block: auto;
-}
-
 h2 {
   font-size: min(2rem, 13vw);
   line-height: 1.1;
+  text-wrap: balance;
 }
 
 .stack > p {

@@ -12,7 +12,13 @@ function seeded(seed) {
 }
 
 /** Made-up history, built by the app's own rules. Each asset ends on an armed cycle. */
-export function makeJournal({ assets, decisions, perCycle = [2, 8], openLevels = 5, seed = 1 }) {
+export function makeJournal({
+  assets,
+  decisions,
+  perCycle = [2, 8],
+  openLevels = () => 5,
+  seed = 1,
+}) {
   const random = seeded(seed)
   const pick = (list) => list[Math.floor(random() * list.length)]
   const prices = {}
@@ -48,7 +54,7 @@ export function makeJournal({ assets, decisions, perCycle = [2, 8], openLevels =
         record = renewed(decided(record, choices, at), null, at)
         left -= plan.length
       }
-      record = arming(withPlan(record, levels(openLevels), roundPrice(price)), at)
+      record = arming(withPlan(record, levels(openLevels(symbol)), roundPrice(price)), at)
       return { ...record, quote: quoteAt(roundPrice(price), at) }
     })
   return { records, prices }
