@@ -12,6 +12,12 @@
     <meta name="format-detection" content="telephone=no" />
     <link rel="icon" href="/icon.svg" />
     <title>Crypto Trading Journal</title>
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="/node_modules/@fontsource/source-serif-4/files/source-serif-4-latin-600-normal.woff2"
+    />
     <script type="module" src="/src/main.js"></script>
   </head>
   <body>

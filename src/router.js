@@ -1,5 +1,6 @@
 import { createRouter, createWebHistory } from '@ionic/vue-router'
 import { closeTopSheet } from './components/sheets.js'
+import { afterPaint } from './components/afterPaint.js'
 import { useSettings } from './stores/settings.js'
 import DashboardView from './views/DashboardView.vue'
 
@@ -33,10 +34,14 @@ export function createAppRouter(loaded) {
       { path: '/:unknown(.*)', redirect: { path: '/' } },
     ],
   })
+  // A tapped button shows as pressed before the next screen is built.
+  let tapPainted = Promise.resolve()
+  addEventListener('click', () => (tapPainted = afterPaint()), { capture: true })
+
   router.beforeEach(async (to, from) => {
     // A browser's Back closes a sheet first, as Android's does.
     if (closeTopSheet()) return false
-    if (from.matched.length > 0) return
+    if (from.matched.length > 0) return void (await tapPainted)
     await loaded
     if (useSettings().needsIntro && to.path !== '/introduction') return '/introduction'
   })

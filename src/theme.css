@@ -23,7 +23,7 @@
   --amber: #734500;
   --amber-wash: #fdeec9;
   --fault: #a1213a;
-  --serif: 'Source Serif', Georgia, serif;
+  --serif: 'Source Serif', serif;
   --radius: 6px;
   --gutter: max(16px, (100vw - 640px) / 2, var(--ion-safe-area-left), var(--ion-safe-area-right));
 
@@ -85,7 +85,7 @@ h2,
 
 /* A long figure shrinks to stay on one line. */
 .fitted {
-  font-size: clamp(14px, (100vw - 76px) / var(--length) / 0.56, var(--size));
+  font-size: clamp(11px, (100vw - var(--margins, 76px)) / var(--length) / 0.56, var(--size));
 }
 
 h2 {
@@ -119,11 +119,6 @@ button {
   outline-offset: 1px;
 }
 
-ion-icon {
-  flex: none;
-  font-size: 1.15em;
-}
-
 ion-content {
   --padding-top: 16px;
   --padding-bottom: 24px;
@@ -148,7 +143,7 @@ ion-button.ios {
   text-transform: none;
 }
 
-ion-button ion-icon {
+ion-button .icon {
   margin-inline-end: 6px;
 }
 
@@ -200,7 +195,7 @@ ion-modal::part(content) {
   gap: 12px;
 
   > * {
-    flex: 1 1 9rem;
+    flex: 1 1 max(9rem, var(--length, 0) * 1ch + 24px);
     min-width: 0;
   }
 }
@@ -243,6 +238,15 @@ ion-modal::part(content) {
   color: var(--accent);
   font-weight: 600;
   text-decoration: none;
+}
+
+/* A button that shows only an icon. */
+.glyph {
+  flex: none;
+  justify-content: center;
+  margin-inline-end: -10px;
+  font-size: 20px;
+  color: var(--faint-ink);
 }
 
 :is(button, a, summary):active {

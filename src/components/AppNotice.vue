@@ -1,13 +1,13 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
 import { informationCircleOutline, warningOutline } from 'ionicons/icons'
+import AppIcon from './AppIcon.vue'
 
 defineProps({ fault: Boolean })
 </script>
 
 <template>
   <div class="notice" :role="fault ? 'alert' : undefined">
-    <IonIcon :icon="fault ? warningOutline : informationCircleOutline" aria-hidden="true" />
+    <AppIcon :icon="fault ? warningOutline : informationCircleOutline" />
     <div><slot /></div>
   </div>
 </template>
@@ -25,12 +25,12 @@ defineProps({ fault: Boolean })
     flex: 1;
   }
 
-  > ion-icon {
+  > .icon {
     margin-top: calc(0.61rem - 9px);
     font-size: 18px;
   }
 
-  &[role='alert'] > ion-icon {
+  &[role='alert'] > .icon {
     color: var(--fault);
   }
 }

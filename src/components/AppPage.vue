@@ -1,18 +1,25 @@
 <script setup>
-import { IonBackButton, IonHeader, IonPage } from '@ionic/vue'
+import { IonHeader, IonPage, isPlatform, useIonRouter } from '@ionic/vue'
+import { arrowBack, chevronBack } from 'ionicons/icons'
+import AppIcon from './AppIcon.vue'
 
-defineProps({
+const props = defineProps({
   title: { type: String, required: true },
   /** Where Back leads when this screen was opened directly. No button without it. */
   back: { type: String, default: '' },
 })
+
+const router = useIonRouter()
+const goBack = () => (router.canGoBack() ? router.back() : router.replace(props.back))
 </script>
 
 <template>
   <IonPage>
     <IonHeader class="ion-no-border">
       <div class="bar">
-        <IonBackButton v-if="back" :default-href="back" text="" aria-label="Back" />
+        <button v-if="back" type="button" class="link glyph back" aria-label="Back" @click="goBack">
+          <AppIcon :icon="isPlatform('ios') ? chevronBack : arrowBack" />
+        </button>
         <h1>{{ title }}</h1>
         <slot name="tools" />
       </div>
@@ -43,11 +50,8 @@ h1 {
   line-height: 1.1;
 }
 
-ion-back-button {
-  --color: var(--accent);
-  --min-width: 44px;
-  --min-height: 44px;
-  --icon-font-size: 26px;
+.back {
   margin-inline: -12px;
+  color: var(--accent);
 }
 </style>

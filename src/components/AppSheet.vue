@@ -1,8 +1,9 @@
 <script setup>
-import { IonButton, IonIcon } from '@ionic/vue'
+import { IonButton } from '@ionic/vue'
 import { close } from 'ionicons/icons'
 import { useTemplateRef, watch } from 'vue'
 import ActionBar from './ActionBar.vue'
+import AppIcon from './AppIcon.vue'
 import { useAction } from './useAction.js'
 import { useFieldCheck } from './useFieldCheck.js'
 
@@ -45,8 +46,8 @@ const act = () =>
     <form ref="form" class="stack" novalidate @submit.prevent="act">
       <div class="head">
         <h2>{{ title }}</h2>
-        <button type="button" class="link" aria-label="Close" @click="emit('close')">
-          <IonIcon :icon="close" aria-hidden="true" />
+        <button type="button" class="link glyph" aria-label="Close" @click="emit('close')">
+          <AppIcon :icon="close" />
         </button>
       </div>
       <p v-if="message">{{ message }}</p>
@@ -76,13 +77,5 @@ form {
   align-items: center;
   justify-content: space-between;
   margin-bottom: -8px;
-}
-
-.head button {
-  flex: none;
-  justify-content: center;
-  margin-inline-end: -10px;
-  font-size: 22px;
-  color: var(--faint-ink);
 }
 </style>

@@ -1,7 +1,7 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
 import { checkmark } from 'ionicons/icons'
 import { useId } from 'vue'
+import AppIcon from './AppIcon.vue'
 
 const choice = defineModel({ type: String, default: '' })
 defineProps({
@@ -18,7 +18,7 @@ const name = useId()
   <div class="choices" role="radiogroup" :aria-label="label">
     <label v-for="(text, value) in options" :key="value" :class="{ chosen: value === choice }">
       <input v-model="choice" type="radio" :name :value :disabled />
-      <IonIcon v-if="value === choice" :icon="checkmark" aria-hidden="true" />
+      <AppIcon v-if="value === choice" :icon="checkmark" />
       {{ text }}
     </label>
   </div>
@@ -62,7 +62,7 @@ label {
   }
 }
 
-ion-icon {
+.icon {
   font-size: 18px;
 }
 

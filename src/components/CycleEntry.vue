@@ -4,6 +4,7 @@ import { levelOf } from '../helpers/cycle.js'
 import { formatDay } from '../helpers/format.js'
 import CycleSummary from './CycleSummary.vue'
 import LevelRow from './LevelRow.vue'
+import { useGradual } from './useGradual.js'
 
 /** @import { PropType } from 'vue' */
 /** @import { Asset, Cycle } from '../helpers/schema.js' */
@@ -13,6 +14,7 @@ const props = defineProps({
   cycle: { type: /** @type {PropType<Cycle>} */ (Object), required: true },
 })
 
+const decisions = useGradual(() => props.cycle.decisions, 4)
 const dates = computed(() => {
   const { createdAt, armedAt, closedAt } = props.cycle
   return Object.entries({ Started: createdAt, armed: armedAt, closed: closedAt })
@@ -26,7 +28,7 @@ const dates = computed(() => {
     <CycleSummary :cycle />
     <p class="small">{{ dates }}</p>
     <ul v-if="cycle.decisions.length > 0" class="ruled">
-      <li v-for="decision in cycle.decisions" :key="decision.id">
+      <li v-for="decision in decisions" :key="decision.id">
         <LevelRow :asset :level="levelOf(cycle, decision)" :decision />
       </li>
     </ul>

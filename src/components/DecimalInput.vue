@@ -41,7 +41,7 @@ function choose(reading) {
 </script>
 
 <template>
-  <FormField :label="`${label} (${unit})`" :hint :error>
+  <FormField :label="`${label} (${unit})`" :hint :error :style="{ '--length': text.length || 1 }">
     <template #default="{ control }">
       <!-- A number input would turn a typed "0,5" into "05". -->
       <input
@@ -53,7 +53,7 @@ function choose(reading) {
         :placeholder="required || readonly ? '' : placeholder"
         :aria-required="required"
         :readonly
-        :style="{ '--length': Math.max(text.length, 1) }"
+        class="fitted"
         @change="emit('settle')"
       />
     </template>
@@ -68,9 +68,9 @@ function choose(reading) {
 </template>
 
 <style scoped>
-/* A long number shrinks to stay whole. */
 input {
-  font-size: clamp(11px, (100cqi - 24px) / var(--length) / 0.58, 1rem);
+  --size: 1rem;
+  --margins: 100px;
 }
 
 .readings {

@@ -1,5 +1,5 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
+import AppIcon from './AppIcon.vue'
 import { FEED_LABELS } from './feedLabels.js'
 
 defineProps({
@@ -12,7 +12,7 @@ defineProps({
 
 <template>
   <button type="button" :class="status" :aria-label="`Price feed: ${FEED_LABELS[status].word}`">
-    <IonIcon :icon="FEED_LABELS[status].icon" aria-hidden="true" />
+    <AppIcon :icon="FEED_LABELS[status].icon" />
     {{ FEED_LABELS[status].word }}
   </button>
 </template>

@@ -33,7 +33,6 @@ const control = computed(() => ({
 
 <style scoped>
 .field {
-  container-type: inline-size;
   display: flex;
   flex-direction: column;
   gap: 3px;

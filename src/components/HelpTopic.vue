@@ -1,6 +1,6 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
 import { chevronDown } from 'ionicons/icons'
+import AppIcon from './AppIcon.vue'
 
 defineProps({
   title: { type: String, required: true },
@@ -10,7 +10,7 @@ defineProps({
 
 <template>
   <details>
-    <summary>{{ title }} <IonIcon :icon="chevronDown" aria-hidden="true" /></summary>
+    <summary>{{ title }} <AppIcon :icon="chevronDown" /></summary>
     <p v-for="(paragraph, index) in paragraphs" :key="index">{{ paragraph }}</p>
   </details>
 </template>
@@ -35,12 +35,12 @@ summary {
   }
 }
 
-ion-icon {
+.icon {
   font-size: 18px;
   color: var(--faint-ink);
 }
 
-[open] ion-icon {
+[open] .icon {
   rotate: 180deg;
 }
 

@@ -1,8 +1,8 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
 import { trashOutline } from 'ionicons/icons'
 import { computed } from 'vue'
 import { formatDistance, SIDE_LABELS } from '../helpers/format.js'
+import AppIcon from './AppIcon.vue'
 import ChoiceGroup from './ChoiceGroup.vue'
 import DecimalInput from './DecimalInput.vue'
 import NoteInput from './NoteInput.vue'
@@ -35,11 +35,11 @@ const distance = computed(() => {
       <button
         v-if="!readonly"
         type="button"
-        class="link"
+        class="link glyph"
         aria-label="Remove level"
         @click="$emit('remove')"
       >
-        <IonIcon :icon="trashOutline" aria-hidden="true" />
+        <AppIcon :icon="trashOutline" />
       </button>
     </div>
     <ChoiceGroup
@@ -95,11 +95,7 @@ h2 {
   font-size: 1.125rem;
 }
 
-.link {
-  flex: none;
-  justify-content: center;
-  margin: -8px -10px -8px 0;
-  font-size: 18px;
-  color: var(--faint-ink);
+.glyph {
+  margin-block: -8px;
 }
 </style>

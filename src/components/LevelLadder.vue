@@ -3,6 +3,7 @@ import { computed } from 'vue'
 import { formatLevel, formatMarketPrice } from '../helpers/format.js'
 import { highestFirst, isUndecided } from '../helpers/level.js'
 import LevelRow from './LevelRow.vue'
+import { useGradual } from './useGradual.js'
 
 /** @import { PropType } from 'vue' */
 /** @import { Asset, Cycle, Level } from '../helpers/schema.js' */
@@ -15,11 +16,13 @@ const props = defineProps({
 })
 defineEmits(['record'])
 
-const rungs = computed(() => {
+const sorted = computed(() => {
   /** @type {{ price: string, level?: Level }[]} */
   const all = props.cycle.levels.map((level) => ({ price: level.price, level }))
   return highestFirst(props.marketPrice ? [...all, { price: props.marketPrice }] : all)
 })
+
+const rungs = useGradual(() => sorted.value, 6)
 
 /** @param {Level} level */
 const decisionOf = ({ id }) => props.cycle.decisions.find(({ levelId }) => levelId === id)

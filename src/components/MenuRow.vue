@@ -1,5 +1,5 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
+import AppIcon from './AppIcon.vue'
 
 defineProps({
   icon: { type: String, required: true },
@@ -14,7 +14,7 @@ defineProps({
     class="link"
     v-bind="href ? { href, target: '_blank', rel: 'noopener noreferrer' } : { type: 'button' }"
   >
-    <IonIcon :icon aria-hidden="true" />
+    <AppIcon :icon />
     <slot />
   </component>
 </template>

@@ -1,6 +1,6 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
 import { openOutline } from 'ionicons/icons'
+import AppIcon from './AppIcon.vue'
 
 defineProps({ href: { type: String, required: true } })
 </script>
@@ -9,6 +9,6 @@ defineProps({ href: { type: String, required: true } })
   <!-- On a phone, Capacitor hands any outside address to the system browser. -->
   <a class="link" :href target="_blank" rel="noopener noreferrer">
     <slot />
-    <IonIcon :icon="openOutline" aria-hidden="true" />
+    <AppIcon :icon="openOutline" />
   </a>
 </template>

@@ -1,10 +1,11 @@
 <script setup>
-import { IonButton, IonContent, IonIcon } from '@ionic/vue'
+import { IonButton, IonContent } from '@ionic/vue'
 import { add as addIcon } from 'ionicons/icons'
 import { computed, nextTick, useTemplateRef } from 'vue'
 import { currentCycle } from '../helpers/asset.js'
 import { MAX_LEVELS } from '../helpers/schema.js'
 import ActionBar from './ActionBar.vue'
+import AppIcon from './AppIcon.vue'
 import AppNotice from './AppNotice.vue'
 import ArmSheet from './ArmSheet.vue'
 import LevelFields from './LevelFields.vue'
@@ -13,6 +14,7 @@ import { confirm, openSheet } from './sheets.js'
 import StatusTag from './StatusTag.vue'
 import { useAction } from './useAction.js'
 import { useFieldCheck } from './useFieldCheck.js'
+import { useGradual } from './useGradual.js'
 import { useLeaveGuard } from './useLeaveGuard.js'
 import { usePlanEntries } from './usePlanEntries.js'
 
@@ -30,7 +32,8 @@ const emit = defineEmits(['done'])
 
 const asset = computed(() => props.record.asset)
 const cycle = computed(() => currentCycle(props.record))
-const { rows, locked, dirty, plan, reset, add, edit, remove } = usePlanEntries(() => cycle.value)
+const { rows, locked, dirty, store, add, edit, remove } = usePlanEntries(() => cycle.value)
+const shown = useGradual(() => rows.value, 3)
 const form = useTemplateRef('form')
 const fieldsAreValid = useFieldCheck()
 const { error, run } = useAction()
@@ -54,27 +57,25 @@ const sellsAreMeant = async () =>
     cancel: 'Keep editing',
   })
 
-/** @param {() => Promise<unknown>} store Resolves to something truthy once the plan is stored. */
-const finish = (store) =>
+/** @param {Parameters<typeof store>[0]} write */
+const finish = (write) =>
   run(async () => {
-    if (!(await fieldsAreValid(form.value)) || !(await sellsAreMeant()) || !(await store())) return
-    reset()
-    emit('done')
+    if (!(await fieldsAreValid(form.value)) || !(await sellsAreMeant())) return
+    if (await store(write)) emit('done')
   })
 
-const savePlan = () => finish(() => props.save(plan()).then(() => true))
+const savePlan = () => finish((plan) => props.save(plan).then(() => true))
 
 const armPlan = () =>
-  finish(() => {
-    const armed = plan()
-    return openSheet(ArmSheet, {
+  finish((plan) =>
+    openSheet(ArmSheet, {
       title: 'Arm this plan?',
-      levels: armed.levels,
+      levels: plan.levels,
       currency: asset.value.quoteCurrency,
       price: () => props.price,
-      submit: () => props.arm(armed),
-    })
-  })
+      submit: () => props.arm(plan),
+    }),
+  )
 </script>
 
 <template>
@@ -93,7 +94,7 @@ const armPlan = () =>
         Add a level to arm this plan. A level is a price at which you mean to buy or sell.
       </AppNotice>
       <LevelFields
-        v-for="(row, index) in rows"
+        v-for="(row, index) in shown"
         :key="row.key"
         :entry="row"
         :number="index + 1"
@@ -106,7 +107,7 @@ const armPlan = () =>
       />
       <template v-if="!locked">
         <IonButton fill="outline" :disabled="rows.length >= MAX_LEVELS" @click="addLevel">
-          <IonIcon :icon="addIcon" aria-hidden="true" /> Add level
+          <AppIcon :icon="addIcon" /> Add level
         </IonButton>
         <p v-if="rows.length >= MAX_LEVELS" class="small">A plan holds {{ MAX_LEVELS }} levels.</p>
       </template>

@@ -1,5 +1,4 @@
 <script setup>
-import { IonIcon } from '@ionic/vue'
 import {
   alertCircle,
   checkmarkCircleOutline,
@@ -11,6 +10,7 @@ import {
   swapHorizontalOutline,
 } from 'ionicons/icons'
 import { STATUS_LABELS } from '../helpers/format.js'
+import AppIcon from './AppIcon.vue'
 
 const ICONS = {
   pending: ellipseOutline,
@@ -34,7 +34,7 @@ defineProps({
 
 <template>
   <span class="tag" :class="status">
-    <IonIcon :icon="ICONS[status]" aria-hidden="true" />
+    <AppIcon :icon="ICONS[status]" />
     <span>{{ STATUS_LABELS[status] }}<slot /></span>
   </span>
 </template>
@@ -48,7 +48,7 @@ defineProps({
   color: var(--faint-ink);
 }
 
-ion-icon {
+.icon {
   margin-top: 0.1em;
 }
 

@@ -2,6 +2,7 @@ import { computed, shallowRef, watch } from 'vue'
 import { planVersion } from '../helpers/cycle.js'
 import { enteredLevel, levelEntry } from '../helpers/entry.js'
 
+/** @import { Plan } from '../helpers/cycle.js' */
 /** @import { LevelEntry } from '../helpers/entry.js' */
 /** @typedef {LevelEntry & { key: number }} Row */
 
@@ -16,25 +17,41 @@ const asTyped = (rows) =>
 export function usePlanEntries(cycle) {
   const rows = shallowRef(/** @type {Row[]} */ ([]))
   const saved = shallowRef('')
-  const locked = computed(() => cycle().state !== 'draft')
+  const locked = shallowRef(false)
+  /** While this editor stores the plan and leaves, it does not redraw for its own change. */
+  const storing = shallowRef(false)
   const dirty = computed(() => asTyped(rows.value) !== saved.value)
   let version = ''
 
-  function reset() {
-    rows.value = cycle().levels.map((level, key) => ({ key, ...levelEntry(level) }))
-    saved.value = asTyped(rows.value)
-    version = planVersion(cycle())
-  }
-  reset()
   // Another tab can change the plan. Typing survives that, unless the plan is now locked.
-  watch([() => planVersion(cycle()), locked], () => (locked.value || !dirty.value) && reset())
+  watch(
+    [() => planVersion(cycle()), () => cycle().state !== 'draft', storing],
+    ([latest, isLocked]) => {
+      if (storing.value || (version && dirty.value && !isLocked)) return
+      rows.value = cycle().levels.map((level, key) => ({ key, ...levelEntry(level) }))
+      saved.value = asTyped(rows.value)
+      locked.value = isLocked
+      version = latest
+    },
+    { immediate: true },
+  )
 
   return {
     rows,
     locked,
     dirty,
-    reset,
-    plan: () => ({ version, levels: rows.value.map(enteredLevel) }),
+    /** @param {(plan: Plan) => Promise<unknown>} write Resolves to something truthy once stored. */
+    async store(write) {
+      storing.value = true
+      let stored
+      try {
+        stored = await write({ version, levels: rows.value.map(enteredLevel) })
+      } finally {
+        if (stored) saved.value = asTyped(rows.value)
+        else storing.value = false
+      }
+      return stored
+    },
     add() {
       const key = (rows.value.at(-1)?.key ?? 0) + 1
       rows.value = [...rows.value, { key, ...levelEntry() }]

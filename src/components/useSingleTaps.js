@@ -29,7 +29,7 @@ export function useSingleTaps() {
         click.preventDefault()
         click.stopPropagation()
       } else if (click.isTrusted && click.target instanceof Element) {
-        first = click.target.closest('button, a, ion-button, ion-back-button') ? click : null
+        first = click.target.closest('button, a, ion-button') ? click : null
       }
     },
     early,

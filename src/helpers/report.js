@@ -1,11 +1,11 @@
 import { levelOf } from './cycle.js'
 import { Refusal } from './refusal.js'
-import { localTime } from './time.js'
+import { startOfDay } from './time.js'
 
 /** @import { Asset, AssetRecord, Cycle, Decision, Level } from './schema.js' */
 
 /** @typedef {{ from: string, to: string }} Range Days as 2027-03-01. An empty end is open. */
-/** @typedef {{ asset: Asset, cycle: Cycle, level: Level, decision: Decision, recordedAt: string }} Row */
+/** @typedef {{ asset: Asset, cycle: Cycle, level: Level, decision: Decision }} Row */
 
 /**
  * One row per decision in the range, by asset, cycle and order of recording.
@@ -14,15 +14,16 @@ import { localTime } from './time.js'
  */
 export function reportRows(records, { from, to }) {
   if (from && to && from > to) throw new Refusal('The From date is after the To date.')
+  const start = from ? startOfDay(from) : -Infinity
+  const end = to ? startOfDay(to, 1) : Infinity
   /** @type {Row[]} */
   const rows = []
   for (const { asset, cycles } of records) {
     for (const cycle of cycles) {
       for (const decision of cycle.decisions) {
-        const recordedAt = localTime(decision.recordedAt)
-        const day = recordedAt.slice(0, 10)
-        if (day < from || (to && day > to)) continue
-        rows.push({ asset, cycle, level: levelOf(cycle, decision), decision, recordedAt })
+        const time = Date.parse(decision.recordedAt)
+        if (time < start || time >= end) continue
+        rows.push({ asset, cycle, level: levelOf(cycle, decision), decision })
       }
     }
   }

@@ -22,7 +22,7 @@ const COLUMNS = {
   executed_price: ({ decision }) => decision.executedPrice,
   executed_amount: ({ decision }) => decision.amount,
   decision_note: ({ decision }) => decision.note,
-  recorded_at: ({ recordedAt }) => recordedAt,
+  recorded_at: ({ decision }) => localTime(decision.recordedAt),
 }
 
 // The library's own pattern misses a formula that runs over several lines or follows a space.

@@ -1,108 +1,117 @@
-import * as v from 'valibot'
 import { CURRENCIES } from './currencies.js'
 
 /** Raise this, and migrate, whenever a stored shape changes. See docs/stored-data.md. */
 export const FORMAT = 1
 export const MAX_LEVELS = 20
 
-const decimal = v.pipe(v.string(), v.regex(/^\d+(\.\d+)?$/))
-const positive = v.pipe(v.string(), v.regex(/^(?=.*[1-9])\d+(\.\d+)?$/))
-const time = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
-)
-const currency = v.picklist(CURRENCIES)
-const envelope = { format: v.literal(FORMAT), revision: v.number() }
+/**
+ * @typedef {{ id: string, symbol: string, quoteCurrency: string, holdings: string,
+ *   createdAt: string, sortOrder: number }} Asset
+ * @typedef {{ id: string, assetId: string, number: number,
+ *   state: 'draft' | 'armed' | 'completed' | 'replaced', createdAt: string, armedAt: string | null,
+ *   closedAt: string | null, score: number | null, anchorPrice: string | null,
+ *   levels: Level[], decisions: Decision[] }} Cycle
+ * @typedef {{ id: string, cycleId: string, side: 'buy' | 'sell', price: string,
+ *   amount: string | null, note: string | null, status: 'pending' | 'attention' | Decision['outcome'],
+ *   attentionAt: string | null, flaggedBy: Flag | null }} Level
+ * @typedef {{ id: string, levelId: string, cycleId: string, outcome: 'followed' | 'missed',
+ *   executedPrice: string | null, amount: string | null, note: string | null,
+ *   recordedAt: string }} Decision
+ * @typedef {{ price: string, source: string, providerTime: string }} Flag
+ * @typedef {Flag & { symbol: string, quote: string, fetchedAt: string }} PriceQuote
+ * @typedef {{ format: number, revision: number, asset: Asset, cycles: Cycle[],
+ *   quote: PriceQuote | null }} AssetRecord
+ * @typedef {{ format: number, revision: number, introSeen: boolean, defaultQuote: string,
+ *   staleAfterSec: number, source: 'coinGecko' | 'alphaVantage',
+ *   keys: Record<Settings['source'], string> }} Settings
+ */
 
-const asset = v.object({
-  id: v.string(),
-  symbol: v.string(),
-  quoteCurrency: currency,
-  holdings: decimal,
-  createdAt: time,
-  sortOrder: v.number(),
-})
+// Every level and decision is checked at launch. A schema library copies what it checks,
+// which takes several times as long as these plain tests.
 
-const level = v.object({
-  id: v.string(),
-  cycleId: v.string(),
-  side: v.picklist(['buy', 'sell']),
-  price: positive,
-  amount: v.nullable(positive),
-  note: v.nullable(v.string()),
-  status: v.picklist(['pending', 'attention', 'followed', 'missed']),
-  attentionAt: v.nullable(time),
-  flaggedBy: v.nullable(v.object({ price: positive, source: v.string(), providerTime: time })),
-})
+/** @typedef {(value: any) => boolean} Check */
 
-const decision = v.object({
-  id: v.string(),
-  levelId: v.string(),
-  cycleId: v.string(),
-  outcome: v.picklist(['followed', 'missed']),
-  executedPrice: v.nullable(positive),
-  amount: v.nullable(positive),
-  note: v.nullable(v.string()),
-  recordedAt: time,
-})
+const DECIMAL = /^\d+(\.\d+)?$/
+const POSITIVE = /^([1-9]\d*(\.\d+)?|0\.0*[1-9]\d*)$/
+const TIME = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/
+const STATES = ['draft', 'armed', 'completed', 'replaced']
+const OUTCOMES = ['followed', 'missed']
+const STATUSES = ['pending', 'attention', ...OUTCOMES]
 
-const cycle = v.pipe(
-  v.object({
-    id: v.string(),
-    assetId: v.string(),
-    number: v.number(),
-    state: v.picklist(['draft', 'armed', 'completed', 'replaced']),
-    createdAt: time,
-    armedAt: v.nullable(time),
-    closedAt: v.nullable(time),
-    score: v.nullable(v.number()),
-    anchorPrice: v.nullable(positive),
-    levels: v.array(level),
-    decisions: v.array(decision),
-  }),
-  v.check(({ levels, decisions }) =>
-    decisions.every(({ levelId }) => levels.some(({ id }) => id === levelId)),
-  ),
-)
+/** @type {Check} */
+const isText = (value) => typeof value === 'string'
+/** @type {Check} */
+const isPositive = (value) => isText(value) && POSITIVE.test(value)
+/** @type {Check} */
+const isTime = (value) => isText(value) && TIME.test(value)
+/** @type {Check} */
+const isCurrent = (record) => record?.format === FORMAT && Number.isInteger(record.revision)
 
-const priceQuote = v.object({
-  symbol: v.string(),
-  quote: currency,
-  price: positive,
-  source: v.string(),
-  providerTime: time,
-  fetchedAt: time,
-})
+/** @type {Check} */
+const isFlag = (flag) => isPositive(flag?.price) && isText(flag.source) && isTime(flag.providerTime)
 
-const assetRecord = v.object({
-  ...envelope,
-  asset,
-  cycles: v.pipe(v.array(cycle), v.nonEmpty()),
-  quote: v.nullable(priceQuote),
-})
+/** @type {Check} */
+const isLevel = (level) =>
+  isText(level?.id) &&
+  (level.side === 'buy' || level.side === 'sell') &&
+  isPositive(level.price) &&
+  (level.amount === null || isPositive(level.amount)) &&
+  (level.note === null || isText(level.note)) &&
+  STATUSES.includes(level.status) &&
+  (level.attentionAt === null || isTime(level.attentionAt)) &&
+  (level.flaggedBy === null || isFlag(level.flaggedBy))
 
-const settings = v.object({
-  ...envelope,
-  introSeen: v.boolean(),
-  defaultQuote: currency,
-  staleAfterSec: v.number(),
-  source: v.picklist(['coinGecko', 'alphaVantage']),
-  keys: v.object({ coinGecko: v.string(), alphaVantage: v.string() }),
-})
+/** @type {(decision: any, levels: Level[]) => boolean} */
+const isDecision = (decision, levels) =>
+  OUTCOMES.includes(decision?.outcome) &&
+  levels.some(({ id }) => id === decision.levelId) &&
+  (decision.executedPrice === null || isPositive(decision.executedPrice)) &&
+  (decision.amount === null || isPositive(decision.amount)) &&
+  (decision.note === null || isText(decision.note)) &&
+  isTime(decision.recordedAt)
 
-/** @typedef {v.InferOutput<typeof asset>} Asset */
-/** @typedef {v.InferOutput<typeof level>} Level */
-/** @typedef {v.InferOutput<typeof decision>} Decision */
-/** @typedef {v.InferOutput<typeof cycle>} Cycle */
-/** @typedef {v.InferOutput<typeof priceQuote>} PriceQuote */
-/** @typedef {v.InferOutput<typeof assetRecord>} AssetRecord */
-/** @typedef {v.InferOutput<typeof settings>} Settings */
+/** @type {Check} */
+const isCycle = (cycle) =>
+  isText(cycle?.id) &&
+  Number.isInteger(cycle.number) &&
+  STATES.includes(cycle.state) &&
+  isTime(cycle.createdAt) &&
+  (cycle.armedAt === null || isTime(cycle.armedAt)) &&
+  (cycle.closedAt === null || isTime(cycle.closedAt)) &&
+  (cycle.score === null || Number.isInteger(cycle.score)) &&
+  (cycle.anchorPrice === null || isPositive(cycle.anchorPrice)) &&
+  isListOf(cycle.levels, isLevel) &&
+  isListOf(cycle.decisions, (decision) => isDecision(decision, cycle.levels))
 
-/** @type {(value: unknown) => value is AssetRecord} */
-export const isAssetRecord = (value) => v.is(assetRecord, value)
+/** @type {(list: unknown, check: Check) => boolean} */
+const isListOf = (list, check) => Array.isArray(list) && list.every(check)
 
-/** @type {(value: unknown) => value is Settings} */
-export const isSettings = (value) => v.is(settings, value)
+/** @type {Check} */
+const isAsset = (asset) =>
+  isText(asset?.id) &&
+  isText(asset.symbol) &&
+  CURRENCIES.includes(asset.quoteCurrency) &&
+  isText(asset.holdings) &&
+  DECIMAL.test(asset.holdings) &&
+  Number.isInteger(asset.sortOrder)
 
-/** @param {any} value */
-export const isNewerFormat = (value) => value?.format > FORMAT
+/** @type {(record: any) => record is AssetRecord} */
+export const isAssetRecord = (record) =>
+  isCurrent(record) &&
+  isAsset(record.asset) &&
+  isListOf(record.cycles, isCycle) &&
+  record.cycles.length > 0 &&
+  (record.quote === null ||
+    (isFlag(record.quote) && record.quote.quote === record.asset.quoteCurrency))
+
+/** @type {(record: any) => record is Settings} */
+export const isSettings = (record) =>
+  isCurrent(record) &&
+  CURRENCIES.includes(record.defaultQuote) &&
+  record.staleAfterSec > 0 &&
+  ['coinGecko', 'alphaVantage'].includes(record.source) &&
+  isText(record.keys?.coinGecko) &&
+  isText(record.keys.alphaVantage)
+
+/** @type {Check} */
+export const isNewerFormat = (record) => record?.format > FORMAT

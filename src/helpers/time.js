@@ -1,5 +1,5 @@
 /** @param {number} value */
-const pad = (value) => String(value).padStart(2, '0')
+const pad = (value) => (value < 10 ? `0${value}` : `${value}`)
 
 /**
  * An ISO time on the device's clock, with its offset: 2027-03-01T00:30:00+01:00.
@@ -16,6 +16,16 @@ export function localTime(time) {
 
 /** @param {string | number} time */
 export const localDay = (time) => localTime(time).slice(0, 10)
+
+/**
+ * When a calendar day begins on the device. Days are not all 24 hours long.
+ * @param {string} day As 2027-03-01.
+ */
+export function startOfDay(day, daysLater = 0) {
+  const date = new Date(`${day}T12:00`)
+  date.setDate(date.getDate() + daysLater)
+  return date.setHours(0)
+}
 
 /**
  * Reads "2027-01-05 14:03:01" in a named time zone. NaN if either is not real.

@@ -43,7 +43,9 @@ export const useJournal = defineStore('journal', () => {
     path.write(PREFIX + asset.symbol, (record) => {
       if (record) throw new Refusal(`${asset.symbol} is already in your journal.`)
       const sortOrder = (records.value.at(-1)?.asset.sortOrder ?? 0) + 1
-      return createRecord({ id: crypto.randomUUID(), ...asset, sortOrder }, Date.now())
+      // The id only tells this asset from a removed namesake, and every level repeats it.
+      const id = crypto.randomUUID().slice(0, 8)
+      return createRecord({ id, ...asset, sortOrder }, Date.now())
     })
 
   /** @type {(asset: Asset, rule: (record: AssetRecord) => AssetRecord) => Promise<unknown>} */

@@ -107,6 +107,7 @@ async function remove() {
               <CycleSummary :cycle />
               <LevelLadder
                 v-if="cycle.levels.length > 0"
+                :key="cycle.armedAt ?? cycle.id"
                 :asset
                 :cycle
                 :market-price="price.quote?.price"

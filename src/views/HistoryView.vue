@@ -5,6 +5,7 @@ import { computed, shallowRef, useTemplateRef } from 'vue'
 import AppPage from '../components/AppPage.vue'
 import CycleEntry from '../components/CycleEntry.vue'
 import MissingAsset from '../components/MissingAsset.vue'
+import { useGradual } from '../components/useGradual.js'
 import { useJournal } from '../stores/journal.js'
 
 const PAGE = 5
@@ -16,6 +17,8 @@ const record = computed(() => journal.find(props.symbol))
 const shown = shallowRef(PAGE)
 const cycles = computed(() => record.value?.cycles.slice(-shown.value).reverse() ?? [])
 
+const drawn = useGradual(() => cycles.value, 2)
+
 const showOlder = () => (shown.value += PAGE)
 useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting && showOlder())
 </script>
@@ -24,8 +27,13 @@ useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting &&
   <AppPage :title="`${symbol} history`" :back="`/asset/${symbol}`">
     <IonContent v-if="record">
       <div class="stack" tabindex="0">
-        <CycleEntry v-for="cycle in cycles" :key="cycle.id" :asset="record.asset" :cycle />
-        <IonButton v-if="shown < record.cycles.length" ref="more" fill="clear" @click="showOlder">
+        <CycleEntry v-for="cycle in drawn" :key="cycle.id" :asset="record.asset" :cycle />
+        <IonButton
+          v-if="drawn.length === shown && shown < record.cycles.length"
+          ref="more"
+          fill="clear"
+          @click="showOlder"
+        >
           Show older cycles
         </IonButton>
       </div>

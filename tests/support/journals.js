@@ -38,7 +38,7 @@ export function makeJournal({
 
       let left = decisions / assets
       let at = Date.now() - left * DAY
-      const id = crypto.randomUUID()
+      const id = crypto.randomUUID().slice(0, 8)
       let record = draft([], { id, symbol, sortOrder, holdings: '2.5', at })
       while (left > 0) {
         const [fewest, most] = perCycle

@@ -1,0 +1,23 @@
+import { computed, shallowRef, watch } from 'vue'
+import { afterPaint } from './afterPaint.js'
+
+/**
+ * A long list, drawn a screenful at a time so that its top shows at once.
+ * @template T
+ * @param {() => T[]} list
+ * @param {number} screenful
+ */
+export function useGradual(list, screenful) {
+  const limit = shallowRef(screenful)
+  watch(
+    limit,
+    async (drawn) => {
+      // Ionic shows a new screen one frame after it is mounted.
+      await afterPaint()
+      await afterPaint()
+      limit.value = drawn < list().length ? drawn + screenful : Infinity
+    },
+    { immediate: true },
+  )
+  return computed(() => list().slice(0, limit.value))
+}
