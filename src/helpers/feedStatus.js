@@ -1,32 +1,13 @@
 import { formatAge } from './format.js'
-import { isFresh, pairKey } from './quote.js'
+import { backoffMs, freshQuote, isSupported, sessionQuote } from './session.js'
 
-/** @import { Answer, Failure, Pair } from './quote.js' */
+/** @import { Failure, Pair } from './quote.js' */
 /** @import { AssetRecord, PriceQuote } from './schema.js' */
-
-/**
- * What one session has learned. It starts at launch, on each return to the foreground
- * and when the source is saved.
- * @typedef {object} Session
- * @property {Record<string, PriceQuote | 'unsupported'>} answers The latest, by pair.
- * @property {number | null} lastSuccessAt
- * @property {Failure | null} failure
- * @property {number} failedRounds
- * @property {number | null} nextRetryAt
- */
+/** @import { Session } from './session.js' */
 
 /** @typedef {'none' | 'offline' | 'retrying' | 'warming' | 'stale' | 'live'} Status */
 /** @typedef {{ status: Status, reason: string, retryInSec?: number }} FeedState */
 /** @typedef {{ quote: PriceQuote | null, supported: boolean, fresh: boolean, age: string }} ShownPrice */
-
-/** @type {Session} */
-export const NEW_SESSION = {
-  answers: {},
-  lastSuccessAt: null,
-  failure: null,
-  failedRounds: 0,
-  nextRetryAt: null,
-}
 
 /** @type {Record<Failure | Exclude<Status, 'retrying' | 'stale'>, string>} */
 const REASONS = {
@@ -42,47 +23,13 @@ const REASONS = {
 }
 
 /**
- * 15, 30, 60, 120, 240, then 300 s.
- * @param {number} failedRounds
- */
-export const backoffMs = (failedRounds) => Math.min(15 * 2 ** (failedRounds - 1), 300) * 1000
-
-/** @type {(session: Session, pair: Pair) => boolean} */
-export const isSupported = (session, pair) => session.answers[pairKey(pair)] !== 'unsupported'
-
-/** @type {(session: Session, pair: Pair) => PriceQuote | null} */
-function sessionQuote(session, pair) {
-  const answer = session.answers[pairKey(pair)]
-  return typeof answer === 'object' ? answer : null
-}
-
-/** @type {(session: Session, pair: Pair, now: number, staleAfterSec: number) => PriceQuote | null} */
-export function freshQuote(session, pair, now, staleAfterSec) {
-  const quote = sessionQuote(session, pair)
-  return quote && isFresh(quote, now, staleAfterSec) ? quote : null
-}
-
-/**
- * Adds a reply to the session. A bad quote changes nothing, and a good one ends warm-up.
- * @type {(session: Session, pairs: Pair[], answers: Answer[], now: number) => Session}
- */
-export function withAnswers(session, pairs, answers, now) {
-  const known = { ...session.answers }
-  answers.forEach((answer, index) => {
-    if (answer !== 'bad') known[pairKey(pairs[index])] = answer
-  })
-  const succeeded = answers.some((answer) => typeof answer === 'object')
-  return { ...session, answers: known, ...(succeeded && { lastSuccessAt: now, failure: null }) }
-}
-
-/**
  * @param {{ session: Session, pairs: Pair[], online: boolean, staleAfterSec: number }} facts
+ *   Its pairs are the supported ones.
  * @param {number} now
  * @returns {FeedState}
  */
 export function feedState({ session, pairs, online, staleAfterSec }, now) {
-  const supported = pairs.filter((pair) => isSupported(session, pair))
-  if (supported.length === 0) return { status: 'none', reason: REASONS.none }
+  if (pairs.length === 0) return { status: 'none', reason: REASONS.none }
   if (!online) return { status: 'offline', reason: REASONS.offline }
   if (session.failure) {
     // The timer does not follow the wall clock, so a clock set back cannot lengthen the wait.
@@ -91,7 +38,7 @@ export function feedState({ session, pairs, online, staleAfterSec }, now) {
     return { status: 'retrying', reason: REASONS[session.failure], retryInSec }
   }
   if (session.lastSuccessAt === null) return { status: 'warming', reason: REASONS.warming }
-  const stale = supported.filter((pair) => !freshQuote(session, pair, now, staleAfterSec))
+  const stale = pairs.filter((pair) => !freshQuote(session, pair, now, staleAfterSec))
   if (stale.length === 0) return { status: 'live', reason: REASONS.live }
   const symbols = stale.map(({ symbol }) => symbol).join(', ')
   return { status: 'stale', reason: `No fresh price for ${symbols}. Those levels are not checked.` }

@@ -3,22 +3,22 @@ import { defineStore } from 'pinia'
 import { computed, shallowRef, watch } from 'vue'
 import { currentCycle } from '../helpers/asset.js'
 import { onForegroundChange } from '../helpers/device.js'
+import { feedState, shownPrice } from '../helpers/feedStatus.js'
+import { Refusal } from '../helpers/refusal.js'
+import { createRounds } from '../helpers/rounds.js'
 import {
+  afterRound,
   backoffMs,
-  feedState,
   freshQuote,
   isSupported,
   NEW_SESSION,
-  shownPrice,
   withAnswers,
-} from '../helpers/feedStatus.js'
-import { pairKey } from '../helpers/quote.js'
-import { Refusal } from '../helpers/refusal.js'
+} from '../helpers/session.js'
 import { SOURCES } from '../helpers/sources.js'
 import { useJournal } from './journal.js'
 import { useSettings } from './settings.js'
 
-/** @import { Answer, Failure, Pair } from '../helpers/quote.js' */
+/** @import { Answer, Pair } from '../helpers/quote.js' */
 /** @import { AssetRecord } from '../helpers/schema.js' */
 
 const POLL_MS = 60_000
@@ -47,18 +47,26 @@ export const useFeed = defineStore('feed', () => {
       .filter((asset) => isSupported(session.value, asset))
   })
 
-  /** @type {string[]} The pairs that this round has yet to ask for, in order. */
-  let queue = []
-  /** @type {AbortController | null} */
-  let round = null
-
-  const queued = () => queue.flatMap((due) => pairs.value.filter((pair) => pairKey(pair) === due))
-  const retryMs = () => backoffMs(session.value.failedRounds)
-  const poll = useIntervalFn(askAll, POLL_MS, { immediate: false })
-  const retry = useTimeoutFn(() => (queued().length ? ask([]) : askAll()), retryMs, {
-    immediate: false,
+  const rounds = createRounds({
+    pairs: () => pairs.value,
+    provider: () => ({ source: source.value, key: key.value }),
+    store,
+    onEnd(failure) {
+      tick()
+      session.value = afterRound(session.value, failure, now.value)
+      if (failure) {
+        poll.pause()
+        retry.start()
+      } else {
+        retry.stop()
+        if (!poll.isActive.value) poll.resume()
+      }
+    },
   })
-  const clock = useIntervalFn(tick, 1000)
+  const retryMs = () => backoffMs(session.value.failedRounds)
+  const retry = useTimeoutFn(rounds.resume, retryMs, { immediate: false })
+  const poll = useIntervalFn(rounds.askAll, POLL_MS, { immediate: false })
+  const clock = useIntervalFn(tick, 1000, { immediateCallback: true })
 
   /** Android's connection events are unreliable, so the flag is read along with the clock. */
   function tick() {
@@ -66,58 +74,12 @@ export const useFeed = defineStore('feed', () => {
     online.value = navigator.onLine
   }
 
-  function askAll() {
-    ask([...queue, ...pairs.value.map(pairKey)])
-  }
-
-  /** @param {string[]} first Pairs to put at the head of the queue. */
-  async function ask(first) {
-    if (!active.value) return
-    queue = [...new Set([...first, ...queue])]
-    if (round) return
-    retry.stop()
-    const { signal } = (round = new AbortController())
-    const failure = await runRound(signal)
-    if (signal.aborted) return
-    round = null
-    const failedRounds = failure ? session.value.failedRounds + 1 : 0
-    const nextRetryAt = failure && Date.now() + backoffMs(failedRounds)
-    session.value = { ...session.value, failure, failedRounds, nextRetryAt }
-    if (failure) {
-      poll.pause()
-      retry.start()
-    } else if (!poll.isActive.value) poll.resume()
+  /** @type {(asked: Pair[], answers: Answer[], signal: AbortSignal) => Promise<boolean>} */
+  async function store(asked, answers, signal) {
     tick()
-  }
-
-  /**
-   * Works through the queue. After a failure, the pair that failed is still at its head.
-   * @type {(signal: AbortSignal) => Promise<Failure | null>}
-   */
-  async function runRound(signal) {
-    /** @type {Answer[]} */
-    const answers = []
-    while (queued().length > 0 && !signal.aborted) {
-      const batch = source.value.onePairAtATime ? queued().slice(0, 1) : pairs.value
-      const reply = await source.value.fetchQuotes(batch, key.value, signal)
-      if (signal.aborted) return null
-      if ('failure' in reply) return reply.failure
-      tick()
-      session.value = withAnswers(session.value, batch, reply.answers, now.value)
-      queue = queue.filter((due) => !batch.some((pair) => pairKey(pair) === due))
-      if (!(await store(reply.answers, signal))) return 'storage'
-      answers.push(...reply.answers)
-    }
-    const onlyBad = answers.includes('bad') && answers.every((answer) => typeof answer === 'string')
-    return onlyBad ? 'failure' : null
-  }
-
-  /**
-   * One write at a time, so that a tap never waits behind a whole round.
-   * @type {(answers: Answer[], signal: AbortSignal) => Promise<boolean>}
-   */
-  async function store(answers, signal) {
+    session.value = withAnswers(session.value, asked, answers, now.value)
     let stored = true
+    // One write at a time, so that a tap never waits behind a whole round.
     for (const quote of answers.filter((answer) => typeof answer === 'object')) {
       await journal.applyQuote(quote, staleAfterSec.value, signal).catch((cause) => {
         // An unreadable record is reported by the journal, and is no fault of the feed.
@@ -127,42 +89,34 @@ export const useFeed = defineStore('feed', () => {
     return stored
   }
 
-  /** Drops whatever is under way, then polls again if the app is open and online. */
-  function restart() {
-    round?.abort()
-    round = null
-    queue = []
-    retry.stop()
-    poll.pause()
-    if (active.value) poll.resume()
-    askAll()
-  }
-
   const sourceSaves = shallowRef(0)
+  const sessionId = () => [foreground.value, source.value.name, key.value, sourceSaves.value].join()
+  // A change of connection restarts the polling too, but keeps the session.
   watch(
-    [foreground, source, key, sourceSaves, active],
-    (facts, before) => {
-      // Only a change of connection keeps the session.
-      if (facts.slice(0, -1).some((fact, index) => fact !== before[index])) {
-        session.value = NEW_SESSION
-      }
-      restart()
+    [sessionId, active],
+    ([id], [previousId]) => {
+      if (id !== previousId) session.value = NEW_SESSION
+      rounds.abort()
+      retry.stop()
+      poll.pause()
+      if (!active.value) return
+      poll.resume()
+      rounds.askAll()
     },
     { immediate: true },
   )
-
   watch(
-    () => journal.records.map(({ asset }) => pairKey(asset)),
-    (all, before) => {
-      const added = pairs.value.map(pairKey).filter((pair) => !before.includes(pair))
-      if (added.length > 0) ask(added)
+    () => journal.records,
+    (_, before) => {
+      const added = pairs.value.filter(({ id }) => !before.some(({ asset }) => asset.id === id))
+      if (active.value && added.length > 0) rounds.ask(added)
     },
   )
 
   watch(useOnline(), tick)
   watch(visibility, (state) => (foreground.value = state === 'visible'))
   onForegroundChange((value) => (foreground.value = value))
-  watch(foreground, (open) => (open ? (tick(), clock.resume()) : clock.pause()))
+  watch(foreground, (open) => (open ? clock.resume() : clock.pause()))
 
   const state = computed(() => {
     const facts = { session: session.value, pairs: pairs.value, online: online.value }
@@ -186,9 +140,9 @@ export const useFeed = defineStore('feed', () => {
 
   /** @type {(...choice: Parameters<typeof settings.setSource>) => Promise<void>} */
   async function saveSource(id, keys) {
-    const [sourceBefore, keyBefore] = [source.value, key.value]
+    const before = sessionId()
     await settings.setSource(id, keys)
-    if (source.value === sourceBefore && key.value === keyBefore) sourceSaves.value++
+    if (sessionId() === before) sourceSaves.value++
   }
 
   return { state, showsCoinGecko, priceOf, market, saveSource }

@@ -1,0 +1,68 @@
+import { createPinia, disposePinia } from 'pinia'
+import { afterEach, beforeEach, vi } from 'vitest'
+import { useJournal } from '../../src/stores/journal.js'
+import { useSettings } from '../../src/stores/settings.js'
+import { NOW } from './builders.js'
+
+/** Lets the stores run in Node, on a database in memory and a simulated clock. */
+
+const disk = vi.hoisted(() => ({ values: new Map(), failWrites: false }))
+const device = vi.hoisted(() => ({ setForeground: null }))
+
+vi.mock('../../src/helpers/database.js', () => ({
+  keys: async () => [...disk.values.keys()],
+  get: async (key) => structuredClone(disk.values.get(key) ?? null),
+  remove: async (key) => disk.values.delete(key),
+  async set(key, value) {
+    if (disk.failWrites) throw new DOMException('Full', 'QuotaExceededError')
+    disk.values.set(key, structuredClone(value))
+  },
+}))
+
+vi.mock('@vueuse/core', async (original) => {
+  // VueUse starts no timer where it finds no window.
+  vi.stubGlobal('window', new EventTarget()).stubGlobal(
+    'document',
+    Object.assign(new EventTarget(), { visibilityState: 'visible' }),
+  )
+  return original()
+})
+
+vi.mock('../../src/helpers/device.js', () => ({
+  onForegroundChange: (listener) => (device.setForeground = listener),
+}))
+
+let pinia
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: NOW })
+  let last = Promise.resolve()
+  const request = (_, task) => {
+    const result = last.then(task)
+    last = result.catch(() => {})
+    return result
+  }
+  vi.stubGlobal('navigator', { onLine: true, locks: { request } })
+  vi.stubGlobal(
+    'BroadcastChannel',
+    class {
+      postMessage() {}
+    },
+  )
+  Object.assign(disk, { values: new Map(), failWrites: false })
+})
+
+afterEach(() => {
+  disposePinia(pinia)
+  vi.useRealTimers()
+})
+
+/** Starts the app's stores anew on what the database holds. */
+export async function launch(stored = {}) {
+  for (const [key, value] of Object.entries(stored)) disk.values.set(key, value)
+  if (pinia) disposePinia(pinia)
+  pinia = createPinia()
+  const [journal, settings] = [useJournal(pinia), useSettings(pinia)]
+  await Promise.all([journal.load(), settings.load()])
+  return { pinia, journal, settings, disk, device }
+}

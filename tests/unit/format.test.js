@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest'
+import { searchCoins } from '../../src/helpers/coins.js'
+import { CURRENCIES } from '../../src/helpers/currencies.js'
+import { roundPrice } from '../../src/helpers/decimal.js'
+import { formatAge, formatDistance } from '../../src/helpers/format.js'
+import { NOW } from '../support/builders.js'
+
+test.each([
+  ['83250.90730785819', '83250.91'],
+  ['49900.125', '49900.13'],
+  ['118.48628492841699', '118.486'],
+  ['0.09323210326398859', '0.0932321'],
+  ['0.00000089', '0.00000089'],
+  ['0.9999995', '1'],
+])('the market price %s rounds to %s', (price, rounded) => {
+  expect(roundPrice(price)).toBe(rounded)
+})
+
+test.each([
+  ['85000', '92000', /^7.6% below$/],
+  ['101200', '92000', /^10% above$/],
+  ['92001', '92000', /^under 0.1% above$/],
+  ['92000', '92000.0', /^at the price$/],
+])('the distance of %s from %s', (level, price, words) => {
+  expect(formatDistance(level, price)).toMatch(words)
+})
+
+test.each([
+  [-30, 'under 1 min ago'],
+  [59, 'under 1 min ago'],
+  [600, '10 min ago'],
+  [7200, '2 h ago'],
+  [3 * 86_400, '3 days ago'],
+  [-3600, 'ahead of this device’s clock'],
+])('an age of %i s reads "%s"', (seconds, words) => {
+  expect(formatAge(new Date(NOW - seconds * 1000).toISOString(), NOW)).toBe(words)
+})
+
+test('coins are found by symbol or name, the exact symbol first', () => {
+  const symbols = (text) => searchCoins(text).map(({ symbol }) => symbol)
+  expect(symbols(' bitcoin  cash ')).toEqual(['BCH'])
+  expect(symbols('$pepe')).toEqual(['PEPE'])
+  expect(symbols('arb')[0]).toBe('ARB')
+  expect(symbols('ton')[0]).toBe('TON')
+})
+
+test('no listed ticker is also a currency code', () => {
+  const codes = [...CURRENCIES, ...Intl.supportedValuesOf('currency')]
+  expect(searchCoins('').filter(({ symbol }) => codes.includes(symbol))).toEqual([])
+})

@@ -1,0 +1,67 @@
+import Papa from 'papaparse'
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { applyQuote } from '../../src/helpers/asset.js'
+import { reportRows } from '../../src/helpers/report.js'
+import { reportCsv } from '../../src/helpers/reportCsv.js'
+import { reportText } from '../../src/helpers/reportText.js'
+import { armed, arming, buy, choice, decided, NOW, quote, renewed } from '../support/builders.js'
+
+const ALL_TIME = { from: '', to: '' }
+const table = (records) =>
+  Papa.parse(reportCsv(reportRows(records, ALL_TIME)), { header: true }).data
+const decidedAt = (time, note) =>
+  decided(armed([buy('1')]), [choice('followed', { note })], Date.parse(time))
+
+beforeEach(() => vi.stubEnv('TZ', 'Europe/Berlin'))
+afterEach(() => vi.unstubAllEnvs())
+
+test('March in Berlin holds 1 Mar 00:30 and 31 Mar 23:30, and nothing outside', () => {
+  const times = [
+    '2027-02-28T23:59:00+01:00',
+    '2027-03-01T00:30:00+01:00',
+    '2027-03-31T23:30:00+02:00',
+    '2027-04-01T00:30:00+02:00',
+  ]
+  const records = times.map((time) => decidedAt(time, null))
+  const rows = reportRows(records, { from: '2027-03-01', to: '2027-03-31' })
+  const { data } = Papa.parse(reportCsv(rows), { header: true })
+  expect(data.map((row) => row.recorded_at)).toEqual(times.slice(1, 3))
+})
+
+test('a reversed or empty range is refused', () => {
+  const records = [decidedAt('2027-03-05T10:00Z', null)]
+  expect(() => reportRows(records, { from: '2027-03-06', to: '2027-03-04' })).toThrow(/after/)
+  expect(() => reportRows(records, { from: '2027-03-06', to: '' })).toThrow(/in this range/)
+})
+
+test('decisions of armed and replaced cycles get rows too', () => {
+  const replaced = renewed(decided(armed([buy('1'), buy('2')]), ['missed']))
+  expect(table([decided(arming(replaced), ['followed'])])).toMatchObject([
+    { cycle_number: '1', cycle_state: 'replaced', cycle_score: '', outcome: 'missed' },
+    { cycle_number: '2', cycle_state: 'armed', cycle_score: '', outcome: 'followed' },
+  ])
+})
+
+test('the CSV starts with a BOM and ends its rows with CRLF', () => {
+  const csv = reportCsv(reportRows([decidedAt('2027-03-05T10:00Z', null)], ALL_TIME))
+  expect(csv).toMatch(/^\uFEFFasset,[^\n]*recorded_at\r\nBTC,/)
+})
+
+test.each(['=1+1', '-5% dip', '+1', '@SUM(A1)', '=1+1\nmore', ' =1+1', '\t=1'])(
+  'the note %j is guarded against a spreadsheet',
+  (note) => expect(table([decidedAt('2027-03-05T10:00Z', note)])[0].decision_note).toBe(`'${note}`),
+)
+
+test('the plain text reads as a report', () => {
+  const planned = armed([buy('80', { amount: '2', note: 'first\nsecond' })])
+  const flagged = applyQuote(planned, quote('79'), NOW, 300)
+  const record = decided(flagged, [choice('followed', { executedPrice: '78', amount: '2' })])
+  const text = reportText(reportRows([record], ALL_TIME), ALL_TIME, NOW)
+  expect(text).toContain('Range: all time\n1 decision: 1 followed, 0 missed')
+  expect(text).toContain(
+    'Bitcoin (BTC), in USD\n=====================\n\nCycle 1: Completed, score 100%',
+  )
+  expect(text).toMatch(/Followed: Buy at or below .*80.*\n {4}Planned {4}2 BTC\n/)
+  expect(text).toContain('Plan note  first\n               second')
+  expect(text).toContain('Recorded   2027-01-05 15:04:00 +01:00')
+})

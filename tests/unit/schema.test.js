@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest'
+import { applyQuote } from '../../src/helpers/asset.js'
+import { isAssetRecord, isSettings } from '../../src/helpers/schema.js'
+import { armed, buy, choice, decided, NOW, quote, settings } from '../support/builders.js'
+
+const flagged = applyQuote(armed([buy('9', { amount: '1', note: 'a' })]), quote('8'), NOW, 300)
+const record = decided(flagged, [
+  choice('followed', { executedPrice: '8', amount: '1', note: 'b' }),
+])
+
+function changed(path, value) {
+  const copy = structuredClone(record)
+  const steps = path.split('.')
+  const field = steps.pop()
+  steps.reduce((part, step) => part[step], copy)[field] = value
+  return copy
+}
+
+test('what the rules make is readable', () => {
+  expect(isAssetRecord(record)).toBe(true)
+  expect(isSettings(settings())).toBe(true)
+})
+
+test.each([null, 'text', 7, [], {}, { format: 1, revision: 1 }])('%j is no record', (value) => {
+  expect([isAssetRecord(value), isSettings(value)]).toEqual([false, false])
+})
+
+test.each([
+  ['format', 2],
+  ['asset', null],
+  ['asset.holdings', 0.5],
+  ['asset.quoteCurrency', 'XYZ!'],
+  ['cycles', []],
+  ['cycles.0', null],
+  ['cycles.0.state', 'open'],
+  ['cycles.0.anchorPrice', '0'],
+  ['cycles.0.levels', []],
+  ['cycles.0.levels.0', null],
+  ['cycles.0.levels.0.price', 'abc'],
+  ['cycles.0.levels.0.price', '0.00'],
+  ['cycles.0.levels.0.flaggedBy', {}],
+  ['cycles.0.decisions.0.recordedAt', '2027-13-01T00:00:00.000Z'],
+  ['cycles.0.decisions.0.note', {}],
+  ['quote', undefined],
+  ['quote.price', '0'],
+])('a record whose %s is %j is unreadable', (path, value) => {
+  expect(isAssetRecord(changed(path, value))).toBe(false)
+})
