@@ -1,10 +1,8 @@
 import { createRouter, createWebHistory } from '@ionic/vue-router'
 import { closeTopSheet } from './components/sheets.js'
-import { afterPaint } from './components/afterPaint.js'
+import { afterPaint, afterScreenPaint } from './components/afterPaint.js'
 import { useSettings } from './stores/settings.js'
 import DashboardView from './views/DashboardView.vue'
-
-const PRELOAD_AFTER_MS = 500
 
 const lazyRoutes = [
   { path: '/asset/:symbol', component: () => import('./views/AssetDetailView.vue'), props: true },
@@ -48,7 +46,8 @@ export function createAppRouter(loaded) {
   return router
 }
 
-/** Fetches the other screens once the first has had time to paint, so that none opens late. */
-export function preloadViews() {
-  setTimeout(() => lazyRoutes.forEach(({ component }) => component()), PRELOAD_AFTER_MS)
+/** Fetches the other screens once the first is painted, so that none opens late. */
+export async function preloadViews() {
+  await afterScreenPaint()
+  await Promise.allSettled(lazyRoutes.map(({ component }) => component()))
 }

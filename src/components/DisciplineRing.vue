@@ -21,7 +21,7 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
       role="img"
       :aria-label="`${label}: ${score === null ? 'no score yet' : figure}`"
     >
-      <svg viewBox="0 0 40 40">
+      <svg aria-hidden="true" viewBox="0 0 40 40">
         <circle cx="20" cy="20" r="18" />
         <circle cx="20" cy="20" r="18" pathLength="100" :stroke-dasharray="`${score ?? 0} 100`" />
       </svg>

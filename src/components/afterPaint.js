@@ -4,3 +4,6 @@
  */
 export const afterPaint = () =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
+
+/** Ionic shows a new screen one frame after it is mounted. */
+export const afterScreenPaint = () => afterPaint().then(afterPaint)

@@ -21,7 +21,8 @@ export async function openSheet(component, props) {
   })
   open.push(close)
   modal.present()
-  const { data } = await modal.onWillDismiss()
+  // Ionic leaves the page hidden from screen readers if two stacked sheets close at once.
+  const { data } = await (open.length > 1 ? modal.onDidDismiss() : modal.onWillDismiss())
   open.splice(open.indexOf(close), 1)
   return data
 }

@@ -1,5 +1,5 @@
 import { computed, shallowRef, watch } from 'vue'
-import { afterPaint } from './afterPaint.js'
+import { afterScreenPaint } from './afterPaint.js'
 
 /**
  * A long list, drawn a screenful at a time so that its top shows at once.
@@ -12,9 +12,7 @@ export function useGradual(list, screenful) {
   watch(
     limit,
     async (drawn) => {
-      // Ionic shows a new screen one frame after it is mounted.
-      await afterPaint()
-      await afterPaint()
+      await afterScreenPaint()
       limit.value = drawn < list().length ? drawn + screenful : Infinity
     },
     { immediate: true },

@@ -27,6 +27,9 @@ const cards = useGradual(() => journal.records, 4)
 const failed = computed(() => [journal, settings].some(({ stored }) => stored.state === 'failed'))
 const empty = computed(() => journal.records.length + journal.damaged.length === 0)
 
+// The storage library never opens a database again once it has failed to.
+const retry = () => location.reload()
+
 /** @param {string} symbol */
 const remove = (symbol) =>
   openSheet(RemoveAssetSheet, {
@@ -56,9 +59,7 @@ const resetSettings = () =>
         <AppNotice v-if="failed" fault>
           <h3>Your journal could not be read</h3>
           <p>Nothing has been changed or deleted. Some of it may be missing here.</p>
-          <button type="button" class="link" @click="(settings.load(), journal.load())">
-            Retry
-          </button>
+          <button type="button" class="link" @click="retry">Retry</button>
         </AppNotice>
         <DisciplineRing v-else label="Discipline" v-bind="journal.tally" />
         <FeedBar

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import { test as base, expect } from '@playwright/test'
 import { settings } from './builders.js'
 import { byKey, readDatabase, writeDatabase } from './database.js'
@@ -92,6 +93,17 @@ export function drive(page) {
     async decide(...decision) {
       await app.fillDecision(...decision)
       await app.confirm('Save decision')
+    },
+
+    /** Saving the source starts a new session, which polls at once. */
+    async pollNow() {
+      await app.chip.click()
+      await app.confirm('Save source')
+    },
+
+    async download() {
+      const [file] = await Promise.all([page.waitForEvent('download'), app.tap('Export report')])
+      return readFileSync(await file.path(), 'utf8')
     },
 
     async remove(symbol) {

@@ -1,0 +1,153 @@
+import AxeBuilder from '@axe-core/playwright'
+import { expect, test } from '../support/app.js'
+import { armed, arming, buy, choice, decided, renewed } from '../support/builders.js'
+import { IPHONE_AGENT } from '../support/phone.js'
+
+const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
+
+function pepe(count) {
+  const more = { amount: '1200000000', note: 'A note' }
+  const levels = Array.from({ length: count }, (_, i) => buy(`0.00000${8951 - i * 37}`, more))
+  const first = armed(levels, { symbol: 'PEPE', holdings: '1200000000', anchor: '0.000009' })
+  const choices = levels.map((_, i) => choice(i % 2 ? 'missed' : 'followed', more))
+  return arming(renewed(decided(first, choices)))
+}
+
+/** Visits every screen and sheet, and calls `check` on each. */
+async function tour(app, levels, check) {
+  const { page } = app
+  const visit = async (name, action) => {
+    await action()
+    // Long lists are drawn over several frames.
+    await page.waitForTimeout(600)
+    await test.step(name, check)
+  }
+  const sheet = async (name, open, close = 'Close') => {
+    await visit(name, open)
+    await app.confirm(close)
+  }
+  app.standIn.prices.PEPE = '0.00000891234'
+
+  await visit('Introduction', () => page.goto('/'))
+  for (const slide of [2, 3, 4]) await visit(`Slide ${slide}`, () => app.tap('Next'))
+  await visit('Empty Dashboard', () => app.tap('Get started'))
+  await visit('Dashboard', () => app.launch([pepe(levels)], { raw: { 'asset-ETH': 'corrupt' } }))
+  await sheet('Price feed', () => app.chip.click())
+  await visit('Asset Detail', () => app.open('PEPE'))
+  await sheet(
+    'Record Decision',
+    () => app.fillDecision('$0.000008951', 'Followed', { Amount: '1200000000' }),
+    'Save decision',
+  )
+  await sheet('Holdings prompt', () => {}, 'Update holdings')
+  await sheet('Remove asset', () => app.tap('Remove asset'))
+  await visit('History', () => app.tap('History'))
+  await app.back('PEPE')
+  await visit('Locked plan', () => app.tap('View plan'))
+  await app.back('PEPE')
+  await sheet('New Cycle', () => app.tap('New cycle'), 'Start new cycle')
+  await app.field('Price', app.level(1)).fill('85,000')
+  await visit('Plan Editor', () => app.tap('Arm'))
+  await app.tap('85 USD')
+  await sheet('Arm', () => app.tap('Arm'))
+  await sheet('Discard', () => app.tap('Back'), 'Discard')
+  await app.at('PEPE')
+  await app.back('Journal')
+  await visit('Add Asset', () => app.tap('Add asset'))
+  await visit('Picked asset', () => page.getByRole('button', { name: /^FET / }).click())
+  await app.back('Journal')
+  await visit('Export', () => app.tap('Export'))
+  await app.back('Journal')
+  await app.tap('Help')
+  await visit('Help', () => page.getByText('Feed status').click())
+}
+
+/** Runs in the page. Lists what is cut off, too small to tap, covered, or under the footer. */
+function layoutFaults() {
+  const faults = []
+  const top =
+    [...document.querySelectorAll('ion-modal')].at(-1) ??
+    document.querySelector('ion-router-outlet > .ion-page:not(.ion-page-hidden)')
+  const footer = document.querySelector('.disclaimer').getBoundingClientRect()
+  if (footer.height === 0 || footer.bottom > innerHeight + 1) faults.push('the footer is not shown')
+
+  for (const element of top.querySelectorAll('*')) {
+    if (!element.checkVisibility() || element.closest('[aria-hidden=true], option')) continue
+    const name = `${element.localName} "${element.textContent.trim().slice(0, 30)}"`
+    const { left, right } = element.getBoundingClientRect()
+    if (left < -1 || right > innerWidth + 1) faults.push(`${name} sticks out`)
+    if (element.matches('input') && element.scrollWidth > element.clientWidth + 1) {
+      faults.push(`"${element.value}" is cut off`)
+    }
+    if (element.matches('.fitted:not(input)')) {
+      const range = document.createRange()
+      range.selectNodeContents(element)
+      if (range.getClientRects().length > 1) faults.push(`${name} is split over lines`)
+    }
+    if (!element.matches('a, button, ion-button, input, select, textarea, summary')) continue
+
+    element.scrollIntoView({ block: 'center' })
+    const box = element.getBoundingClientRect()
+    if (Math.min(box.width, box.height) < 43.9) faults.push(`${name} is under 44 px`)
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2]
+    const isHit = element.disabled || element.contains(document.elementFromPoint(x, y))
+    if (!isHit || y > footer.top) faults.push(`${name} cannot be reached`)
+  }
+  return faults
+}
+
+for (const [mode, device] of Object.entries({ md: {}, ios: { userAgent: IPHONE_AGENT } })) {
+  test.describe(`in ${mode} mode`, () => {
+    test.use(device)
+    test.slow()
+
+    for (const colorScheme of ['light', 'dark']) {
+      test(`axe finds no violation in ${colorScheme}`, async ({ app, page }) => {
+        await page.emulateMedia({ colorScheme })
+        await tour(app, 3, async () => {
+          const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze()
+          const found = violations.flatMap(({ id, nodes }) => nodes.map((n) => `${id}: ${n.html}`))
+          expect.soft([...found, ...(await page.evaluate(layoutFaults))]).toEqual([])
+        })
+        await expect(page.locator('html')).toHaveAttribute('mode', mode)
+      })
+    }
+
+    test('every screen holds at 320 px with 200% text', async ({ app, page }) => {
+      await page.setViewportSize({ width: 320, height: 568 })
+      const cdp = await page.context().newCDPSession(page)
+      await cdp.send('Page.setFontSizes', { fontSizes: { standard: 32 } })
+      await tour(app, 20, async () => expect.soft(await page.evaluate(layoutFaults)).toEqual([]))
+      await expect(page.locator('html')).toHaveCSS('font-size', '32px')
+    })
+  })
+}
+
+for (const [reducedMotion, moves] of [
+  ['reduce', false],
+  ['no-preference', true],
+]) {
+  test(`with motion set to ${reducedMotion}, screens ${moves ? 'move' : 'stay still'}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion })
+    await page.addInitScript(() => {
+      const { animate } = Element.prototype
+      window.moved = false
+      Element.prototype.animate = function (frames, timing) {
+        window.moved ||= timing.duration > 0
+        return animate.call(this, frames, timing)
+      }
+    })
+    await app.launch([pepe(2)])
+    await app.open('PEPE')
+    await app.decide('$0.000008951', 'Followed', { Amount: '1' })
+    await app.confirm('Update holdings')
+    await app.tap('New cycle')
+    await app.confirm('Start new cycle')
+    await app.arm('PEPE')
+    await app.back('Journal')
+    expect(await page.evaluate(() => window.moved)).toBe(moves)
+  })
+}

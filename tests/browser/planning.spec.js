@@ -1,0 +1,175 @@
+import { expect, test } from '../support/app.js'
+import { armed, buy, draft, sell } from '../support/builders.js'
+
+const EDITOR = { path: '/asset/BTC/plan' }
+const savedLevels = async (app) => (await app.record()).cycles.at(-1).levels
+
+test('a duplicate asset is refused, and the last currency is the next default', async ({ app }) => {
+  await app.launch()
+  await app.addAsset('ETH', { holdings: '1200000000.12345678', currency: 'EUR' })
+  await app.back('Journal')
+  await expect(app.card('ETH')).toContainText('€3,000.00')
+  expect((await app.record('ETH')).asset.holdings).toBe('1200000000.12345678')
+
+  await app.tap('Add asset')
+  await app.page.getByRole('button', { name: /^ETH / }).click()
+  await expect(app.page.getByRole('alert')).toHaveText('ETH is already in your journal.')
+  await expect(app.button('Save asset')).toBeDisabled()
+  await app.tap('Change')
+  await app.page.getByRole('button', { name: /^SOL / }).click()
+  await expect(app.page.getByLabel('Quote currency')).toHaveValue('EUR')
+})
+
+test('a refusal stands beside its field and keeps what was typed', async ({ app }) => {
+  await app.launch([draft()], EDITOR)
+  await app.addLevel('Buy', '12abc', { amount: '0.123456789', note: 'x'.repeat(2001) })
+  await app.addLevel('Buy', '')
+  await app.tap('Save plan')
+  const [price, amount, note] = ['Price', 'Amount', 'Note'].map((n) => app.field(n, app.level(1)))
+  await expect(price).toBeFocused()
+  await expect(price).toHaveValue('12abc')
+  await expect(price).toHaveAccessibleDescription(/“abc” is not part of a number/)
+  await expect(amount).toHaveAccessibleDescription(/8 decimals/)
+  await expect(note).toHaveAccessibleDescription(/2,000 characters/)
+  await expect(note).toHaveValue('x'.repeat(2001))
+  await expect(app.field('Price', app.level(2))).toHaveAccessibleDescription('Enter a number.')
+  expect(await savedLevels(app)).toEqual([])
+})
+
+test('an ambiguous number is saved only once a reading is tapped', async ({ app }) => {
+  await app.launch([draft()], EDITOR)
+  await app.addLevel('Buy', '85,000')
+  await app.tap('Save plan')
+  await expect(app.button('85 USD')).toBeVisible()
+  expect(await savedLevels(app)).toEqual([])
+  await app.tap('85000 USD')
+  await app.tap('Save plan')
+  await app.at('BTC')
+  expect(await savedLevels(app)).toMatchObject([{ price: '85000' }])
+})
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-DE' })
+
+  test('numbers show, prefill and parse in its way', async ({ app }) => {
+    await app.launch([draft([buy('2.125'), buy('0.00000089')], { quoteCurrency: 'EUR' })], EDITOR)
+    await expect(app.field('Price', app.level(1))).toHaveValue('2,125')
+    await app.addLevel('Buy', '3.450,50 €', { amount: '0,5' })
+    await app.tap('Save plan')
+    await expect(app.screen.getByRole('listitem')).toContainText([
+      '51.000,00 €',
+      '3.450,50 €',
+      '2,125 €',
+      '0,00000089 €',
+    ])
+    expect((await savedLevels(app)).map(({ price }) => price).join()).toBe(
+      '2.125,0.00000089,3450.5',
+    )
+  })
+})
+
+test('a sell with no holdings needs a confirmed warning', async ({ app }) => {
+  await app.launch([draft()], EDITOR)
+  await app.addLevel('Sell', '60000')
+  await app.tap('Save plan')
+  await app.confirm('Keep editing')
+  expect(await savedLevels(app)).toEqual([])
+  await app.tap('Save plan')
+  await app.confirm('Continue')
+  await expect(app.rung('$60,000')).toContainText('Sell at or above')
+})
+
+test('Arm marks a reached level, and saves the screen in the same write', async ({ app }) => {
+  await app.launch([draft([buy('45000')], { holdings: '1', anchor: '1' })], EDITOR)
+  await expect(app.screen).toContainText('$51,000.00')
+  await app.addLevel('Sell', '40000')
+  await app.tap('Arm')
+  await expect(app.sheet.getByRole('listitem')).toHaveText([
+    /^Buy at or below \$45,000\s*11.8% below$/,
+    /^Sell at or above \$40,000\s*21.6% below\s*Already reached/,
+  ])
+  await app.confirm('Arm plan')
+  await expect(app.rung('$40,000')).toContainText('Needs attention')
+  expect(await app.record()).toMatchObject({ revision: 2, cycles: [{ anchorPrice: '51000' }] })
+})
+
+test('a plan takes 20 levels', async ({ app }) => {
+  await app.launch([draft(Array.from({ length: 19 }, (_, index) => buy(`${index + 1}`)))], EDITOR)
+  await app.tap('Add level')
+  await expect(app.level(20)).toBeInViewport()
+  await expect(app.button('Add level')).toBeDisabled()
+  await expect(app.screen).toContainText('A plan holds 20 levels.')
+})
+
+test('leaving unsaved edits asks first, by either Back', async ({ app, page }) => {
+  await app.launch([draft([buy('1')])])
+  await app.open('BTC')
+  await app.tap('Edit plan')
+  await app.field('Price').fill('2')
+  await app.tap('Back')
+  await app.confirm('Keep editing')
+  await expect(page).toHaveURL(/plan$/)
+  await expect(app.field('Price')).toHaveValue('2')
+  await page.evaluate(() => history.back())
+  await app.confirm('Discard')
+  await app.at('BTC')
+  await app.tap('Edit plan')
+  await expect(app.field('Price')).toHaveValue('1')
+  await app.back('BTC')
+  await app.back('Journal')
+})
+
+test('a double tap acts once', async ({ app, page }) => {
+  await app.launch([draft([buy('1'), buy('2'), buy('3')])], EDITOR)
+  await app.button('Remove level', app.level(1)).dblclick()
+  await expect(page.getByRole('group')).toHaveCount(2)
+  await app.button('Arm').dblclick({ delay: 60 })
+  await expect(app.button('Arm plan')).toBeVisible()
+  expect((await app.record()).cycles[0].state).toBe('draft')
+  await app.button('Arm plan').dblclick()
+  await app.at('BTC')
+  await app.button('New cycle').dblclick()
+  await app.button('Start new cycle').dblclick()
+  await app.at('BTC plan')
+  expect((await app.record()).cycles).toHaveLength(2)
+})
+
+test('the ladder runs from the highest level, with the price in its place', async ({ app }) => {
+  await app.launch([draft([buy('9000'), sell('100000'), buy('50000')])], { path: '/asset/BTC' })
+  await expect(app.screen.getByRole('listitem')).toContainText([
+    '$100,000',
+    'Current price',
+    '$50,000',
+    '$9,000',
+  ])
+  await expect(app.button('Record decision')).toHaveCount(0)
+})
+
+test('with no price, planning still works and levels are copied with a notice', async ({ app }) => {
+  app.standIn.prices = {}
+  await app.launch([armed([buy('50000')], { anchor: '52000' })])
+  await expect(app.card('BTC')).toContainText('Prices unavailable for this asset')
+  await expect(app.chip).toHaveText('No prices')
+  await app.open('BTC')
+  await app.decide('$50,000', 'Missed')
+  await expect(app.screen.getByRole('img')).toHaveText('0%')
+  await app.tap('New cycle')
+  await expect(app.sheet).toContainText('copied unchanged, because there is no fresh price.')
+  await app.confirm('Start new cycle')
+  await expect(app.field('Price')).toHaveValue('50000')
+})
+
+test('a new cycle saves what was previewed, though the price moves', async ({ app, clock }) => {
+  await app.launch([armed([buy('45000')], { anchor: '50000' })], { path: '/asset/BTC' })
+  await expect(app.chip).toHaveText('Live')
+  await app.tap('New cycle')
+  await expect(app.sheet).toContainText('$45,900')
+  app.standIn.prices.BTC = '60000'
+  await clock.pass(60)
+  await expect(app.screen).toContainText('$60,000.00')
+  await app.confirm('Start new cycle')
+  expect((await app.record()).cycles[1]).toMatchObject({
+    anchorPrice: '51000',
+    levels: [{ price: '45900' }],
+  })
+})
