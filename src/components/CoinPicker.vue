@@ -2,6 +2,7 @@
 import { computed, shallowRef } from 'vue'
 import { searchCoins } from '../helpers/coins.js'
 import FormField from './FormField.vue'
+import { typedText } from './typedText.js'
 
 defineProps({ isAdded: { type: Function, required: true } })
 defineEmits(['pick'])
@@ -14,13 +15,14 @@ const coins = computed(() => searchCoins(search.value))
   <div class="stack">
     <FormField v-slot="{ control }" label="Search assets">
       <input
-        v-model="search"
+        :value="search"
         v-bind="control"
         type="search"
         placeholder="Name or symbol"
         autocomplete="off"
         autocorrect="off"
         spellcheck="false"
+        @input="search = typedText($event)"
         @keydown.enter="coins.length > 0 && search && $emit('pick', coins[0])"
       />
     </FormField>

@@ -3,6 +3,7 @@ import { computed } from 'vue'
 import { numberEntry, typedNumber } from '../helpers/entry.js'
 import { formatEditable } from '../helpers/format.js'
 import FormField from './FormField.vue'
+import { typedText } from './typedText.js'
 
 /** @import { PropType } from 'vue' */
 
@@ -28,11 +29,6 @@ const error = computed(
   () => entry.value.error ?? (props.required && !entry.value.value ? 'Enter a number.' : ''),
 )
 
-const text = computed({
-  get: () => entry.value.text,
-  set: (typed) => (entry.value = typedNumber(typed, props.kind, props.unit)),
-})
-
 /** @param {string} reading */
 function choose(reading) {
   entry.value = numberEntry(reading)
@@ -41,11 +37,16 @@ function choose(reading) {
 </script>
 
 <template>
-  <FormField :label="`${label} (${unit})`" :hint :error :style="{ '--length': text.length || 1 }">
+  <FormField
+    :label="`${label} (${unit})`"
+    :hint
+    :error
+    :style="{ '--length': entry.text.length || 1 }"
+  >
     <template #default="{ control }">
       <!-- A number input would turn a typed "0,5" into "05". -->
       <input
-        v-model="text"
+        :value="entry.text"
         v-bind="control"
         type="text"
         inputmode="decimal"
@@ -54,6 +55,7 @@ function choose(reading) {
         :aria-required="required"
         :readonly
         class="fitted"
+        @input="entry = typedNumber(typedText($event), kind, unit)"
         @change="emit('settle')"
       />
     </template>

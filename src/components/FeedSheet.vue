@@ -22,19 +22,26 @@ const props = defineProps({
 const NAMES = Object.fromEntries(Object.entries(SOURCES).map(([id, { name }]) => [id, name]))
 
 const id = shallowRef(props.settings.source)
-const keys = reactive({ ...props.settings.keys })
+/** @type {Partial<Settings['keys']>} */
+const typedKeys = reactive({})
 const source = computed(() => SOURCES[id.value])
-const dirty = computed(() => JSON.stringify(keys) !== JSON.stringify(props.settings.keys))
+const key = computed({
+  get: () => typedKeys[id.value] ?? props.settings.keys[id.value],
+  set: (typed) => (typedKeys[id.value] = typed),
+})
 
 const keyError = computed(() => {
-  const key = keys[id.value]
-  if (!key) return source.value.needsKey ? `${source.value.name} needs a key.` : ''
-  return /^[!-~]{1,200}$/.test(key) ? '' : 'A key is one word of up to 200 plain characters.'
+  if (!key.value) return source.value.needsKey ? `${source.value.name} needs a key.` : ''
+  return /^[!-~]{1,200}$/.test(key.value) ? '' : 'A key is one word of up to 200 plain characters.'
 })
 </script>
 
 <template>
-  <AppSheet action="Save source" :submit="() => save(id, { ...keys })" :dirty>
+  <AppSheet
+    action="Save source"
+    :submit="() => save(id, { ...typedKeys })"
+    :dirty="Object.keys(typedKeys).length > 0"
+  >
     <AppNotice>
       <h3>{{ FEED_LABELS[state().status].word }}</h3>
       <p>{{ state().reason }}</p>
@@ -51,7 +58,7 @@ const keyError = computed(() => {
         :error="keyError"
       >
         <input
-          v-model.trim="keys[id]"
+          v-model.trim="key"
           v-bind="control"
           :placeholder="source.needsKey ? '' : 'Optional'"
           autocomplete="off"

@@ -1,23 +1,24 @@
 <script setup>
-import { computed } from 'vue'
 import { noteEntry } from '../helpers/entry.js'
 import FormField from './FormField.vue'
+import { typedText } from './typedText.js'
 
 const entry = defineModel({
   type: /** @type {import('vue').PropType<import('../helpers/entry.js').Entry>} */ (Object),
   required: true,
 })
 defineProps({ readonly: Boolean })
-
-const text = computed({
-  get: () => entry.value.text,
-  set: (typed) => (entry.value = noteEntry(typed)),
-})
 </script>
 
 <template>
   <FormField v-slot="{ control }" label="Note" :error="entry.error">
-    <textarea v-model="text" v-bind="control" :placeholder="readonly ? '' : 'Optional'" :readonly />
+    <textarea
+      :value="entry.text"
+      v-bind="control"
+      :placeholder="readonly ? '' : 'Optional'"
+      :readonly
+      @input="entry = noteEntry(typedText($event))"
+    />
   </FormField>
 </template>
 

@@ -105,7 +105,7 @@ const armPlan = () =>
         @edit="edit(row.key, $event)"
         @remove="remove(row.key)"
       />
-      <template v-if="!locked">
+      <template v-if="!locked && shown.length === rows.length">
         <IonButton fill="outline" :disabled="rows.length >= MAX_LEVELS" @click="addLevel">
           <AppIcon :icon="addIcon" /> Add level
         </IonButton>

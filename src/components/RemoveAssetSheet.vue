@@ -2,6 +2,7 @@
 import { shallowRef } from 'vue'
 import AppSheet from './AppSheet.vue'
 import FormField from './FormField.vue'
+import { typedText } from './typedText.js'
 
 defineProps({ symbol: { type: String, required: true } })
 
@@ -18,12 +19,13 @@ const typed = shallowRef('')
   >
     <FormField v-slot="{ control }" label="Symbol" :hint="`Type ${symbol} to confirm.`">
       <input
-        v-model="typed"
+        :value="typed"
         v-bind="control"
         autocomplete="off"
         autocapitalize="characters"
         autocorrect="off"
         spellcheck="false"
+        @input="typed = typedText($event)"
       />
     </FormField>
   </AppSheet>

@@ -20,7 +20,11 @@ import { isNewerFormat } from './schema.js'
  * @returns {Promise<Slot<T> | null>}
  */
 export async function readSlot(key, isReadable, copyRevision = 0) {
-  const stored = await database.get(key)
+  const stored = await database.get(key).catch((error) => {
+    // The browser's word for a value that is lost for good, which no retry will read.
+    if (error?.name === 'NotReadableError') return error
+    throw error
+  })
   const record = isReadable(stored) ? stored : null
   if (record && record.revision >= copyRevision) return { record }
   if (isNewerFormat(stored)) return { damage: { newer: true, hasCopy: false } }

@@ -20,6 +20,14 @@ test('a duplicate asset is refused, and the last currency is the next default', 
   await expect(app.page.getByLabel('Quote currency')).toHaveValue('EUR')
 })
 
+test('the search follows an Android keyboard’s unfinished word', async ({ app, page }) => {
+  await app.launch([], { path: '/add' })
+  await page.getByRole('searchbox').focus()
+  const cdp = await page.context().newCDPSession(page)
+  await cdp.send('Input.imeSetComposition', { text: 'sola', selectionStart: 4, selectionEnd: 4 })
+  await expect(app.screen.getByRole('listitem')).toHaveText(['SOL Solana'])
+})
+
 test('a refusal stands beside its field and keeps what was typed', async ({ app }) => {
   await app.launch([draft()], EDITOR)
   await app.addLevel('Buy', '12abc', { amount: '0.123456789', note: 'x'.repeat(2001) })

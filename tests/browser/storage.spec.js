@@ -69,6 +69,12 @@ for (const [fault, owner, method] of [
   })
 }
 
+test('a record that the browser has lost for good is named', async ({ app, page }) => {
+  await breakMethod(page, 'IDBObjectStore', 'get', 'NotReadableError', true)
+  await app.launch([draft()])
+  await expect(page.getByText('BTC cannot be opened')).toBeVisible()
+})
+
 test('a corrupt record and a newer one are named and left alone', async ({ app, page }) => {
   const raw = {
     'asset-ETH': { ...draft([], { symbol: 'ETH' }), cycles: 'lost' },
