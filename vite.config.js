@@ -37,6 +37,7 @@ export default defineConfig({
     // The native projects declare the same minimums.
     target: ['chrome111', 'safari16.4', 'ios16.4', 'firefox116'],
     cssCodeSplit: false,
+    license: { fileName: 'licenses.md' },
     rolldownOptions: {
       // Ionic does not say that its components are free of side effects, so all would ship.
       treeshake: { moduleSideEffects: [{ test: WEB_COMPONENTS, sideEffects: false }] },

@@ -1,7 +1,7 @@
 <script setup>
 import { IonApp, IonRouterOutlet, isPlatform, useBackButton, useIonRouter } from '@ionic/vue'
 import { usePreferredDark } from '@vueuse/core'
-import { watch } from 'vue'
+import { computed, watch } from 'vue'
 import { useRoute } from 'vue-router'
 import AttentionLog from './components/AttentionLog.vue'
 import CopyWarning from './components/CopyWarning.vue'
@@ -17,6 +17,10 @@ const journal = useJournal()
 const settings = useSettings()
 const route = useRoute()
 const ionRouter = useIonRouter()
+
+const uncopied = computed(() =>
+  [journal.stored.uncopied, settings.stored.uncopied].find((keys) => keys.length > 0),
+)
 
 // The feed runs on every screen.
 useFeed()
@@ -35,11 +39,7 @@ useBackButton(1, (goBack) => (route.path !== '/' && ionRouter.canGoBack() ? goBa
     <IonRouterOutlet :swipe-gesture="isPlatform('ios') && !hasUnsavedEdits" />
   </IonApp>
   <footer>
-    <CopyWarning
-      :uncopied="
-        journal.stored.uncopied.length ? journal.stored.uncopied : settings.stored.uncopied
-      "
-    />
+    <CopyWarning :uncopied="uncopied" />
     <AttentionLog :records="journal.records" />
     <p class="disclaimer">Context only — not a prediction</p>
   </footer>

@@ -85,7 +85,11 @@ h2,
 
 /* A long figure shrinks to stay on one line. */
 .fitted {
-  font-size: clamp(11px, (100vw - var(--margins, 76px)) / var(--length) / 0.56, var(--size));
+  font-size: clamp(
+    11px,
+    (100vw - var(--margins, 76px)) / var(--length) / var(--digit, 0.56),
+    var(--size)
+  );
 }
 
 h2 {

@@ -21,7 +21,7 @@ const goBack = () => (router.canGoBack() ? router.back() : router.replace(props.
           <AppIcon :icon="isPlatform('ios') ? chevronBack : arrowBack" />
         </button>
         <h1>{{ title }}</h1>
-        <slot name="tools" />
+        <div v-if="$slots.tools" class="tools"><slot name="tools" /></div>
       </div>
     </IonHeader>
     <slot />
@@ -48,6 +48,11 @@ h1 {
   padding-block: 4px;
   font-size: 1.375em;
   line-height: 1.1;
+}
+
+.tools {
+  display: flex;
+  gap: 16px;
 }
 
 .back {

@@ -4,14 +4,14 @@ import AppNotice from './AppNotice.vue'
 
 defineProps({
   /** The records whose second copy could not be written. A new list means a new failure. */
-  uncopied: { type: Array, required: true },
+  uncopied: { type: Array, default: undefined },
 })
 
 const dismissed = shallowRef()
 </script>
 
 <template>
-  <AppNotice v-if="uncopied.length > 0 && uncopied !== dismissed" fault>
+  <AppNotice v-if="uncopied && uncopied !== dismissed" fault>
     <p>Saved, but the second copy could not be written. Check this phone’s free space.</p>
     <button type="button" class="link" @click="dismissed = uncopied">Dismiss</button>
   </AppNotice>

@@ -73,6 +73,8 @@ function choose(reading) {
 input {
   --size: 1rem;
   --margins: 100px;
+  /* In em, for the widest system font. */
+  --digit: 0.64;
 }
 
 .readings {

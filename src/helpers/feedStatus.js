@@ -19,7 +19,7 @@ const REASONS = {
   rateLimit: 'The source’s rate limit was reached.',
   dailyLimit: 'This key’s daily limit is used up. CoinGecko works with no key.',
   failure: 'The source gave no usable answer. It may be down, or limiting requests.',
-  storage: 'Not saved: this device did not store the last prices, so no level was flagged.',
+  storage: 'Not saved: this device failed to store a price, so a reached level may not be flagged.',
 }
 
 /**

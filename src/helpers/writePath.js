@@ -87,25 +87,23 @@ export function createWritePath(prefix, isReadable, publish) {
    */
   const write = (key, rule) =>
     locked(async () => {
-      let slot = await readSlot(key, isReadable)
+      const slot = await readSlot(key, isReadable)
+      // What another tab did shows even if the rule now refuses.
+      if (slot?.record?.revision !== stored.slots[key]?.record?.revision) show(key, slot)
+      if (slot?.damage) throw new Refusal('The saved record cannot be read, so it is left as is.')
+
       const before = slot?.record ?? null
-      try {
-        if (slot?.damage) throw new Refusal('The saved record cannot be read, so it is left as is.')
-        const after = rule(before)
-        if (!after || after === before) return
-        const isChange = !before || isMoreThanPrice(before, after)
-        const record = { ...after, revision: after.revision + Number(isChange) }
-        if (isChange && !isReadable(record))
-          throw new Refusal('It holds a value that is not valid.')
-        await database.set(key, record)
-        slot = { record }
-        if (!isChange) return
-      } finally {
-        // After a refusal too, since another tab may be its cause.
-        show(key, slot)
-      }
+      const after = rule(before)
+      if (!after || after === before) return
+      const isChange = !before || isMoreThanPrice(before, after)
+      const record = { ...after, revision: after.revision + Number(isChange) }
+      if (isChange && !isReadable(record)) throw new Refusal('One of its values is not valid.')
+
+      await database.set(key, record)
+      show(key, { record })
+      if (!isChange) return
       otherTabs.postMessage(key)
-      await copy(key, slot.record)
+      await copy(key, record)
     })
 
   /**
