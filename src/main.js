@@ -24,3 +24,5 @@ router.isReady().then(() => {
   deleteReports()
   preloadViews()
 })
+
+new Worker(new URL('./helpers/warmIntl.js', import.meta.url))
