@@ -16,6 +16,14 @@ const props = defineProps({
 })
 
 const quote = computed(() => props.price().quote)
+const marketPrice = computed(() => quote.value?.price)
+const rows = computed(() =>
+  highestFirst(props.levels).map((level) => ({
+    text: formatLevel(level, props.currency),
+    distance: marketPrice.value && formatDistance(level.price, marketPrice.value),
+    reached: marketPrice.value && isReached(level, marketPrice.value),
+  })),
+)
 </script>
 
 <template>
@@ -29,14 +37,10 @@ const quote = computed(() => props.price().quote)
     </p>
     <p v-else class="small">There is no price to measure these levels from.</p>
     <ul class="ruled">
-      <li v-for="(level, index) in highestFirst(levels)" :key="index" class="row">
-        <span>{{ formatLevel(level, currency) }}</span>
-        <template v-if="quote">
-          <span class="small">{{ formatDistance(level.price, quote.price) }}</span>
-          <strong v-if="isReached(level, quote.price)">
-            Already reached: this price would flag it at once.
-          </strong>
-        </template>
+      <li v-for="({ text, distance, reached }, index) in rows" :key="index" class="row">
+        <span>{{ text }}</span>
+        <span class="small">{{ distance }}</span>
+        <strong v-if="reached">Already reached: this price would flag it at once.</strong>
       </li>
     </ul>
   </AppSheet>

@@ -16,7 +16,7 @@ defineProps({
     <StatusTag :status="cycle.state" />
   </div>
   <p v-if="cycle.score !== null">
-    <b>Score {{ cycle.score }}%</b> · {{ tallyDecisions(cycle.decisions).followed }} of
+    <b>Score {{ cycle.score }}%</b> · {{ tallyDecisions([cycle]).followed }} of
     {{ cycle.decisions.length }} followed
   </p>
   <p v-else-if="cycle.state === 'draft'" class="small">

@@ -83,6 +83,9 @@ const distance = computed(() => {
   display: flex;
   flex-direction: column;
   gap: 10px;
+  /* Levels out of view are not styled again each time a sheet or screen moves. */
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 15rem;
 }
 
 .head {

@@ -22,7 +22,7 @@ const sorted = computed(() => {
   return highestFirst(props.marketPrice ? [...all, { price: props.marketPrice }] : all)
 })
 
-const rungs = useGradual(() => sorted.value, 6)
+const rungs = useGradual(() => sorted.value, 4)
 
 /** @param {Level} level */
 const decisionOf = ({ id }) => props.cycle.decisions.find(({ levelId }) => levelId === id)

@@ -92,7 +92,7 @@ export function decide(cycle, levelId, choice, now) {
     status: choice.outcome,
   })
   if (levels.some(isUndecided)) return { ...cycle, levels, decisions }
-  const score = scoreOf(tallyDecisions(decisions))
+  const score = scoreOf(tallyDecisions([{ decisions }]))
   return { ...cycle, levels, decisions, state: 'completed', closedAt: recordedAt, score }
 }
 

@@ -1,19 +1,23 @@
-/** @import { Cycle, Decision } from './schema.js' */
+/** @import { Cycle } from './schema.js' */
 
 /** @typedef {{ followed: number, decided: number }} Tally */
 
-/** @type {(decisions: Decision[]) => Tally} */
-export const tallyDecisions = (decisions) => ({
-  followed: decisions.filter(({ outcome }) => outcome === 'followed').length,
-  decided: decisions.length,
-})
+/** @type {(cycles: Pick<Cycle, 'decisions'>[]) => Tally} */
+export function tallyDecisions(cycles) {
+  const tally = { followed: 0, decided: 0 }
+  for (const { decisions } of cycles) {
+    tally.decided += decisions.length
+    for (const { outcome } of decisions) if (outcome === 'followed') tally.followed++
+  }
+  return tally
+}
 
 /**
- * Pools the decisions of completed cycles. No other cycle earns credit.
- * @type {(cycles: Cycle[]) => Tally}
+ * What a ring pools: only a completed cycle earns credit.
+ * @param {Cycle[]} cycles
  */
 export const tallyCycles = (cycles) =>
-  tallyDecisions(cycles.flatMap((cycle) => (cycle.state === 'completed' ? cycle.decisions : [])))
+  tallyDecisions(cycles.filter(({ state }) => state === 'completed'))
 
 /**
  * Rounds half up. Multiplying first keeps 23 of 40 at exactly 57.5.
