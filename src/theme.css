@@ -21,6 +21,7 @@
   --accent-wash: #e6ebfb;
   --on-accent: #ffffff;
   --amber: #734500;
+  --amber-line: #d18a00;
   --amber-wash: #fdeec9;
   --fault: #a1213a;
   --serif: 'Source Serif', serif;
@@ -47,6 +48,7 @@
     --accent-wash: #222b4d;
     --on-accent: #10173a;
     --amber: #f6cd75;
+    --amber-line: #f6cd75;
     --amber-wash: #3a2c0c;
     --fault: #ffa9b5;
   }

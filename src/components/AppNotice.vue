@@ -34,4 +34,8 @@ defineProps({ fault: Boolean })
     color: var(--fault);
   }
 }
+
+.notice :deep(.link) {
+  margin-bottom: -10px;
+}
 </style>

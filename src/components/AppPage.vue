@@ -55,6 +55,10 @@ h1 {
   gap: 16px;
 }
 
+.tools :slotted(.link) {
+  justify-content: flex-end;
+}
+
 .back {
   margin-inline: -12px;
   color: var(--accent);

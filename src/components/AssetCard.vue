@@ -53,7 +53,7 @@ const summary = computed(() => {
 
 <style scoped>
 .flagged {
-  --margin-line: var(--amber);
+  --margin-line: var(--amber-line);
 }
 
 h3 .small {

@@ -23,7 +23,13 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
     >
       <svg aria-hidden="true" viewBox="0 0 40 40">
         <circle cx="20" cy="20" r="18" />
-        <circle cx="20" cy="20" r="18" pathLength="100" :stroke-dasharray="`${score ?? 0} 100`" />
+        <circle
+          cx="20"
+          cy="20"
+          r="18"
+          pathLength="100"
+          :stroke-dasharray="score === 100 ? 'none' : `${score ?? 0} 100`"
+        />
       </svg>
       {{ figure }}
     </div>
@@ -51,8 +57,8 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
   position: relative;
   display: grid;
   place-items: center;
-  width: 3.8em;
-  height: 3.8em;
+  width: 4em;
+  height: 4em;
   font-size: 1.25rem;
 }
 

@@ -74,8 +74,8 @@ li {
 }
 
 .attention::before {
-  border-color: var(--amber);
-  background: var(--amber);
+  border-color: var(--amber-line);
+  background: var(--amber-line);
 }
 
 ol {

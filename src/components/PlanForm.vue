@@ -52,7 +52,7 @@ const sellsAreMeant = async () =>
   rows.value.every(({ side }) => side === 'buy') ||
   confirm({
     title: 'Sell with no holdings?',
-    message: `This plan has a sell level, and your holdings are 0 ${asset.value.symbol}.`,
+    message: `This plan has a sell level, and you hold no ${asset.value.symbol}.`,
     action: 'Continue',
     cancel: 'Keep editing',
   })

@@ -49,7 +49,7 @@ defineProps({
 }
 
 .icon {
-  margin-top: 0.1em;
+  margin-top: 0.05em;
 }
 
 .armed,
