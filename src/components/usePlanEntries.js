@@ -43,12 +43,17 @@ export function usePlanEntries(cycle) {
     /** @param {(plan: Plan) => Promise<unknown>} write Resolves to something truthy once stored. */
     async store(write) {
       storing.value = true
+      const sent = rows.value
       let stored
       try {
-        stored = await write({ version, levels: rows.value.map(enteredLevel) })
+        stored = await write({ version, levels: sent.map(enteredLevel) })
       } finally {
-        if (stored) saved.value = asTyped(rows.value)
-        else storing.value = false
+        if (stored) {
+          saved.value = asTyped(sent)
+          version = planVersion(cycle())
+        }
+        // What was typed during the write is still unsaved, so the editor may stay open.
+        if (!stored || dirty.value) storing.value = false
       }
       return stored
     },

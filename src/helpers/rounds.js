@@ -8,7 +8,7 @@ import { pairKey } from './quote.js'
  * @param {object} feed
  * @param {() => Pair[]} feed.pairs Every pair that may be asked for, in order.
  * @param {() => { source: import('./sources.js').Source, key: string }} feed.provider
- * @param {(pairs: Pair[], answers: Answer[], signal: AbortSignal) => Promise<boolean>} feed.store
+ * @param {(pairs: Pair[], answers: Answer[]) => Promise<boolean>} feed.store
  * @param {(failure: Failure | null) => void} feed.onEnd
  */
 export function createRounds({ pairs, provider, store, onEnd }) {
@@ -39,7 +39,7 @@ export function createRounds({ pairs, provider, store, onEnd }) {
       } else {
         queue = queue.filter((key) => !batch.some((pair) => pairKey(pair) === key))
         answers.push(...reply.answers)
-        if (!(await store(batch, reply.answers, signal))) failure = 'storage'
+        if (!(await store(batch, reply.answers))) failure = 'storage'
         if (signal.aborted) return
       }
     }

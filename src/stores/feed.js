@@ -74,14 +74,14 @@ export const useFeed = defineStore('feed', () => {
     online.value = navigator.onLine
   }
 
-  /** @type {(asked: Pair[], answers: Answer[], signal: AbortSignal) => Promise<boolean>} */
-  async function store(asked, answers, signal) {
+  /** @type {(asked: Pair[], answers: Answer[]) => Promise<boolean>} */
+  async function store(asked, answers) {
     tick()
     session.value = withAnswers(session.value, asked, answers, now.value)
     let stored = true
     // One write at a time, so that a tap never waits behind a whole round.
     for (const quote of answers.filter((answer) => typeof answer === 'object')) {
-      await journal.applyQuote(quote, staleAfterSec.value, signal).catch((cause) => {
+      await journal.applyQuote(quote, staleAfterSec.value).catch((cause) => {
         // An unreadable record is reported by the journal, and is no fault of the feed.
         if (!(cause instanceof Refusal)) stored = false
       })

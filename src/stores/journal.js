@@ -106,10 +106,11 @@ export const useJournal = defineStore('journal', () => {
     startCycle: (asset, proposal) =>
       changeCurrent(asset, (cycle, now) => startCycle(cycle, proposal, now)),
 
-    /** @type {(quote: PriceQuote, staleAfterSec: number, session: AbortSignal) => Promise<unknown>} */
-    applyQuote: (quote, staleAfterSec, session) =>
-      path.write(PREFIX + quote.symbol, (record) =>
-        record && !session.aborted ? applyQuote(record, quote, Date.now(), staleAfterSec) : record,
+    /** @type {(quote: PriceQuote, staleAfterSec: number) => Promise<unknown>} */
+    applyQuote: (quote, staleAfterSec) =>
+      path.write(
+        PREFIX + quote.symbol,
+        (record) => record && applyQuote(record, quote, Date.now(), staleAfterSec),
       ),
   }
 })

@@ -212,6 +212,17 @@ describe.each(SOURCES)('with %s', (source) => {
     expect([feed.state.status, level(), requests.length]).toEqual(['warming', 'pending', 2])
   })
 
+  test('a reply that lands just before the app is left still flags its level', async () => {
+    standIn.prices.BTC = '49000'
+    standIn.mode = () => new Promise((resolve) => setTimeout(resolve, 1000, 'ok'))
+    const { device, level } = await start(source)
+    navigator.locks.request('busy', () => new Promise((resolve) => setTimeout(resolve, 3000)))
+    await pass(2)
+    device.setForeground(false)
+    await pass(2)
+    expect(level()).toBe('attention')
+  })
+
   test('a flag that cannot be stored is not shown, and the feed says so', async () => {
     const { feed, level, disk } = await start(source)
     await pass(2)

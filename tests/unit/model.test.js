@@ -70,7 +70,7 @@ function applyToJournal(journal, { action, symbol, levels, price, ...more }, pro
     add: () => journal.addAsset({ symbol, quoteCurrency: 'USD', holdings: '1' }),
     edit: () => journal.savePlan(record.asset, plan, market),
     arm: () => journal.armPlan(record.asset, plan, market),
-    quote: () => journal.applyQuote(sent, 300, new AbortController().signal),
+    quote: () => journal.applyQuote(sent, 300),
     decide: () =>
       journal.recordDecision(record.asset, cycle.levels[more.index]?.id, choice(more.outcome)),
     renew: () => journal.startCycle(record.asset, proposal),

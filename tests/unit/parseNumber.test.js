@@ -106,7 +106,7 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     const decimal = fc.stringMatching(/^[1-9]\d{0,14}(\.\d{0,17}[1-9])?$/)
     const property = fc.property(decimal, fc.constantFrom(...formats), (number, format) => {
       const text = format.format(number)
-      // The rulings settle "2,125" by the device, so another locale's grouping is not recoverable.
+      // The device's own mark settles "2,125", so another locale's grouping is not recoverable.
       fc.pre(!/^\d{4,6}$/.test(number) || !text.includes(decimalMark))
       const { value, readings = [value] } = read(text)
       expect(readings).toContain(number)
