@@ -10,7 +10,8 @@ import { createStandIn } from './standIn.js'
 const PORT = 4748
 
 const path = (relative) => fileURLToPath(new URL(relative, import.meta.url))
-const files = sirv(path('../dist'))
+// With no extensions to try, a route never resolves to the unmarked index.html.
+const files = sirv(path('../dist'), { extensions: [] })
 const pageScript = readFileSync(path('./demoPage.js'))
 const page = readFileSync(path('../dist/index.html'), 'utf8').replace(
   '<script',
@@ -44,8 +45,9 @@ createServer((request, response) => {
   const send = (type, body) => response.writeHead(200, { 'content-type': type }).end(body)
   movePrices()
   if (request.url === '/demo.js') return send('text/javascript', pageScript)
-  if (request.headers.accept?.includes('text/html')) return send('text/html; charset=utf-8', page)
-  standIn.handle(request, response, () => files(request, response))
+  const sendPage = () => send('text/html; charset=utf-8', page)
+  if (request.url.startsWith('/index.html')) return sendPage()
+  standIn.handle(request, response, () => files(request, response, sendPage))
 })
   .on('error', (error) => {
     console.error(`The demo cannot use port ${PORT}: ${error.message}`)
