@@ -1,6 +1,7 @@
 <script setup>
 import { computed, shallowRef } from 'vue'
 import { noteEntry, numberEntry } from '../helpers/entry.js'
+import { OUTCOME_LABELS } from '../helpers/format.js'
 import AppSheet from './AppSheet.vue'
 import ChoiceGroup from './ChoiceGroup.vue'
 import DecimalInput from './DecimalInput.vue'
@@ -9,8 +10,6 @@ import NoteInput from './NoteInput.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Asset, Level } from '../helpers/schema.js' */
-
-const OUTCOMES = { followed: 'Followed', missed: 'Missed' }
 
 const props = defineProps({
   asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
@@ -40,7 +39,7 @@ async function submit() {
   <AppSheet action="Save decision" :submit :disabled="!outcome" :dirty>
     <LevelRow :asset :level />
     <div class="stack tight">
-      <ChoiceGroup v-model="outcome" label="Outcome" :options="OUTCOMES" />
+      <ChoiceGroup v-model="outcome" label="Outcome" :options="OUTCOME_LABELS" />
       <p class="small">Choose what you did. A saved decision is final.</p>
     </div>
     <div class="pair">

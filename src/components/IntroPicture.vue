@@ -1,10 +1,11 @@
 <script setup>
+import { OUTCOME_LABELS } from '../helpers/format.js'
+import { createLevels } from '../helpers/level.js'
 import ChoiceGroup from './ChoiceGroup.vue'
 import DisciplineRing from './DisciplineRing.vue'
 import FeedChip from './FeedChip.vue'
 import LevelRow from './LevelRow.vue'
 import StatusTag from './StatusTag.vue'
-import { createLevels } from '../helpers/level.js'
 
 defineProps({ step: { type: String, required: true } })
 
@@ -38,11 +39,7 @@ const [sell, buy] = createLevels(
     </div>
     <div v-else-if="step === 'record'" class="stack">
       <LevelRow :asset :level="{ ...buy, status: 'followed' }" />
-      <ChoiceGroup
-        model-value="followed"
-        label="Outcome"
-        :options="{ followed: 'Followed', missed: 'Missed' }"
-      />
+      <ChoiceGroup model-value="followed" label="Outcome" :options="OUTCOME_LABELS" />
     </div>
     <DisciplineRing v-else label="Discipline" :followed="3" :decided="4" />
   </div>

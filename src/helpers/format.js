@@ -5,12 +5,13 @@ import { Decimal, roundPrice } from './decimal.js'
 /** @type {Record<Level['side'], string>} */
 export const SIDE_LABELS = { buy: 'Buy at or below', sell: 'Sell at or above' }
 
+export const OUTCOME_LABELS = { followed: 'Followed', missed: 'Missed' }
+
 /** @type {Record<Level['status'] | Cycle['state'], string>} */
 export const STATUS_LABELS = {
   pending: 'Pending',
   attention: 'Needs attention',
-  followed: 'Followed',
-  missed: 'Missed',
+  ...OUTCOME_LABELS,
   draft: 'Draft',
   armed: 'Armed',
   completed: 'Completed',

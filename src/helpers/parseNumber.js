@@ -31,12 +31,12 @@ export function parseNumber(typed, { kind, unit, decimalMark }) {
   const text = withoutUnit(normalize(typed), unit)
   const stray = strayCharacter(text, unit)
   if (stray) return refuse(stray)
-  if (!COULD_BE_GROUPED.test(text)) return readDigits(text, kind)
+  const reading = readDigits(text, kind)
+  if (!COULD_BE_GROUPED.test(text)) return reading
 
-  const asDecimal = readDigits(text, kind)
   // Nobody needs three zero decimals, so "85.000" may be a grouping on any device.
-  if (text.includes(normalize(decimalMark)) && !text.endsWith('000')) return asDecimal
-  const readings = [text.replace(/\D/, ''), /** @type {string} */ (asDecimal.value)]
+  if (text.includes(normalize(decimalMark)) && !text.endsWith('000')) return reading
+  const readings = [text.replace(/\D/, ''), /** @type {string} */ (reading.value)]
   return { ...refuse(`“${text}” can be read in two ways. Tap the one you mean.`), readings }
 }
 
@@ -88,9 +88,9 @@ function strayCharacter(text, unit) {
 function readDigits(text, kind) {
   // The last dot or comma is the decimal mark, unless the same mark came before it.
   const last = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','))
-  const hasDecimals = last >= 0 && text.indexOf(text[last]) === last
-  const before = hasDecimals ? text.slice(0, last) : text
-  const after = hasDecimals ? text.slice(last + 1) : ''
+  const hreadings = last >= 0 && text.indexOf(text[last]) === last
+  const before = hreadings ? text.slice(0, last) : text
+  const after = hreadings ? text.slice(last + 1) : ''
   if ((/\D/.test(before) && !GROUPED.test(before)) || !/^(\d{3} )*\d*$/.test(after)) {
     return refuse('The separators are out of place. Use one decimal mark, and groups of three.')
   }

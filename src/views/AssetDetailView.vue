@@ -16,8 +16,7 @@ import MenuRow from '../components/MenuRow.vue'
 import MissingAsset from '../components/MissingAsset.vue'
 import NewCycleSheet from '../components/NewCycleSheet.vue'
 import PriceLine from '../components/PriceLine.vue'
-import RemoveAssetSheet from '../components/RemoveAssetSheet.vue'
-import { openSheet } from '../components/sheets.js'
+import { confirmRemoval, openSheet } from '../components/sheets.js'
 import { useReturnTo } from '../components/useReturnTo.js'
 import { currentCycle } from '../helpers/asset.js'
 import { proposeCycle } from '../helpers/cycle.js'
@@ -78,10 +77,7 @@ async function newCycle(asset, cycle) {
 }
 
 async function remove() {
-  const { symbol } = props
-  const submit = () => journal.removeAsset(symbol)
-  const title = `Remove ${symbol}?`
-  if (await openSheet(RemoveAssetSheet, { title, symbol, submit })) returnTo('/')
+  if (await confirmRemoval(props.symbol, journal.removeAsset)) returnTo('/')
 }
 </script>
 

@@ -11,8 +11,7 @@ import AssetCard from '../components/AssetCard.vue'
 import DamagedRecord from '../components/DamagedRecord.vue'
 import DisciplineRing from '../components/DisciplineRing.vue'
 import FeedBar from '../components/FeedBar.vue'
-import RemoveAssetSheet from '../components/RemoveAssetSheet.vue'
-import { confirm, openSheet } from '../components/sheets.js'
+import { confirm, confirmRemoval } from '../components/sheets.js'
 import { useGradual } from '../components/useGradual.js'
 import { useFeed } from '../stores/feed.js'
 import { useJournal } from '../stores/journal.js'
@@ -29,14 +28,6 @@ const empty = computed(() => journal.records.length + journal.damaged.length ===
 
 // The storage library never opens a database again once it has failed to.
 const retry = () => location.reload()
-
-/** @param {string} symbol */
-const remove = (symbol) =>
-  openSheet(RemoveAssetSheet, {
-    title: `Remove ${symbol}?`,
-    symbol,
-    submit: () => journal.removeAsset(symbol),
-  })
 
 const resetSettings = () =>
   confirm({
@@ -83,7 +74,9 @@ const resetSettings = () =>
           v-bind="damage"
           :restore="() => journal.restoreAsset(symbol)"
         >
-          <button type="button" class="link" @click="remove(symbol)">Remove asset</button>
+          <button type="button" class="link" @click="confirmRemoval(symbol, journal.removeAsset)">
+            Remove asset
+          </button>
         </DamagedRecord>
         <AssetCard
           v-for="record in cards"

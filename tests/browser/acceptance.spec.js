@@ -7,8 +7,7 @@ import { armed, arming, buy, decided, draft, renewed, sell } from '../support/bu
 
 test('1. a fresh install adds an asset with no holdings', async ({ app, page }) => {
   await page.goto('/')
-  for (let slide = 1; slide < 4; slide++) await app.tap('Next')
-  await app.tap('Get started')
+  await app.finishIntro()
   await expect(page.getByText('No assets yet. Add one to build your first plan.')).toBeVisible()
   await expect(page.getByText('Complete a cycle to see adherence')).toBeVisible()
   await app.addAsset('BTC', { holdings: '0' })

@@ -189,8 +189,7 @@ test('a browser is asked for persistent storage once', async ({ app, page }) => 
   await page.addInitScript(() => (navigator.storage.persist = window.askToPersist))
   for (const path of ['/', '/introduction']) {
     await page.goto(path)
-    for (let slide = 1; slide < 4; slide++) await app.tap('Next')
-    await app.tap('Get started')
+    await app.finishIntro()
     await app.at('Journal')
   }
   expect(asked).toBe(1)

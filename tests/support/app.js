@@ -44,6 +44,11 @@ export function drive(page) {
       await expect(page.getByRole('heading', { level: 1 })).toBeVisible()
     },
 
+    async finishIntro() {
+      for (let slide = 1; slide < 4; slide++) await app.tap('Next')
+      await app.tap('Get started')
+    },
+
     async open(symbol) {
       await app.card(symbol).click()
       await app.at(symbol)
