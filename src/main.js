@@ -2,7 +2,7 @@ import { IonicVue } from '@ionic/vue'
 import { createPinia } from 'pinia'
 import { createApp } from 'vue'
 import App from './App.vue'
-import { deleteReports } from './helpers/sharing.js'
+import { deleteReports } from './helpers/edge/sharing.js'
 import { createAppRouter, preloadViews } from './router.js'
 import { useJournal } from './stores/journal.js'
 import { useSettings } from './stores/settings.js'
@@ -25,4 +25,4 @@ router.isReady().then(() => {
   preloadViews()
 })
 
-new Worker(new URL('./helpers/warmIntl.js', import.meta.url))
+new Worker(new URL('./helpers/edge/warmIntl.js', import.meta.url))

@@ -1,6 +1,6 @@
 import { createRouter, createWebHistory } from '@ionic/vue-router'
-import { afterPaint, afterScreenPaint } from './components/afterPaint.js'
-import { closeTopSheet } from './components/sheets.js'
+import { afterPaint, afterScreenPaint } from './components/ui/afterPaint.js'
+import { closeTopSheet } from './components/ui/sheets.js'
 import { useSettings } from './stores/settings.js'
 import DashboardView from './views/DashboardView.vue'
 

@@ -3,7 +3,7 @@ import { createServer } from 'node:http'
 import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
 import sirv from 'sirv'
-import { searchCoins } from '../src/helpers/coins.js'
+import { searchCoins } from '../src/helpers/market/coins.js'
 import { createStandIn } from './standIn.js'
 
 // Its own port gives the demo its own journal, so a made-up price never flags a real level.

@@ -1,4 +1,4 @@
-import { findCoin, searchCoins } from '../src/helpers/coins.js'
+import { findCoin, searchCoins } from '../src/helpers/market/coins.js'
 
 export const PROVIDERS = ['https://api.coingecko.com', 'https://www.alphavantage.co']
 

@@ -1,11 +1,11 @@
 import { useDocumentVisibility, useIntervalFn, useOnline, useTimeoutFn } from '@vueuse/core'
 import { defineStore } from 'pinia'
 import { computed, shallowRef, watch } from 'vue'
-import { currentCycle } from '../helpers/asset.js'
-import { onForegroundChange } from '../helpers/device.js'
-import { feedState, shownPrice } from '../helpers/feedStatus.js'
-import { Refusal } from '../helpers/refusal.js'
-import { createRounds } from '../helpers/rounds.js'
+import { currentCycle } from '../helpers/journal/asset.js'
+import { onForegroundChange } from '../helpers/edge/device.js'
+import { feedState, shownPrice } from '../helpers/market/feedStatus.js'
+import { Refusal } from '../helpers/journal/refusal.js'
+import { createRounds } from '../helpers/market/rounds.js'
 import {
   afterRound,
   backoffMs,
@@ -13,13 +13,13 @@ import {
   isSupported,
   NEW_SESSION,
   withAnswers,
-} from '../helpers/session.js'
-import { SOURCES } from '../helpers/sources.js'
+} from '../helpers/market/session.js'
+import { SOURCES } from '../helpers/edge/sources.js'
 import { useJournal } from './journal.js'
 import { useSettings } from './settings.js'
 
-/** @import { Answer, Pair } from '../helpers/quote.js' */
-/** @import { AssetRecord } from '../helpers/schema.js' */
+/** @import { Answer, Pair } from '../helpers/market/quote.js' */
+/** @import { AssetRecord } from '../helpers/journal/schema.js' */
 
 const POLL_MS = 60_000
 

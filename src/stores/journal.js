@@ -1,16 +1,16 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef } from 'vue'
-import { applyQuote, changeCycle, createRecord } from '../helpers/asset.js'
-import { arm, decide, judge, savePlan, startCycle } from '../helpers/cycle.js'
-import { Refusal } from '../helpers/refusal.js'
-import { isAssetRecord } from '../helpers/schema.js'
-import { tallyCycles } from '../helpers/score.js'
-import { deleteReports } from '../helpers/sharing.js'
-import { createWritePath, LOADING } from '../helpers/writePath.js'
+import { applyQuote, changeCycle, createRecord } from '../helpers/journal/asset.js'
+import { arm, decide, judge, savePlan, startCycle } from '../helpers/journal/cycle.js'
+import { Refusal } from '../helpers/journal/refusal.js'
+import { isAssetRecord } from '../helpers/journal/schema.js'
+import { tallyCycles } from '../helpers/journal/score.js'
+import { deleteReports } from '../helpers/edge/sharing.js'
+import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
 
-/** @import { Choice, Plan, Proposal } from '../helpers/cycle.js' */
-/** @import { Asset, AssetRecord, Cycle, PriceQuote } from '../helpers/schema.js' */
-/** @import { Stored } from '../helpers/writePath.js' */
+/** @import { Choice, Plan, Proposal } from '../helpers/journal/cycle.js' */
+/** @import { Asset, AssetRecord, Cycle, PriceQuote } from '../helpers/journal/schema.js' */
+/** @import { Stored } from '../helpers/edge/writePath.js' */
 
 /** @typedef {{ freshPrice: string | null, judgeBy: PriceQuote | null }} Market */
 

@@ -1,11 +1,11 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef } from 'vue'
-import { askToPersist } from '../helpers/device.js'
-import { FORMAT, isSettings } from '../helpers/schema.js'
-import { createWritePath, LOADING } from '../helpers/writePath.js'
+import { askToPersist } from '../helpers/edge/device.js'
+import { FORMAT, isSettings } from '../helpers/journal/schema.js'
+import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
 
-/** @import { Settings } from '../helpers/schema.js' */
-/** @import { Stored } from '../helpers/writePath.js' */
+/** @import { Settings } from '../helpers/journal/schema.js' */
+/** @import { Stored } from '../helpers/edge/writePath.js' */
 
 const KEY = 'settings'
 

@@ -1,18 +1,18 @@
 <script setup>
 import { IonButton, IonContent } from '@ionic/vue'
 import { reactive, shallowRef, useTemplateRef } from 'vue'
-import ActionBar from '../components/ActionBar.vue'
-import { afterPaint } from '../components/afterPaint.js'
-import AppNotice from '../components/AppNotice.vue'
-import AppPage from '../components/AppPage.vue'
-import ChoiceGroup from '../components/ChoiceGroup.vue'
-import FormField from '../components/FormField.vue'
-import { useAction } from '../components/useAction.js'
-import { Refusal } from '../helpers/refusal.js'
-import { reportRows } from '../helpers/report.js'
-import { reportText } from '../helpers/reportText.js'
-import { shareReport } from '../helpers/sharing.js'
-import { localDay } from '../helpers/time.js'
+import ActionBar from '../components/ui/ActionBar.vue'
+import { afterPaint } from '../components/ui/afterPaint.js'
+import AppNotice from '../components/ui/AppNotice.vue'
+import AppPage from '../components/ui/AppPage.vue'
+import ChoiceGroup from '../components/form/ChoiceGroup.vue'
+import FormField from '../components/form/FormField.vue'
+import { useAction } from '../components/composables/useAction.js'
+import { Refusal } from '../helpers/journal/refusal.js'
+import { reportRows } from '../helpers/report/report.js'
+import { reportText } from '../helpers/report/reportText.js'
+import { shareReport } from '../helpers/edge/sharing.js'
+import { localDay } from '../helpers/values/time.js'
 import { useJournal } from '../stores/journal.js'
 
 const FORMATS = { csv: 'CSV', txt: 'Plain text' }
@@ -21,7 +21,7 @@ const journal = useJournal()
 const form = useTemplateRef('form')
 const { error, run } = useAction('Not exported')
 // Only this screen needs the CSV library.
-const csv = import('../helpers/reportCsv.js')
+const csv = import('../helpers/report/reportCsv.js')
 
 const symbol = shallowRef('')
 const range = reactive({ from: '', to: '' })

@@ -2,14 +2,14 @@
 import { IonContent } from '@ionic/vue'
 import { playOutline, shareSocialOutline, storefrontOutline } from 'ionicons/icons'
 import { shallowRef } from 'vue'
-import ActionBar from '../components/ActionBar.vue'
-import AppPage from '../components/AppPage.vue'
-import HelpTopic from '../components/HelpTopic.vue'
-import MenuRow from '../components/MenuRow.vue'
-import { useAction } from '../components/useAction.js'
-import { useReturnTo } from '../components/useReturnTo.js'
-import { HELP_TOPICS } from '../helpers/helpTopics.js'
-import { shareApp, storeUrl } from '../helpers/sharing.js'
+import ActionBar from '../components/ui/ActionBar.vue'
+import AppPage from '../components/ui/AppPage.vue'
+import HelpTopic from '../components/help/HelpTopic.vue'
+import MenuRow from '../components/ui/MenuRow.vue'
+import { useAction } from '../components/composables/useAction.js'
+import { useReturnTo } from '../components/composables/useReturnTo.js'
+import { HELP_TOPICS } from '../components/help/helpTopics.js'
+import { shareApp, storeUrl } from '../helpers/edge/sharing.js'
 
 const returnTo = useReturnTo()
 const { error, run } = useAction('Not shared')

@@ -2,10 +2,10 @@
 import { IonButton, IonContent } from '@ionic/vue'
 import { useIntersectionObserver } from '@vueuse/core'
 import { computed, shallowRef, useTemplateRef } from 'vue'
-import AppPage from '../components/AppPage.vue'
-import CycleEntry from '../components/CycleEntry.vue'
-import MissingAsset from '../components/MissingAsset.vue'
-import { useGradual } from '../components/useGradual.js'
+import AppPage from '../components/ui/AppPage.vue'
+import CycleEntry from '../components/cycle/CycleEntry.vue'
+import MissingAsset from '../components/asset/MissingAsset.vue'
+import { useGradual } from '../components/composables/useGradual.js'
 import { useJournal } from '../stores/journal.js'
 
 const PAGE = 5

@@ -1,11 +1,11 @@
 <script setup>
 import { IonButton, IonContent } from '@ionic/vue'
 import { shallowRef, useTemplateRef } from 'vue'
-import ActionBar from '../components/ActionBar.vue'
-import AppPage from '../components/AppPage.vue'
-import IntroPicture from '../components/IntroPicture.vue'
-import { useAction } from '../components/useAction.js'
-import { useReturnTo } from '../components/useReturnTo.js'
+import ActionBar from '../components/ui/ActionBar.vue'
+import AppPage from '../components/ui/AppPage.vue'
+import IntroPicture from '../components/help/IntroPicture.vue'
+import { useAction } from '../components/composables/useAction.js'
+import { useReturnTo } from '../components/composables/useReturnTo.js'
 import { useSettings } from '../stores/settings.js'
 
 const SLIDES = [

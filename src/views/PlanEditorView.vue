@@ -1,15 +1,15 @@
 <script setup>
 import { computed } from 'vue'
-import AppPage from '../components/AppPage.vue'
-import MissingAsset from '../components/MissingAsset.vue'
-import PlanForm from '../components/PlanForm.vue'
-import { useReturnTo } from '../components/useReturnTo.js'
-import { tapLightly } from '../helpers/device.js'
+import AppPage from '../components/ui/AppPage.vue'
+import MissingAsset from '../components/asset/MissingAsset.vue'
+import PlanForm from '../components/plan/PlanForm.vue'
+import { useReturnTo } from '../components/composables/useReturnTo.js'
+import { tapLightly } from '../helpers/edge/device.js'
 import { useFeed } from '../stores/feed.js'
 import { useJournal } from '../stores/journal.js'
 
-/** @import { Plan } from '../helpers/cycle.js' */
-/** @import { Asset } from '../helpers/schema.js' */
+/** @import { Plan } from '../helpers/journal/cycle.js' */
+/** @import { Asset } from '../helpers/journal/schema.js' */
 
 const props = defineProps({ symbol: { type: String, required: true } })
 

@@ -1,4 +1,4 @@
-import { changeCycle, createRecord } from '../../src/helpers/asset.js'
+import { changeCycle, createRecord } from '../../src/helpers/journal/asset.js'
 import {
   arm,
   decide,
@@ -6,7 +6,7 @@ import {
   proposeCycle,
   savePlan,
   startCycle,
-} from '../../src/helpers/cycle.js'
+} from '../../src/helpers/journal/cycle.js'
 
 export const NOW = Date.parse('2027-01-05T14:04:00Z')
 

@@ -1,6 +1,6 @@
-import { applyQuote } from '../../src/helpers/asset.js'
-import { searchCoins } from '../../src/helpers/coins.js'
-import { roundPrice } from '../../src/helpers/decimal.js'
+import { applyQuote } from '../../src/helpers/journal/asset.js'
+import { searchCoins } from '../../src/helpers/market/coins.js'
+import { roundPrice } from '../../src/helpers/values/decimal.js'
 import { arming, buy, choice, decided, draft, quote, renewed, sell, withPlan } from './builders.js'
 
 const DAY = 86_400_000

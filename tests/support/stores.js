@@ -9,7 +9,7 @@ import { NOW } from './builders.js'
 const disk = vi.hoisted(() => ({ values: new Map(), failWrites: false }))
 const device = vi.hoisted(() => ({ setForeground: null }))
 
-vi.mock('../../src/helpers/database.js', () => ({
+vi.mock('../../src/helpers/edge/database.js', () => ({
   keys: async () => [...disk.values.keys()],
   get: async (key) => structuredClone(disk.values.get(key) ?? null),
   remove: async (key) => disk.values.delete(key),
@@ -28,7 +28,7 @@ vi.mock('@vueuse/core', async (original) => {
   return original()
 })
 
-vi.mock('../../src/helpers/device.js', () => ({
+vi.mock('../../src/helpers/edge/device.js', () => ({
   onForegroundChange: (listener) => (device.setForeground = listener),
 }))
 

@@ -1,8 +1,19 @@
 import { describe, expect, test } from 'vitest'
-import { applyQuote, changeCycle, currentCycle, holdingsAfter } from '../../src/helpers/asset.js'
-import { decide, planVersion, proposeCycle, savePlan, startCycle } from '../../src/helpers/cycle.js'
-import { nearestLevel } from '../../src/helpers/level.js'
-import { scoreOf, tallyCycles } from '../../src/helpers/score.js'
+import {
+  applyQuote,
+  changeCycle,
+  currentCycle,
+  holdingsAfter,
+} from '../../src/helpers/journal/asset.js'
+import {
+  decide,
+  planVersion,
+  proposeCycle,
+  savePlan,
+  startCycle,
+} from '../../src/helpers/journal/cycle.js'
+import { nearestLevel } from '../../src/helpers/journal/level.js'
+import { scoreOf, tallyCycles } from '../../src/helpers/journal/score.js'
 import {
   armed,
   arming,

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
-import { searchCoins } from '../../src/helpers/coins.js'
-import { CURRENCIES } from '../../src/helpers/currencies.js'
-import { roundPrice } from '../../src/helpers/decimal.js'
-import { formatAge, formatDistance } from '../../src/helpers/format.js'
+import { searchCoins } from '../../src/helpers/market/coins.js'
+import { CURRENCIES } from '../../src/helpers/values/currencies.js'
+import { roundPrice } from '../../src/helpers/values/decimal.js'
+import { formatAge, formatDistance } from '../../src/helpers/values/format.js'
 import { NOW } from '../support/builders.js'
 
 test.each([

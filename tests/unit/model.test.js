@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
 import { launch } from '../support/stores.js'
-import { currentCycle } from '../../src/helpers/asset.js'
-import { planVersion, proposeCycle } from '../../src/helpers/cycle.js'
-import { plannedLevel } from '../../src/helpers/level.js'
-import { Refusal } from '../../src/helpers/refusal.js'
+import { currentCycle } from '../../src/helpers/journal/asset.js'
+import { planVersion, proposeCycle } from '../../src/helpers/journal/cycle.js'
+import { plannedLevel } from '../../src/helpers/journal/level.js'
+import { Refusal } from '../../src/helpers/journal/refusal.js'
 import { choice, quote } from '../support/builders.js'
 
 const STEPS = 6000

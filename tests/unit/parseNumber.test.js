@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { noteEntry, numberEntry } from '../../src/helpers/entry.js'
-import { parseNumber } from '../../src/helpers/parseNumber.js'
+import { noteEntry, numberEntry } from '../../src/helpers/values/entry.js'
+import { parseNumber } from '../../src/helpers/values/parseNumber.js'
 
 const PRICE = { kind: 'price', unit: 'USD' }
 const HOLDINGS = { kind: 'holdings', unit: 'BTC' }

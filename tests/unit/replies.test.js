@@ -1,9 +1,9 @@
 import fc from 'fast-check'
 import { afterEach, describe, expect, test, vi } from 'vitest'
-import { readReply as readAlphaVantage } from '../../src/helpers/alphaVantage.js'
-import { readReply as readCoinGecko } from '../../src/helpers/coinGecko.js'
-import { isFresh } from '../../src/helpers/quote.js'
-import { isAssetRecord } from '../../src/helpers/schema.js'
+import { readReply as readAlphaVantage } from '../../src/helpers/edge/alphaVantage.js'
+import { readReply as readCoinGecko } from '../../src/helpers/edge/coinGecko.js'
+import { isFresh } from '../../src/helpers/market/quote.js'
+import { isAssetRecord } from '../../src/helpers/journal/schema.js'
 import { draft, NOW, quote } from '../support/builders.js'
 
 const BTC = { symbol: 'BTC', quoteCurrency: 'USD' }

@@ -1,9 +1,9 @@
 import Papa from 'papaparse'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { applyQuote } from '../../src/helpers/asset.js'
-import { reportRows } from '../../src/helpers/report.js'
-import { reportCsv } from '../../src/helpers/reportCsv.js'
-import { reportText } from '../../src/helpers/reportText.js'
+import { applyQuote } from '../../src/helpers/journal/asset.js'
+import { reportRows } from '../../src/helpers/report/report.js'
+import { reportCsv } from '../../src/helpers/report/reportCsv.js'
+import { reportText } from '../../src/helpers/report/reportText.js'
 import { armed, arming, buy, choice, decided, NOW, quote, renewed } from '../support/builders.js'
 
 const ALL_TIME = { from: '', to: '' }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { applyQuote } from '../../src/helpers/asset.js'
-import { isAssetRecord, isSettings } from '../../src/helpers/schema.js'
+import { applyQuote } from '../../src/helpers/journal/asset.js'
+import { isAssetRecord, isSettings } from '../../src/helpers/journal/schema.js'
 import { armed, buy, choice, decided, NOW, quote, settings } from '../support/builders.js'
 
 const flagged = applyQuote(armed([buy('9', { amount: '1', note: 'a' })]), quote('8'), NOW, 300)

@@ -1,0 +1,27 @@
+import { shallowRef } from 'vue'
+import { explain } from '../../helpers/journal/refusal.js'
+
+/**
+ * Runs a screen's actions one at a time, and words their failure.
+ * @param {string} failure What did not happen, such as "Not saved".
+ */
+export function useAction(failure = 'Not saved') {
+  const error = shallowRef('')
+  let busy = false
+
+  /** @param {() => unknown} action */
+  async function run(action) {
+    if (busy) return
+    busy = true
+    error.value = ''
+    try {
+      await action()
+    } catch (cause) {
+      error.value = `${failure}. ${explain(cause)}`
+    } finally {
+      busy = false
+    }
+  }
+
+  return { error, run }
+}

@@ -1,0 +1,33 @@
+<script setup>
+import { noteEntry } from '../../helpers/values/entry.js'
+import FormField from './FormField.vue'
+import { typedText } from './typedText.js'
+
+const entry = defineModel({
+  type: /** @type {import('vue').PropType<import('../../helpers/values/entry.js').Entry>} */ (
+    Object
+  ),
+  required: true,
+})
+defineProps({ readonly: Boolean })
+</script>
+
+<template>
+  <FormField v-slot="{ control }" label="Note" :error="entry.error">
+    <textarea
+      :value="entry.text"
+      v-bind="control"
+      :placeholder="readonly ? '' : 'Optional'"
+      :readonly
+      @input="entry = noteEntry(typedText($event))"
+    />
+  </FormField>
+</template>
+
+<style scoped>
+textarea {
+  field-sizing: content;
+  max-height: 40vh;
+  resize: none;
+}
+</style>

@@ -1,0 +1,38 @@
+import Papa from 'papaparse'
+import { localTime } from '../values/time.js'
+
+/** @import { Row } from './report.js' */
+
+/** @type {Record<string, (row: Row) => string | number | null | undefined>} */
+const COLUMNS = {
+  asset: ({ asset }) => asset.symbol,
+  quote_currency: ({ asset }) => asset.quoteCurrency,
+  cycle_number: ({ cycle }) => cycle.number,
+  cycle_state: ({ cycle }) => cycle.state,
+  cycle_score: ({ cycle }) => cycle.score,
+  level_side: ({ level }) => level.side,
+  level_price: ({ level }) => level.price,
+  level_amount: ({ level }) => level.amount,
+  level_note: ({ level }) => level.note,
+  flagged_at: ({ level }) => level.attentionAt && localTime(level.attentionAt),
+  flagged_price: ({ level }) => level.flaggedBy?.price,
+  flagged_source: ({ level }) => level.flaggedBy?.source,
+  flagged_price_time: ({ level }) => level.flaggedBy && localTime(level.flaggedBy.providerTime),
+  outcome: ({ decision }) => decision.outcome,
+  executed_price: ({ decision }) => decision.executedPrice,
+  executed_amount: ({ decision }) => decision.amount,
+  decision_note: ({ decision }) => decision.note,
+  recorded_at: ({ decision }) => localTime(decision.recordedAt),
+}
+
+// The library's own pattern misses a formula that runs over several lines or follows a space.
+const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/
+const BOM = '\uFEFF'
+
+/** @param {Row[]} rows */
+export function reportCsv(rows) {
+  const cells = Object.values(COLUMNS)
+  const data = rows.map((row) => cells.map((cell) => cell(row)))
+  const table = Papa.unparse({ fields: Object.keys(COLUMNS), data }, { escapeFormulae: FORMULA })
+  return BOM + table
+}
