@@ -77,7 +77,7 @@ export const useJournal = defineStore('journal', () => {
     removeAsset,
 
     /** @param {string} symbol */
-    restoreAsset: (symbol) => path.restore(PREFIX + symbol),
+    restoreCopy: (symbol) => path.restore(PREFIX + symbol),
 
     /** @type {(asset: Asset, holdings: string) => Promise<unknown>} */
     setHoldings: (asset, holdings) =>

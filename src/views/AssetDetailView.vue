@@ -16,7 +16,8 @@ import MenuRow from '../components/ui/MenuRow.vue'
 import MissingAsset from '../components/asset/MissingAsset.vue'
 import NewCycleSheet from '../components/cycle/NewCycleSheet.vue'
 import PriceLine from '../components/feed/PriceLine.vue'
-import { confirmRemoval, openSheet } from '../components/ui/sheets.js'
+import { confirmRemoval } from '../components/asset/confirmRemoval.js'
+import { openSheet } from '../components/ui/sheets.js'
 import { useReturnTo } from '../components/composables/useReturnTo.js'
 import { currentCycle } from '../helpers/journal/asset.js'
 import { proposeCycle } from '../helpers/journal/cycle.js'
@@ -77,7 +78,7 @@ async function newCycle(asset, cycle) {
 }
 
 async function remove() {
-  if (await confirmRemoval(props.symbol, journal.removeAsset)) returnTo('/')
+  if (await confirmRemoval(props.symbol)) returnTo('/')
 }
 </script>
 

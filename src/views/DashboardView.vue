@@ -11,7 +11,8 @@ import AssetCard from '../components/asset/AssetCard.vue'
 import DamagedRecord from '../components/storage/DamagedRecord.vue'
 import DisciplineRing from '../components/cycle/DisciplineRing.vue'
 import FeedBar from '../components/feed/FeedBar.vue'
-import { confirm, confirmRemoval } from '../components/ui/sheets.js'
+import { confirmRemoval } from '../components/asset/confirmRemoval.js'
+import { confirm } from '../components/ui/sheets.js'
 import { useGradual } from '../components/composables/useGradual.js'
 import { useFeed } from '../stores/feed.js'
 import { useJournal } from '../stores/journal.js'
@@ -72,11 +73,9 @@ const resetSettings = () =>
           :key="symbol"
           :name="symbol"
           v-bind="damage"
-          :restore="() => journal.restoreAsset(symbol)"
+          :restore="() => journal.restoreCopy(symbol)"
         >
-          <button type="button" class="link" @click="confirmRemoval(symbol, journal.removeAsset)">
-            Remove asset
-          </button>
+          <button type="button" class="link" @click="confirmRemoval(symbol)">Remove asset</button>
         </DamagedRecord>
         <AssetCard
           v-for="record in cards"

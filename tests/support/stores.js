@@ -3,11 +3,12 @@ import { afterEach, beforeEach, vi } from 'vitest'
 import { useJournal } from '../../src/stores/journal.js'
 import { useSettings } from '../../src/stores/settings.js'
 import { NOW } from './builders.js'
+import { fakeFiles } from './files.js'
 
 /** Lets the stores run in Node, on a database in memory and a simulated clock. */
 
 const disk = vi.hoisted(() => ({ values: new Map(), failWrites: false }))
-const device = vi.hoisted(() => ({ setForeground: null }))
+const device = vi.hoisted(() => ({ setForeground: null, phone: null }))
 
 vi.mock('../../src/helpers/edge/database.js', () => ({
   keys: async () => [...disk.values.keys()],
@@ -32,6 +33,20 @@ vi.mock('../../src/helpers/edge/device.js', () => ({
   onForegroundChange: (listener) => (device.setForeground = listener),
 }))
 
+vi.mock('@capacitor/core', () => ({
+  Capacitor: { isNativePlatform: () => device.phone !== null, getPlatform: () => 'web' },
+  registerPlugin: () => ({}),
+}))
+vi.mock('@capacitor/share', () => ({}))
+vi.mock('@capacitor/filesystem', () => ({
+  Directory: { Library: 'LIBRARY', Cache: 'CACHE' },
+  Encoding: { UTF8: 'utf8' },
+  Filesystem: new Proxy({}, { get: (_, name) => async (file) => device.phone.call(name, file) }),
+}))
+
+/** Makes this test's device a phone, which keeps second copies. */
+export const onPhone = () => (device.phone = fakeFiles())
+
 let pinia
 
 beforeEach(() => {
@@ -49,6 +64,7 @@ beforeEach(() => {
       postMessage() {}
     },
   )
+  device.phone = null
   Object.assign(disk, { values: new Map(), failWrites: false })
 })
 

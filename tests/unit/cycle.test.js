@@ -127,6 +127,7 @@ describe('a new cycle', () => {
   test.each([
     ['92000', '97350.12', '85000', '89943.05'],
     ['0.0000089', '0.0000113', '0.000012', '0.000015236'],
+    ['1', '100', '999999999999998', '999999999999999'],
     ['100', '1', '0.000000000000000001', '0.000000000000000001'],
   ])('from %s to %s moves %s to %s', (from, to, level, moved) => {
     const details = { amount: '0.5', note: 'half' }
@@ -146,7 +147,11 @@ describe('a new cycle', () => {
 
   test('replaces an unfinished cycle with no score, and leaves a completed one', () => {
     const unfinished = renewed(decided(armed(levels(3)), ['followed']))
-    expect(unfinished.cycles[0]).toMatchObject({ state: 'replaced', score: null })
+    expect(unfinished.cycles[0]).toMatchObject({
+      state: 'replaced',
+      score: null,
+      closedAt: '2027-01-05T14:04:00.000Z',
+    })
     expect(unfinished.cycles[0].decisions).toHaveLength(1)
     expect(tallyCycles(unfinished.cycles)).toEqual({ followed: 0, decided: 0 })
     const completed = decided(armed(levels(1)), ['followed'])

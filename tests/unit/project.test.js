@@ -13,11 +13,14 @@ test('src holds the four folders of the layout', () => {
 })
 
 test.each([
-  ['components/a.js', '../stores/journal.js'],
+  ['components/ui/a.js', '../../stores/journal.js'],
+  ['components/form/a.js', '../asset/AssetCard.vue'],
+  ['components/asset/a.js', '../../views/HelpView.vue'],
   ['stores/journal.js', './feed.js'],
-  ['stores/feed.js', '../components/AppPage.vue'],
-  ['helpers/cycle.js', './database.js'],
-  ['helpers/device.js', 'vue'],
+  ['stores/feed.js', '../components/ui/AppPage.vue'],
+  ['helpers/journal/cycle.js', '../edge/database.js'],
+  ['helpers/report/a.js', '../edge/storage/database.js'],
+  ['helpers/edge/device.js', 'vue'],
   ['views/a.js', '@capacitor/share'],
 ])('ESLint keeps %s from importing %s', { timeout: 30_000 }, async (file, source) => {
   const [{ messages }] = await new ESLint().lintText(`import '${source}'\n`, {

@@ -28,6 +28,27 @@ test('March in Berlin holds 1 Mar 00:30 and 31 Mar 23:30, and nothing outside', 
   expect(data.map((row) => row.recorded_at)).toEqual(times.slice(1, 3))
 })
 
+test('a one-day range runs from its midnight to just before the next', () => {
+  const times = [
+    '03-27T23:59:59.999+01',
+    '03-28T00:00:00+01',
+    '03-28T23:59:59.999+02',
+    '03-29T00:00:00+02',
+  ]
+  const records = times.map((time) => decidedAt(`2027-${time}:00`, time))
+  const rows = reportRows(records, { from: '2027-03-28', to: '2027-03-28' })
+  expect(rows.map(({ decision }) => decision.note)).toEqual(times.slice(1, 3))
+})
+
+test.each([
+  ['America/St_Johns', '2027-01-05T10:34:00-03:30'],
+  ['Asia/Kathmandu', '2027-01-05T19:49:00+05:45'],
+  ['UTC', '2027-01-05T14:04:00+00:00'],
+])('in %s a time reads %s', (zone, time) => {
+  vi.stubEnv('TZ', zone)
+  expect(table([decidedAt('2027-01-05T14:04Z', null)])[0].recorded_at).toBe(time)
+})
+
 test('a reversed or empty range is refused', () => {
   const records = [decidedAt('2027-03-05T10:00Z', null)]
   expect(() => reportRows(records, { from: '2027-03-06', to: '2027-03-04' })).toThrow(/after/)

@@ -1,6 +1,5 @@
 import { modalController } from '@ionic/vue'
 import AppSheet from './AppSheet.vue'
-import RemoveAssetSheet from '../asset/RemoveAssetSheet.vue'
 
 /** @type {(() => void)[]} A way to close each open sheet, the top one last. */
 const open = []
@@ -43,10 +42,6 @@ export const confirmDiscard = () =>
     cancel: 'Keep editing',
     destructive: true,
   })
-
-/** @type {(symbol: string, remove: (symbol: string) => Promise<unknown>) => Promise<unknown>} */
-export const confirmRemoval = (symbol, remove) =>
-  openSheet(RemoveAssetSheet, { title: `Remove ${symbol}?`, symbol, submit: () => remove(symbol) })
 
 /** Returns whether a sheet was open. */
 export function closeTopSheet() {

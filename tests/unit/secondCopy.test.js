@@ -1,0 +1,72 @@
+import { beforeEach, expect, test } from 'vitest'
+import { launch, onPhone } from '../support/stores.js'
+import { armed, buy } from '../support/builders.js'
+
+const KEY = 'asset-BTC'
+const copyAt = (revision) => `LIBRARY/journal/${KEY}.${revision}.json`
+const holdings = ({ journal }) => journal.find('BTC')?.asset.holdings
+const hold = ({ journal }, amount) => journal.setHoldings(journal.find('BTC').asset, amount)
+
+let phone, app
+
+beforeEach(async () => {
+  phone = onPhone()
+  app = await launch({ [KEY]: armed([buy('1')]) })
+  await hold(app, '2')
+})
+
+test('each change leaves one whole copy, named by its revision', () => {
+  expect(phone.filesOf('BTC')).toEqual([copyAt(2)])
+  expect(JSON.parse(phone.files.get(copyAt(2)))).toEqual(app.disk.values.get(KEY))
+})
+
+test('a database that lost a record, or fell behind, catches up at launch', async () => {
+  const whole = app.disk.values.get(KEY)
+  app.disk.values.clear()
+  expect(holdings(await launch())).toBe('2')
+  expect(holdings(await launch({ [KEY]: armed([buy('1')]) }))).toBe('2')
+  expect(app.disk.values.get(KEY)).toEqual(whole)
+})
+
+test('on a full device the copy still shows', async () => {
+  app.disk.values.clear()
+  app.disk.failWrites = true
+  expect(holdings(await launch())).toBe('2')
+})
+
+test.each(['writeFile', 'rename'])('a failed %s keeps the older copy', async (method) => {
+  phone.faults[`Filesystem.${method}`] = 'No space left'
+  await hold(app, '3')
+  expect([holdings(app), app.journal.stored.uncopied]).toEqual(['3', [KEY]])
+  expect(JSON.parse(phone.files.get(copyAt(2))).asset.holdings).toBe('2')
+  delete phone.faults[`Filesystem.${method}`]
+  await launch()
+  expect(phone.filesOf('BTC')).toEqual([copyAt(3)])
+})
+
+test('an unreadable record and its copy both stay until the copy is chosen', async () => {
+  const { journal, disk } = await launch({ [KEY]: 'garbled' })
+  expect(journal.damaged).toEqual([{ symbol: 'BTC', newer: false, hasCopy: true }])
+  expect([disk.values.get(KEY), phone.filesOf('BTC')]).toEqual(['garbled', [copyAt(2)]])
+  await journal.restoreCopy('BTC')
+  expect(holdings({ journal })).toBe('2')
+})
+
+test('a newer format is never replaced by its copy', async () => {
+  const { journal, disk } = await launch({ [KEY]: { format: 99 } })
+  await journal.restoreCopy('BTC')
+  expect(journal.damaged).toEqual([{ symbol: 'BTC', newer: true, hasCopy: false }])
+  expect(disk.values.get(KEY)).toEqual({ format: 99 })
+})
+
+test('a copy that cannot be read is a failed read, not a missing record', async () => {
+  app.disk.values.clear()
+  phone.faults['Filesystem.readFile'] = 'Busy'
+  expect((await launch()).journal.stored.state).toBe('failed')
+})
+
+test('removal takes the copy first, and stops if it cannot', async () => {
+  phone.faults['Filesystem.deleteFile'] = 'Denied'
+  await expect(app.journal.removeAsset('BTC')).rejects.toThrow()
+  expect(holdings(await launch())).toBe('2')
+})
