@@ -20,7 +20,7 @@
     />
     <script type="module" src="/src/main.js"></script>
   </head>
-  <body>
+  <body id="page">
     <div id="app"></div>
   </body>
 </html>

@@ -1,3 +1,4 @@
+import { basename } from 'node:path'
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
 
@@ -31,8 +32,23 @@ const fastStart = {
   },
 }
 
+/** A new build deletes the old files, so an open tab fetches Ionic's lazy parts with the app's. */
+const loadTogether = {
+  name: 'load-together',
+  generateBundle(_, bundle) {
+    const lazy = Object.values(bundle).filter(({ isDynamicEntry }) => isDynamicEntry)
+    const later = lazy.find(({ name }) => name === 'later')
+    for (const { fileName } of lazy.filter((chunk) => chunk !== later)) {
+      later.code += `\nimport './${basename(fileName)}'`
+    }
+  },
+}
+
 export default defineConfig({
-  plugins: [vue(), fastStart],
+  base: './',
+  plugins: [vue(), fastStart, loadTogether],
+  // The package ships its icons as plain SVG files, but does not export them.
+  resolve: { alias: { 'ionicons/svg': '/node_modules/ionicons/dist/svg' } },
   build: {
     // The native projects declare the same minimums.
     target: ['chrome111', 'safari16.4', 'ios16.4', 'firefox116'],

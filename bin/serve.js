@@ -1,16 +1,13 @@
 #!/usr/bin/env node
 import { createServer } from 'node:http'
 import { fileURLToPath } from 'node:url'
-import sirv from 'sirv'
+import { serveApp } from './serveApp.js'
 
 // A browser keeps the journal under this exact address, so it never changes.
 const HOST = '127.0.0.1'
 const PORT = 4747
 
-const dist = fileURLToPath(new URL('../dist', import.meta.url))
-
-// `dev` reads the folder on each request, so a running server follows a new build.
-createServer(sirv(dist, { single: true, dev: true, etag: true }))
+createServer(serveApp(fileURLToPath(new URL('../dist', import.meta.url))))
   .on('error', (error) => {
     console.error(
       error.code === 'EADDRINUSE'

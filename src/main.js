@@ -2,8 +2,10 @@ import { IonicVue } from '@ionic/vue'
 import { createPinia } from 'pinia'
 import { createApp } from 'vue'
 import App from './App.vue'
+import { afterScreenPaint } from './components/ui/afterPaint.js'
+import { logUnexpected } from './helpers/edge/faults.js'
 import { deleteReports } from './helpers/edge/sharing.js'
-import { createAppRouter, preloadViews } from './router.js'
+import { createAppRouter, loadLaterViews } from './router.js'
 import { useJournal } from './stores/journal.js'
 import { useSettings } from './stores/settings.js'
 import './theme.css'
@@ -19,10 +21,11 @@ const loaded = Promise.all([useSettings().load(), useJournal().load()])
 const router = createAppRouter(loaded)
 app.use(router)
 
-router.isReady().then(() => {
+app.config.errorHandler = logUnexpected
+
+router.isReady().then(async () => {
   app.mount('#app')
   deleteReports()
-  preloadViews()
+  await afterScreenPaint()
+  await loadLaterViews()
 })
-
-new Worker(new URL('./helpers/edge/warmIntl.js', import.meta.url))

@@ -1,53 +1,43 @@
-import { createRouter, createWebHistory } from '@ionic/vue-router'
-import { afterPaint, afterScreenPaint } from './components/ui/afterPaint.js'
-import { closeTopSheet } from './components/ui/sheets.js'
+import { createRouter, createWebHashHistory } from '@ionic/vue-router'
+import { steadyNavigation } from './components/composables/steadyNavigation.js'
 import { useSettings } from './stores/settings.js'
 import DashboardView from './views/DashboardView.vue'
 
-const lazyRoutes = [
-  { path: '/asset/:symbol', component: () => import('./views/AssetDetailView.vue'), props: true },
-  {
-    path: '/asset/:symbol/plan',
-    component: () => import('./views/PlanEditorView.vue'),
-    props: true,
-  },
-  {
-    path: '/asset/:symbol/history',
-    component: () => import('./views/HistoryView.vue'),
-    props: true,
-  },
-  { path: '/add', component: () => import('./views/AddAssetView.vue') },
-  { path: '/export', component: () => import('./views/ExportView.vue') },
-  { path: '/help', component: () => import('./views/HelpView.vue') },
-  { path: '/introduction', component: () => import('./views/IntroductionView.vue') },
-]
+/** All that the first screen does not need is one file, so an open tab outlives a new build. */
+export const loadLaterViews = () => import('./views/later.js')
 
 /** @param {Promise<unknown>} loaded Settles once the stored records are read. */
 export function createAppRouter(loaded) {
+  // Routes after a # need nothing from the host: no fallback page and no known folder.
+  const { history, screen, attach } = steadyNavigation(createWebHashHistory())
+
+  /** @type {(path: string, view: keyof Awaited<ReturnType<typeof loadLaterViews>>) => any} */
+  const later = (path, view) => ({
+    path,
+    props: true,
+    component: async () => screen((await loadLaterViews())[view]),
+  })
+
   const router = createRouter({
-    history: createWebHistory(),
+    history,
     routes: [
-      { path: '/', component: DashboardView },
-      ...lazyRoutes,
+      { path: '/', component: screen(DashboardView) },
+      later('/asset/:symbol', 'AssetDetailView'),
+      later('/asset/:symbol/plan', 'PlanEditorView'),
+      later('/asset/:symbol/history', 'HistoryView'),
+      later('/add', 'AddAssetView'),
+      later('/export', 'ExportView'),
+      later('/help', 'HelpView'),
+      later('/introduction', 'IntroductionView'),
       { path: '/:unknown(.*)', redirect: { path: '/' } },
     ],
   })
-  // A tapped button shows as pressed before the next screen is built.
-  let tapPainted = Promise.resolve()
-  addEventListener('click', () => (tapPainted = afterPaint()), { capture: true })
+  attach(router)
 
   router.beforeEach(async (to, from) => {
-    // A browser's Back closes a sheet first, as Android's does.
-    if (closeTopSheet()) return false
-    if (from.matched.length > 0) return void (await tapPainted)
+    if (from.matched.length > 0) return
     await loaded
     if (useSettings().needsIntro && to.path !== '/introduction') return '/introduction'
   })
   return router
-}
-
-/** Fetches the other screens once the first is painted, so that none opens late. */
-export async function preloadViews() {
-  await afterScreenPaint()
-  await Promise.allSettled(lazyRoutes.map(({ component }) => component()))
 }

@@ -26,6 +26,8 @@
   --fault: #a1213a;
   --serif: 'Source Serif', serif;
   --radius: 6px;
+  /* Ionic sets its own inset to 0 on a sheet. */
+  --status-bar: var(--ion-safe-area-top);
   --gutter: max(16px, (100vw - 640px) / 2, var(--ion-safe-area-left), var(--ion-safe-area-right));
 
   --ion-background-color: var(--paper);
@@ -54,7 +56,8 @@
   }
 }
 
-html.ion-ce body {
+/* An id outranks Ionic's own rules, here and below. */
+#page {
   container: app / size;
   display: flex;
   flex-direction: column;
@@ -132,15 +135,14 @@ ion-content {
   --padding-end: var(--gutter);
 }
 
-ion-button.md,
-ion-button.ios {
+#app ion-button {
   --border-radius: var(--radius);
   --border-width: 1px;
   --box-shadow: none;
   --padding-top: 6px;
   --padding-bottom: 6px;
-  --padding-start: 14px;
-  --padding-end: 14px;
+  --padding-start: 8px;
+  --padding-end: 8px;
   min-height: 48px;
   margin: 0;
   font-size: 1rem;
@@ -160,10 +162,10 @@ ion-button.destructive {
 }
 
 /* A sheet is as tall as its content, up to nearly the whole screen. */
-ion-app > ion-modal.modal-default.show-modal {
+#app ion-modal {
   --width: min(100%, 672px);
   --height: auto;
-  --max-height: calc(100% - var(--ion-safe-area-top) - 8px);
+  --max-height: calc(100% - var(--status-bar) - 8px);
   --border-radius: 14px 14px 0 0;
   --backdrop-opacity: 0.5;
   --gutter: 16px;
@@ -257,6 +259,11 @@ ion-modal::part(content) {
 
 :is(button, a, summary):active {
   opacity: 0.6;
+}
+
+button:disabled {
+  opacity: 0.4;
+  cursor: default;
 }
 
 .unseen {

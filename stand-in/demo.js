@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { createServer } from 'node:http'
 import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
-import sirv from 'sirv'
+import { serveApp } from '../bin/serveApp.js'
 import { searchCoins } from '../src/helpers/market/coins.js'
 import { createStandIn } from './standIn.js'
 
@@ -10,8 +10,7 @@ import { createStandIn } from './standIn.js'
 const PORT = 4748
 
 const path = (relative) => fileURLToPath(new URL(relative, import.meta.url))
-// With no extensions to try, a route never resolves to the unmarked index.html.
-const files = sirv(path('../dist'), { extensions: [] })
+const files = serveApp(path('../dist'))
 const pageScript = readFileSync(path('./demoPage.js'))
 const page = readFileSync(path('../dist/index.html'), 'utf8').replace(
   '<script',
@@ -45,9 +44,9 @@ createServer((request, response) => {
   const send = (type, body) => response.writeHead(200, { 'content-type': type }).end(body)
   movePrices()
   if (request.url === '/demo.js') return send('text/javascript', pageScript)
-  const sendPage = () => send('text/html; charset=utf-8', page)
-  if (request.url.startsWith('/index.html')) return sendPage()
-  standIn.handle(request, response, () => files(request, response, sendPage))
+  if (/^\/+(index(\.html?)?\/?)?(\?|$)/.test(request.url))
+    return send('text/html; charset=utf-8', page)
+  standIn.handle(request, response, () => files(request, response))
 })
   .on('error', (error) => {
     console.error(`The demo cannot use port ${PORT}: ${error.message}`)

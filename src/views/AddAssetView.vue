@@ -30,7 +30,10 @@ const duplicate = shallowRef(false)
 const holdings = shallowRef(numberEntry())
 const currency = shallowRef(settings.current.defaultQuote)
 const saved = shallowRef(false)
-useLeaveGuard(() => !saved.value && holdings.value.text !== '')
+useLeaveGuard({
+  isDirty: () => !saved.value && holdings.value.text !== '',
+  discard: () => (saved.value = true),
+})
 
 /** @param {Coin | null} picked */
 function pick(picked) {

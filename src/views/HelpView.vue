@@ -1,6 +1,5 @@
 <script setup>
 import { IonContent } from '@ionic/vue'
-import { playOutline, shareSocialOutline, storefrontOutline } from 'ionicons/icons'
 import { shallowRef } from 'vue'
 import ActionBar from '../components/ui/ActionBar.vue'
 import AppPage from '../components/ui/AppPage.vue'
@@ -37,13 +36,9 @@ function openStore() {
         <section>
           <h2>This app</h2>
           <div class="ruled">
-            <MenuRow :icon="playOutline" @click="returnTo('/introduction')">
-              Replay introduction
-            </MenuRow>
-            <MenuRow :icon="shareSocialOutline" @click="share">Share the app</MenuRow>
-            <MenuRow :icon="storefrontOutline" :href="storeUrl" @click="openStore">
-              Open store page
-            </MenuRow>
+            <MenuRow icon="play" @click="returnTo('/introduction')"> Replay introduction </MenuRow>
+            <MenuRow icon="share" @click="share">Share the app</MenuRow>
+            <MenuRow icon="store" :href="storeUrl" @click="openStore"> Open store page </MenuRow>
           </div>
         </section>
         <section class="leaf">

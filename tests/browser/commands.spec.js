@@ -20,6 +20,10 @@ test('the server gives the app on its one port, and refuses a second start', asy
   await start('bin/serve.js')
   await app.page.goto('http://127.0.0.1:4747/asset/BTC')
   await app.at('Welcome')
+  const ranged = await fetch('http://127.0.0.1:4747/icon.svg', {
+    headers: { range: 'bytes=50-10' },
+  })
+  expect([ranged.status, await ranged.text()]).toEqual([200, expect.stringContaining('</svg>')])
   const second = await start('bin/serve.js')
   expect(second.words).toMatch(/^Port 4747 is taken.*would show it empty/s)
   expect(await second.exited).toEqual([1, null])

@@ -40,7 +40,7 @@ export function drive(page) {
     async launch(records = [], { path = '/', raw, ...chosen } = {}) {
       await page.goto('/icon.svg')
       await writeDatabase(page, { settings: settings(chosen), ...byKey(records), ...raw })
-      await page.goto(path)
+      await page.goto(`/#${path}`)
       await expect(page.getByRole('heading', { level: 1 })).toBeVisible()
     },
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
-import sirv from 'sirv'
+import { serveApp } from '../../bin/serveApp.js'
 import { createStandIn, PROVIDERS } from '../../stand-in/standIn.js'
 
 async function listen(listener) {
@@ -10,7 +10,7 @@ async function listen(listener) {
   return { url: `http://127.0.0.1:${server.address().port}`, close }
 }
 
-export const serveBuild = (folder) => listen(sirv(folder, { single: true }))
+export const serveBuild = (folder) => listen(serveApp(folder))
 
 export async function startStandIn() {
   const standIn = createStandIn()

@@ -3,7 +3,6 @@ import { computed, nextTick, shallowRef, watch } from 'vue'
 import { numberEntry } from '../../helpers/values/entry.js'
 import { formatCoins } from '../../helpers/values/format.js'
 import DecimalInput from '../form/DecimalInput.vue'
-import { confirmDiscard } from '../ui/sheets.js'
 import { useAction } from '../composables/useAction.js'
 import { useFieldCheck } from '../form/useFieldCheck.js'
 import { useLeaveGuard } from '../composables/useLeaveGuard.js'
@@ -35,16 +34,11 @@ function settle() {
   return saving
 }
 
-useLeaveGuard(
-  () => dirty.value,
-  async () => {
-    await settle()
-    await nextTick()
-    if (dirty.value && !(await confirmDiscard())) return false
-    entry.value = numberEntry(props.holdings)
-    return true
-  },
-)
+useLeaveGuard({
+  isDirty: () => dirty.value,
+  save: () => settle().then(() => nextTick()),
+  discard: () => (entry.value = numberEntry(props.holdings)),
+})
 </script>
 
 <template>

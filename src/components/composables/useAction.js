@@ -1,5 +1,5 @@
 import { shallowRef } from 'vue'
-import { explain } from '../../helpers/journal/refusal.js'
+import { explain } from '../../helpers/edge/faults.js'
 
 /**
  * Runs a screen's actions one at a time, and words their failure.
@@ -7,21 +7,21 @@ import { explain } from '../../helpers/journal/refusal.js'
  */
 export function useAction(failure = 'Not saved') {
   const error = shallowRef('')
-  let busy = false
+  const busy = shallowRef(false)
 
   /** @param {() => unknown} action */
   async function run(action) {
-    if (busy) return
-    busy = true
+    if (busy.value) return
+    busy.value = true
     error.value = ''
     try {
       await action()
     } catch (cause) {
       error.value = `${failure}. ${explain(cause)}`
     } finally {
-      busy = false
+      busy.value = false
     }
   }
 
-  return { error, run }
+  return { error, busy, run }
 }

@@ -1,28 +1,39 @@
-import { onScopeDispose, shallowRef, watchEffect } from 'vue'
-import { useRouter } from 'vue-router'
-import { confirmDiscard } from '../ui/sheets.js'
+import { computed, onScopeDispose, shallowReactive } from 'vue'
+import { closeTopSheet, confirmDiscard, hasOpenSheet } from '../ui/sheets.js'
+import { useUnloadGuard } from './useUnloadGuard.js'
 
-export const hasUnsavedEdits = shallowRef(false)
+/**
+ * @typedef {object} Guard
+ * @property {() => boolean} isDirty
+ * @property {() => void} discard
+ * @property {() => Promise<unknown>} [save] For edits that are saved without asking.
+ */
+
+/** @type {Set<Guard>} */
+const guards = shallowReactive(new Set())
+
+export const hasUnsavedEdits = computed(() => [...guards].some(({ isDirty }) => isDirty()))
+
+export const isHeld = () => hasOpenSheet() || hasUnsavedEdits.value
+
+/** Back closes a sheet first, and then asks about unsaved edits. */
+export async function mayLeave() {
+  if (closeTopSheet()) return false
+  for (const { isDirty, discard, save } of guards) {
+    if (isDirty()) await save?.()
+    if (!isDirty()) continue
+    if (!(await confirmDiscard())) return false
+    discard()
+  }
+  return true
+}
 
 /**
  * Asks before the user leaves this screen with unsaved edits.
- * @param {() => boolean} isDirty
- * @param {() => Promise<boolean>} mayLeave
+ * @param {Guard} guard
  */
-export function useLeaveGuard(isDirty, mayLeave = confirmDiscard) {
-  const router = useRouter()
-  // Ionic keeps earlier screens mounted, so each guard minds its own path alone.
-  const ownPath = router.currentRoute.value.path
-  onScopeDispose(router.beforeEach((_, from) => from.path !== ownPath || !isDirty() || mayLeave()))
-
-  watchEffect((onCleanup) => {
-    if (!isDirty()) return
-    const askFirst = (/** @type {Event} */ event) => event.preventDefault()
-    hasUnsavedEdits.value = true
-    addEventListener('beforeunload', askFirst)
-    onCleanup(() => {
-      hasUnsavedEdits.value = false
-      removeEventListener('beforeunload', askFirst)
-    })
-  })
+export function useLeaveGuard(guard) {
+  guards.add(guard)
+  onScopeDispose(() => guards.delete(guard))
+  useUnloadGuard(guard.isDirty)
 }

@@ -1,27 +1,6 @@
 <script setup>
-import {
-  alertCircle,
-  checkmarkCircleOutline,
-  checkmarkDoneOutline,
-  ellipseOutline,
-  lockClosedOutline,
-  pencilOutline,
-  removeCircleOutline,
-  swapHorizontalOutline,
-} from 'ionicons/icons'
 import { STATUS_LABELS } from '../../helpers/values/format.js'
 import AppIcon from '../ui/AppIcon.vue'
-
-const ICONS = {
-  pending: ellipseOutline,
-  attention: alertCircle,
-  followed: checkmarkCircleOutline,
-  missed: removeCircleOutline,
-  draft: pencilOutline,
-  armed: lockClosedOutline,
-  completed: checkmarkDoneOutline,
-  replaced: swapHorizontalOutline,
-}
 
 defineProps({
   /** A level's status or a cycle's state. */
@@ -34,7 +13,7 @@ defineProps({
 
 <template>
   <span class="tag" :class="status">
-    <AppIcon :icon="ICONS[status]" />
+    <AppIcon :name="status" />
     <span>{{ STATUS_LABELS[status] }}<slot /></span>
   </span>
 </template>

@@ -1,6 +1,6 @@
 <script setup>
 import AppIcon from '../ui/AppIcon.vue'
-import { FEED_LABELS } from './feedLabels.js'
+import { FEED_LABELS } from '../../helpers/market/feedStatus.js'
 
 defineProps({
   status: {
@@ -13,9 +13,9 @@ defineProps({
 </script>
 
 <template>
-  <button type="button" :class="status" :aria-label="`Price feed: ${FEED_LABELS[status].word}`">
-    <AppIcon :icon="FEED_LABELS[status].icon" />
-    {{ FEED_LABELS[status].word }}
+  <button type="button" :class="status" :aria-label="`Price feed: ${FEED_LABELS[status]}`">
+    <AppIcon :name="status" />
+    {{ FEED_LABELS[status] }}
   </button>
 </template>
 

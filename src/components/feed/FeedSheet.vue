@@ -4,7 +4,7 @@ import { SOURCES } from '../../helpers/edge/sources.js'
 import AppNotice from '../ui/AppNotice.vue'
 import AppSheet from '../ui/AppSheet.vue'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
-import { FEED_LABELS } from './feedLabels.js'
+import { FEED_LABELS } from '../../helpers/market/feedStatus.js'
 import FormField from '../form/FormField.vue'
 import OutsideLink from '../ui/OutsideLink.vue'
 
@@ -43,7 +43,7 @@ const keyError = computed(() => {
     :dirty="Object.keys(typedKeys).length > 0"
   >
     <AppNotice>
-      <h3>{{ FEED_LABELS[state().status].word }}</h3>
+      <h3>{{ FEED_LABELS[state().status] }}</h3>
       <p>{{ state().reason }}</p>
       <p v-if="state().retryInSec">Next try in {{ state().retryInSec }} s.</p>
       <p v-else-if="state().status === 'retrying'">Trying again now.</p>

@@ -1,5 +1,4 @@
 <script setup>
-import { checkmark } from 'ionicons/icons'
 import { useId } from 'vue'
 import AppIcon from '../ui/AppIcon.vue'
 
@@ -18,8 +17,8 @@ const name = useId()
   <div class="choices" role="radiogroup" :aria-label="label">
     <label v-for="(text, value) in options" :key="value" :class="{ chosen: value === choice }">
       <input v-model="choice" type="radio" :name :value :disabled />
-      <AppIcon v-if="value === choice" :icon="checkmark" />
-      {{ text }}
+      <AppIcon v-if="value === choice" name="check" />
+      <span>{{ text }}</span>
     </label>
   </div>
 </template>

@@ -1,5 +1,4 @@
 <script setup>
-import { chevronDown } from 'ionicons/icons'
 import AppIcon from '../ui/AppIcon.vue'
 
 defineProps({
@@ -10,7 +9,7 @@ defineProps({
 
 <template>
   <details>
-    <summary>{{ title }} <AppIcon :icon="chevronDown" /></summary>
+    <summary>{{ title }} <AppIcon name="chevronDown" /></summary>
     <p v-for="(paragraph, index) in paragraphs" :key="index">{{ paragraph }}</p>
   </details>
 </template>

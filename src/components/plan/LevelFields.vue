@@ -1,5 +1,4 @@
 <script setup>
-import { trashOutline } from 'ionicons/icons'
 import { computed } from 'vue'
 import { formatDistance, SIDE_LABELS } from '../../helpers/values/format.js'
 import AppIcon from '../ui/AppIcon.vue'
@@ -39,7 +38,7 @@ const distance = computed(() => {
         aria-label="Remove level"
         @click="$emit('remove')"
       >
-        <AppIcon :icon="trashOutline" />
+        <AppIcon name="trash" />
       </button>
     </div>
     <ChoiceGroup

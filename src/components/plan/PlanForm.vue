@@ -1,6 +1,5 @@
 <script setup>
 import { IonButton, IonContent } from '@ionic/vue'
-import { add as addIcon } from 'ionicons/icons'
 import { computed, nextTick, useTemplateRef } from 'vue'
 import { currentCycle } from '../../helpers/journal/asset.js'
 import { MAX_LEVELS } from '../../helpers/journal/schema.js'
@@ -32,12 +31,12 @@ const emit = defineEmits(['done'])
 
 const asset = computed(() => props.record.asset)
 const cycle = computed(() => currentCycle(props.record))
-const { rows, locked, dirty, store, add, edit, remove } = usePlanEntries(() => cycle.value)
+const { rows, locked, dirty, store, discard, add, edit, remove } = usePlanEntries(() => cycle.value)
 const shown = useGradual(() => rows.value, 3)
 const form = useTemplateRef('form')
 const fieldsAreValid = useFieldCheck()
 const { error, run } = useAction()
-useLeaveGuard(() => dirty.value)
+useLeaveGuard({ isDirty: () => dirty.value, discard })
 
 async function addLevel() {
   add()
@@ -107,7 +106,7 @@ const armPlan = () =>
       />
       <template v-if="!locked && shown.length === rows.length">
         <IonButton fill="outline" :disabled="rows.length >= MAX_LEVELS" @click="addLevel">
-          <AppIcon :icon="addIcon" /> Add level
+          <AppIcon name="add" /> Add level
         </IonButton>
         <p v-if="rows.length >= MAX_LEVELS" class="small">A plan holds {{ MAX_LEVELS }} levels.</p>
       </template>

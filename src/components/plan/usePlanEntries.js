@@ -57,6 +57,7 @@ export function usePlanEntries(cycle) {
       }
       return stored
     },
+    discard: () => (saved.value = asTyped(rows.value)),
     add() {
       const key = (rows.value.at(-1)?.key ?? 0) + 1
       rows.value = [...rows.value, { key, ...levelEntry() }]

@@ -1,14 +1,18 @@
 <script setup>
+import { ICONS } from './icons.js'
+
 defineProps({
-  /** One of ionicons' data URLs, never the user's text. */
-  icon: { type: String, required: true },
+  name: {
+    type: /** @type {import('vue').PropType<keyof typeof ICONS>} */ (String),
+    required: true,
+  },
 })
 </script>
 
 <template>
   <!-- Inline, because each ion-icon is a web component that takes milliseconds to start. -->
   <!-- eslint-disable-next-line vue/no-v-html -->
-  <span class="icon" aria-hidden="true" v-html="icon.slice(icon.indexOf('<svg'))" />
+  <span class="icon" aria-hidden="true" v-html="ICONS[name]" />
 </template>
 
 <style>
@@ -17,19 +21,10 @@ defineProps({
   width: 1em;
   height: 1em;
   font-size: 1.15em;
-}
 
-.ionicon {
-  display: block;
-  fill: currentColor;
-  stroke: currentColor;
-}
-
-.ionicon-fill-none {
-  fill: none;
-}
-
-.ionicon-stroke-width {
-  stroke-width: 32px;
+  svg {
+    display: block;
+    fill: currentColor;
+  }
 }
 </style>

@@ -1,5 +1,4 @@
 <script setup>
-import { informationCircleOutline, warningOutline } from 'ionicons/icons'
 import AppIcon from './AppIcon.vue'
 
 defineProps({ fault: Boolean })
@@ -7,7 +6,7 @@ defineProps({ fault: Boolean })
 
 <template>
   <div class="notice" :role="fault ? 'alert' : undefined">
-    <AppIcon :icon="fault ? warningOutline : informationCircleOutline" />
+    <AppIcon :name="fault ? 'warning' : 'information'" />
     <div><slot /></div>
   </div>
 </template>

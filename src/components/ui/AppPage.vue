@@ -1,6 +1,6 @@
 <script setup>
-import { IonHeader, IonPage, isPlatform, useIonRouter } from '@ionic/vue'
-import { arrowBack, chevronBack } from 'ionicons/icons'
+import { IonHeader, IonPage, isPlatform } from '@ionic/vue'
+import { useRouter } from 'vue-router'
 import AppIcon from './AppIcon.vue'
 
 const props = defineProps({
@@ -9,8 +9,8 @@ const props = defineProps({
   back: { type: String, default: '' },
 })
 
-const router = useIonRouter()
-const goBack = () => (router.canGoBack() ? router.back() : router.replace(props.back))
+const router = useRouter()
+const goBack = () => (history.state.back ? router.back() : router.replace(props.back))
 </script>
 
 <template>
@@ -18,7 +18,7 @@ const goBack = () => (router.canGoBack() ? router.back() : router.replace(props.
     <IonHeader class="ion-no-border">
       <div class="bar">
         <button v-if="back" type="button" class="link glyph back" aria-label="Back" @click="goBack">
-          <AppIcon :icon="isPlatform('ios') ? chevronBack : arrowBack" />
+          <AppIcon :name="isPlatform('ios') ? 'chevronBack' : 'arrowBack'" />
         </button>
         <h1>{{ title }}</h1>
         <div v-if="$slots.tools" class="tools"><slot name="tools" /></div>
@@ -43,8 +43,7 @@ const goBack = () => (router.canGoBack() ? router.back() : router.replace(props.
 
 h1 {
   flex: 1 1 0;
-  min-width: min-content;
-  overflow-wrap: normal;
+  min-width: min(100% - 36px, 4.5em);
   padding-block: 4px;
   font-size: 1.375em;
   line-height: 1.1;

@@ -1,61 +1,83 @@
 <script setup>
 import { IonButton } from '@ionic/vue'
-import { close } from 'ionicons/icons'
-import { useTemplateRef, watch } from 'vue'
+import { computed, useTemplateRef, watchSyncEffect } from 'vue'
+import { useAction } from '../composables/useAction.js'
+import { useUnloadGuard } from '../composables/useUnloadGuard.js'
+import { useFieldCheck } from '../form/useFieldCheck.js'
 import ActionBar from './ActionBar.vue'
 import AppIcon from './AppIcon.vue'
-import { useAction } from '../composables/useAction.js'
-import { useFieldCheck } from '../form/useFieldCheck.js'
 
 const props = defineProps({
   title: { type: String, default: '' },
   message: { type: String, default: '' },
-  action: { type: String, required: true },
+  /** The main button. A sheet whose rows are its choices has none. */
+  action: { type: String, default: '' },
   /** Does the action. The sheet closes once it succeeds, and keeps its form if it fails. */
   submit: { type: Function, default: () => {} },
   /** A worded way out, for a question that has two answers. */
   cancel: { type: String, default: '' },
   failure: { type: String, default: undefined },
+  progress: { type: String, default: 'Saving…' },
   destructive: Boolean,
   disabled: Boolean,
   dirty: Boolean,
+  /** Takes no answer yet, and stays open. */
+  waiting: Boolean,
 })
-const emit = defineEmits(['close', 'dirty'])
+const emit = defineEmits(['close', 'state'])
 
 const form = useTemplateRef('form')
 const fieldsAreValid = useFieldCheck()
-const { error, run } = useAction(props.failure)
+const { error, busy, run } = useAction(props.failure)
+const held = computed(() => busy.value || props.waiting)
 let done = false
 
-watch(
-  () => props.dirty,
-  (dirty) => emit('dirty', dirty),
-)
+watchSyncEffect(() => emit('state', { dirty: props.dirty, held: held.value }))
+useUnloadGuard(() => props.dirty)
 
-const act = () =>
+/**
+ * Does some work, and closes the sheet with its result.
+ * @param {Function} work
+ */
+const finish = (work) =>
   run(async () => {
-    if (done || props.disabled || !(await fieldsAreValid(form.value))) return
-    const result = await props.submit()
+    if (done) return
+    const result = await work()
     done = true
     emit('close', result ?? true)
   })
+
+async function act() {
+  if (!props.disabled && !held.value && (await fieldsAreValid(form.value))) finish(props.submit)
+}
 </script>
 
 <template>
-  <div class="sheet">
-    <form ref="form" class="stack" novalidate @submit.prevent="act">
-      <div class="head">
-        <h2>{{ title }}</h2>
-        <button type="button" class="link glyph" aria-label="Close" @click="emit('close')">
-          <AppIcon :icon="close" />
-        </button>
-      </div>
+  <div class="sheet" :aria-busy="busy">
+    <div class="head">
+      <h2>{{ title }}</h2>
+      <button
+        type="button"
+        class="link glyph"
+        aria-label="Close"
+        :disabled="held"
+        @click="emit('close')"
+      >
+        <AppIcon name="close" />
+      </button>
+    </div>
+    <form ref="form" class="stack" tabindex="0" novalidate @submit.prevent="act">
       <p v-if="message">{{ message }}</p>
-      <slot />
+      <slot :finish />
     </form>
-    <ActionBar :error>
-      <IonButton v-if="cancel" fill="outline" @click="emit('close')">{{ cancel }}</IonButton>
-      <IonButton :class="{ destructive }" :disabled @click="act">{{ action }}</IonButton>
+    <ActionBar v-if="action" :error :status="busy ? progress : ''">
+      <IonButton v-if="cancel" fill="outline" :disabled="held" @click="emit('close')">
+        <span>{{ cancel }}</span>
+      </IonButton>
+      <slot name="other" :finish :held />
+      <IonButton :class="{ destructive }" :disabled="disabled || held" @click="act">
+        <span>{{ action }}</span>
+      </IonButton>
     </ActionBar>
   </div>
 </template>
@@ -67,15 +89,20 @@ const act = () =>
   min-height: 0;
 }
 
-form {
-  padding: 10px var(--gutter) 20px;
-  overflow-y: auto;
-}
-
 .head {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin-bottom: -8px;
+  padding: 10px var(--gutter) 2px;
+}
+
+h2 {
+  font-size: min(1.25rem, 7.5vw);
+}
+
+form {
+  padding: 4px var(--gutter) 20px;
+  overflow-y: auto;
+  outline-offset: -2px;
 }
 </style>

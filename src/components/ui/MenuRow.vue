@@ -2,7 +2,10 @@
 import AppIcon from './AppIcon.vue'
 
 defineProps({
-  icon: { type: String, required: true },
+  icon: {
+    type: /** @type {import('vue').PropType<keyof typeof import('./icons.js').ICONS>} */ (String),
+    required: true,
+  },
   /** An outside address makes the row a link. */
   href: { type: String, default: undefined },
 })
@@ -14,7 +17,7 @@ defineProps({
     class="link"
     v-bind="href ? { href, target: '_blank', rel: 'noopener noreferrer' } : { type: 'button' }"
   >
-    <AppIcon :icon />
+    <AppIcon :name="icon" />
     <slot />
   </component>
 </template>

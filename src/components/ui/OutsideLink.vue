@@ -1,5 +1,4 @@
 <script setup>
-import { openOutline } from 'ionicons/icons'
 import AppIcon from './AppIcon.vue'
 
 defineProps({ href: { type: String, required: true } })
@@ -9,6 +8,6 @@ defineProps({ href: { type: String, required: true } })
   <!-- On a phone, Capacitor hands any outside address to the system browser. -->
   <a class="link" :href target="_blank" rel="noopener noreferrer">
     <slot />
-    <AppIcon :icon="openOutline" />
+    <AppIcon name="outside" />
   </a>
 </template>

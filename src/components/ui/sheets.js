@@ -11,15 +11,19 @@ const open = []
  * @returns {Promise<any>}
  */
 export async function openSheet(component, props) {
-  let dirty = false
-  const close = (/** @type {unknown} */ result = undefined) => void modal.dismiss(result)
-  const modal = await modalController.create({
+  let state = { dirty: false, held: false }
+  const onState = (next = state) => (state = next)
+  const close = async (/** @type {unknown} */ result = undefined) => (await created).dismiss(result)
+  /** @type {Promise<HTMLIonModalElement>} */
+  const created = modalController.create({
     component,
-    componentProps: { ...props, onClose: close, onDirty: (value = false) => (dirty = value) },
+    componentProps: { ...props, onClose: close, onState },
     htmlAttributes: { 'aria-label': props.title },
-    canDismiss: async (result) => Boolean(result) || !dirty || confirmDiscard(),
+    canDismiss: async (result) =>
+      Boolean(result) || (!state.held && (!state.dirty || confirmDiscard())),
   })
   open.push(close)
+  const modal = await created
   modal.present()
   // Ionic leaves the page hidden from screen readers if two stacked sheets close at once.
   const { data } = await (open.length > 1 ? modal.onDidDismiss() : modal.onWillDismiss())
@@ -43,8 +47,10 @@ export const confirmDiscard = () =>
     destructive: true,
   })
 
+export const hasOpenSheet = () => open.length > 0
+
 /** Returns whether a sheet was open. */
 export function closeTopSheet() {
   open.at(-1)?.()
-  return open.length > 0
+  return hasOpenSheet()
 }

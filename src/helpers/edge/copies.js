@@ -1,5 +1,6 @@
 import { Capacitor } from '@capacitor/core'
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem'
+import { blameDevice } from './faults.js'
 
 /**
  * A phone may clear IndexedDB when space runs low, so each record has a second copy in a
@@ -69,4 +70,4 @@ export async function set(key, record) {
 }
 
 /** @param {string} key */
-export const remove = async (key) => deleteFiles(await filesOf(key))
+export const remove = async (key) => filesOf(key).then(deleteFiles).catch(blameDevice)

@@ -1,6 +1,7 @@
 import { Capacitor } from '@capacitor/core'
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem'
 import { Share } from '@capacitor/share'
+import { blameDevice } from './faults.js'
 
 const REPORTS = 'reports'
 const directory = Directory.Cache
@@ -18,7 +19,7 @@ export const storeUrl = /** @type {string | undefined} */ (
  * @param {Error} error
  */
 function unlessCancelled(error) {
-  if (error.name !== 'AbortError' && error.message !== 'Share canceled') throw error
+  if (error.name !== 'AbortError' && error.message !== 'Share canceled') blameDevice(error)
 }
 
 /**
@@ -34,7 +35,7 @@ export async function shareReport({ name, type, text }) {
       directory,
       encoding: Encoding.UTF8,
       recursive: true,
-    })
+    }).catch(blameDevice)
     await Share.share({ title: name, files: [uri] }).catch(unlessCancelled)
     return
   }

@@ -54,3 +54,12 @@ export function shownPrice(session, { asset, quote: cached }, now, staleAfterSec
   const fresh = freshQuote(session, asset, now, staleAfterSec) !== null
   return { quote, supported, fresh, age: quote ? formatAge(quote.providerTime, now) : '' }
 }
+
+export const FEED_LABELS = {
+  none: 'No prices',
+  offline: 'Offline',
+  retrying: 'Retrying',
+  warming: 'Warming up',
+  stale: 'Stale',
+  live: 'Live',
+}

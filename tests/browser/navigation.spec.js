@@ -1,0 +1,96 @@
+import fc from 'fast-check'
+import { expect, test } from '../support/app.js'
+import { armed, buy, draft } from '../support/builders.js'
+import { IPHONE_AGENT } from '../support/phone.js'
+
+const SYMBOLS = ['BTC', 'AVAX', 'ETH']
+const TITLES = { '': 'Journal', add: 'Add asset', export: 'Export', help: 'Help' }
+const journal = () => SYMBOLS.map((symbol) => armed([buy('1')], { symbol }))
+const go = (page, delta) => page.evaluate((delta) => history.go(delta), delta)
+
+function titleOf(url) {
+  const [, first, symbol, part] = new URL(url).hash.split('/')
+  return TITLES[first] ?? [symbol, part].filter(Boolean).join(' ')
+}
+
+async function expectScreenToMatchRoute({ page }) {
+  const shown = () => page.getByRole('heading', { level: 1 }).allTextContents()
+  await page.waitForTimeout(1200)
+  await expect.poll(async () => (await shown()).join() === titleOf(page.url())).toBe(true)
+  await expect(page.getByRole('heading', { level: 1 })).toBeInViewport()
+}
+
+/** Runs in the page, where steps can follow each other within a frame. */
+async function walk(steps) {
+  const ways = /^(Back|History|View plan|Export|Help|Add asset|BTC|AVAX|ETH)\b/
+  for (const { pick, wait, move } of steps) {
+    const targets = [...document.querySelectorAll('a[href*="#"], button, ion-button')].filter(
+      (one) => one.checkVisibility() && ways.test(one.ariaLabel ?? one.textContent.trim()),
+    )
+    const target = targets[pick % targets.length]
+    // Going back from the first screen would leave the app.
+    const room = history.state.position - window.first
+    if (move > 0) history.go(move)
+    else if (move < 0 && room + move >= 0) history.go(move)
+    else if (target?.ariaLabel !== 'Back' || room > 0) target?.click()
+    await new Promise((resolve) => setTimeout(resolve, wait))
+  }
+}
+
+for (const [mode, device] of Object.entries({ md: {}, ios: { userAgent: IPHONE_AGENT } })) {
+  test.describe(`with motion, in ${mode} mode`, () => {
+    test.use({ ...device, contextOptions: { reducedMotion: 'no-preference' } })
+
+    test('Back then Forward at once shows the screen again', async ({ app, page }) => {
+      await app.launch(journal())
+      await app.open('BTC')
+      await go(page, -1)
+      await page.waitForTimeout(80)
+      await go(page, 1)
+      await expectScreenToMatchRoute(app)
+      await app.at('BTC')
+    })
+
+    test('after random quick taps and Backs the screen matches the route', async ({
+      app,
+      page,
+    }) => {
+      const step = fc.record({
+        pick: fc.nat(50),
+        wait: fc.constantFrom(30, 60, 140, 300),
+        move: fc.constantFrom(0, 0, 0, 0, -1, -1, 1, -2),
+      })
+      await app.launch(journal())
+      const first = await page.evaluate(() => history.state.position)
+      await page.addInitScript((position) => (window.first = position), first)
+      await page.evaluate((position) => (window.first = position), first)
+      const walks = fc.sample(fc.array(step, { minLength: 8, maxLength: 14 }), {
+        seed: 5,
+        numRuns: 14,
+      })
+      for (const [index, steps] of walks.entries()) {
+        if (index % 5 === 4) await page.reload()
+        await page.evaluate(walk, steps)
+        await expectScreenToMatchRoute(app)
+      }
+    })
+  })
+}
+
+for (const way of ['Discard', 'Save plan']) {
+  test(`after Back twice in an edited plan, ${way} still leaves`, async ({ app, page }) => {
+    await app.launch([draft([buy('1')])])
+    await app.open('BTC')
+    await app.tap('Edit plan')
+    await app.field('Price').fill('2')
+    await go(page, -1)
+    await expect(app.button('Discard')).toBeVisible()
+    await go(page, -1)
+    await expect(page.locator('ion-modal')).toHaveCount(0)
+    await expect(page).toHaveURL(/plan$/)
+    if (way === 'Discard') await app.tap('Back')
+    await app.tap(way)
+    await app.at('BTC')
+    await app.back('Journal')
+  })
+}
