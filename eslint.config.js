@@ -17,7 +17,7 @@ const edges = ban('A rule never imports an edge.', '**/edge/**')
 const otherStores = ban('The other stores use this one, never the reverse.', './*', '**/stores/*')
 const subjects = {
   message: 'A shared part knows no subject.',
-  regex: '(^\\.\\.|/components)/(asset|plan|cycle|review|feed|storage|help)/',
+  regex: '(^\\.\\.|/components)/(asset|plan|cycle|feed|storage|help)/',
 }
 
 const layer = (files, ...patterns) => ({

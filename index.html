@@ -11,6 +11,9 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="format-detection" content="telephone=no" />
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#11151f" />
+    <meta name="theme-color" content="#fdfdff" />
     <title>Crypto Trading Journal</title>
     <link
       rel="preload"
@@ -22,5 +25,12 @@
   </head>
   <body id="page">
     <div id="app"></div>
+    <main id="insecure" class="stack" hidden>
+      <h1>This address is not secure enough</h1>
+      <p>
+        The journal needs Web Locks, which a browser gives only to an https:// address, or to
+        127.0.0.1 on the same machine. Open it from one of those, in a current browser.
+      </p>
+    </main>
   </body>
 </html>

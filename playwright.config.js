@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: launchOptions(),
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     locale: 'en-US',
     timezoneId: 'America/New_York',

@@ -1,6 +1,7 @@
 import { basename } from 'node:path'
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
+import { VitePWA } from 'vite-plugin-pwa'
 
 const WEB_COMPONENTS = /[\\/](@ionic[\\/]core|ionicons)[\\/]components[\\/]/
 
@@ -44,9 +45,38 @@ const loadTogether = {
   },
 }
 
+/** The manifest, and a worker that holds the app's own files and leaves all else to the network. */
+const homeScreen = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: 'Crypto Trading Journal',
+    short_name: 'Journal',
+    description: 'Set your levels, arm the plan and review how closely you kept to it.',
+    background_color: '#fdfdff',
+    theme_color: '#fdfdff',
+    icons: [192, 512].flatMap((size) =>
+      ['any', 'maskable'].map((purpose) => ({
+        src: `icon-${size}.png`,
+        sizes: `${size}x${size}`,
+        type: 'image/png',
+        purpose,
+      })),
+    ),
+  },
+  includeManifestIcons: false,
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,woff2,svg,png}'],
+    navigateFallback: null,
+    inlineWorkboxRuntime: true,
+    // An open tab has loaded all that it needs, so a new version takes over without a reload.
+    skipWaiting: true,
+    clientsClaim: true,
+  },
+})
+
 export default defineConfig({
   base: './',
-  plugins: [vue(), fastStart, loadTogether],
+  plugins: [vue(), fastStart, loadTogether, homeScreen],
   // The package ships its icons as plain SVG files, but does not export them.
   resolve: { alias: { 'ionicons/svg': '/node_modules/ionicons/dist/svg' } },
   build: {

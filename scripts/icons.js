@@ -1,10 +1,10 @@
-// Redraws every icon and launch image of the native projects from public/icon.svg.
+// Redraws every icon and launch image of the native projects and the home screen from public/icon.svg.
 import { readdirSync, readFileSync } from 'node:fs'
 import { basename, join } from 'node:path'
 import { chromium } from '@playwright/test'
 import { launchOptions } from './browser.js'
 
-const FOLDERS = ['android/app/src/main/res', 'ios/App/App/Assets.xcassets']
+const FOLDERS = ['public', 'android/app/src/main/res', 'ios/App/App/Assets.xcassets']
 
 const svg = readFileSync('public/icon.svg', 'utf8')
 const ground = svg.match(/id="ground".*fill="(#\w+)"/)[1]
@@ -16,7 +16,7 @@ const STYLES = [
   [/foreground/, 'svg { width: 90vw } #ground { display: none }'],
   [/round/, 'body { clip-path: circle(50%) }'],
   [/ic_launcher/, 'body { clip-path: inset(4% round 18%) }'],
-  [/AppIcon/, ''],
+  [/AppIcon|^icon-/, ''],
 ]
 const BASE = `body { margin: 0; height: 100vh; overflow: hidden }
   svg { position: absolute; top: 50%; left: 50%; translate: -50% -50%; width: 130vw }`

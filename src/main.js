@@ -3,29 +3,33 @@ import { createPinia } from 'pinia'
 import { createApp } from 'vue'
 import App from './App.vue'
 import { afterScreenPaint } from './components/ui/afterPaint.js'
+import { installWorker } from './helpers/edge/device.js'
 import { logUnexpected } from './helpers/edge/faults.js'
-import { deleteReports } from './helpers/edge/sharing.js'
-import { createAppRouter, loadLaterViews } from './router.js'
+import { deleteShared } from './helpers/edge/sharing.js'
+import { createAppRouter } from './router.js'
 import { useJournal } from './stores/journal.js'
 import { useSettings } from './stores/settings.js'
 import './theme.css'
 
-const app = createApp(App)
-  .use(createPinia())
-  .use(IonicVue, {
-    animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
-    focusManagerPriority: ['heading', 'content'],
-  })
+async function start() {
+  const app = createApp(App)
+    .use(createPinia())
+    .use(IonicVue, {
+      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+      focusManagerPriority: ['heading', 'content'],
+    })
+  app.config.errorHandler = logUnexpected
 
-const loaded = Promise.all([useSettings().load(), useJournal().load()])
-const router = createAppRouter(loaded)
-app.use(router)
-
-app.config.errorHandler = logUnexpected
-
-router.isReady().then(async () => {
+  const router = createAppRouter(Promise.all([useSettings().load(), useJournal().load()]))
+  app.use(router)
+  await router.isReady()
   app.mount('#app')
-  deleteReports()
+  deleteShared()
   await afterScreenPaint()
-  await loadLaterViews()
-})
+  await import('./later.js')
+  installWorker()
+}
+
+// Without Web Locks no write is safe, and a browser gives them to secure pages alone.
+if (navigator.locks) start()
+else document.getElementById('insecure')?.removeAttribute('hidden')

@@ -3,19 +3,16 @@ import { steadyNavigation } from './components/composables/steadyNavigation.js'
 import { useSettings } from './stores/settings.js'
 import DashboardView from './views/DashboardView.vue'
 
-/** All that the first screen does not need is one file, so an open tab outlives a new build. */
-export const loadLaterViews = () => import('./views/later.js')
-
 /** @param {Promise<unknown>} loaded Settles once the stored records are read. */
 export function createAppRouter(loaded) {
   // Routes after a # need nothing from the host: no fallback page and no known folder.
   const { history, screen, attach } = steadyNavigation(createWebHashHistory())
 
-  /** @type {(path: string, view: keyof Awaited<ReturnType<typeof loadLaterViews>>) => any} */
+  /** @type {(path: string, view: keyof typeof import('./later.js')) => any} */
   const later = (path, view) => ({
     path,
     props: true,
-    component: async () => screen((await loadLaterViews())[view]),
+    component: async () => screen((await import('./later.js'))[view]),
   })
 
   const router = createRouter({
@@ -26,6 +23,7 @@ export function createAppRouter(loaded) {
       later('/asset/:symbol/plan', 'PlanEditorView'),
       later('/asset/:symbol/history', 'HistoryView'),
       later('/add', 'AddAssetView'),
+      later('/review', 'ReviewView'),
       later('/export', 'ExportView'),
       later('/help', 'HelpView'),
       later('/introduction', 'IntroductionView'),

@@ -70,6 +70,14 @@
   display: contents;
 }
 
+[hidden] {
+  display: none !important;
+}
+
+#insecure {
+  margin: 64px 24px;
+}
+
 h1,
 h2,
 h3,
@@ -90,11 +98,8 @@ h2,
 
 /* A long figure shrinks to stay on one line. */
 .fitted {
-  font-size: clamp(
-    11px,
-    (100vw - var(--margins, 76px)) / var(--length) / var(--digit, 0.56),
-    var(--size)
-  );
+  font-size: clamp(11px, (100vw - 76px) / var(--length) / 0.56, var(--size));
+  white-space: nowrap;
 }
 
 h2 {
@@ -200,12 +205,17 @@ ion-modal::part(content) {
 .pair {
   display: flex;
   flex-wrap: wrap;
-  gap: 12px;
+  gap: 4px 12px;
 
   > * {
-    flex: 1 1 max(9rem, var(--length, 0) * 1ch + 24px);
+    flex: 1 1 9rem;
     min-width: 0;
   }
+}
+
+.pair > .whole {
+  order: 1;
+  flex-basis: 100%;
 }
 
 .ruled > * {
@@ -246,6 +256,16 @@ ion-modal::part(content) {
   color: var(--accent);
   font-weight: 600;
   text-decoration: none;
+}
+
+/* A small button that fills in or changes a field. */
+.offer {
+  min-height: 44px;
+  padding-inline: 12px;
+  border-radius: var(--radius);
+  background: var(--accent-wash);
+  color: var(--accent);
+  font-weight: 600;
 }
 
 /* A button that shows only an icon. */

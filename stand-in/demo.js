@@ -3,7 +3,6 @@ import { createServer } from 'node:http'
 import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
 import { serveApp } from '../bin/serveApp.js'
-import { searchCoins } from '../src/helpers/market/coins.js'
 import { createStandIn } from './standIn.js'
 
 // Its own port gives the demo its own journal, so a made-up price never flags a real level.
@@ -19,30 +18,39 @@ const page = readFileSync(path('../dist/index.html'), 'utf8').replace(
 
 const standIn = createStandIn()
 const centres = { BTC: 50000, ETH: 3000, SOL: 150, DOGE: 0.1, PEPE: 0.0000089, SHIB: 0.000012 }
-const fixed = {}
+/** The prices that were typed, each with its time. */
+const typed = []
 
-/** Each price swings 3% around its centre every six minutes, unless one was typed. */
-function movePrices() {
-  const swing = 1 + 0.03 * Math.sin((Date.now() / 360_000) * 2 * Math.PI)
-  for (const { symbol } of searchCoins('')) {
-    standIn.prices[symbol] = fixed[symbol] ?? ((centres[symbol] ?? 10) * swing).toPrecision(7)
-  }
+standIn.prices = Object.fromEntries(
+  standIn.coins.map(({ symbol }) => [symbol, centres[symbol] ?? 10]),
+)
+
+/** Each price swings 3% around its centre every six minutes, until one is typed. */
+standIn.path = (symbol, time) => {
+  const swing = 1 + 0.03 * Math.sin((time / 360_000) * 2 * Math.PI)
+  // A dated reply still carries the price that was typed last.
+  const until = time + (Date.now() - standIn.time()) + 1000
+  const fixed = typed.findLast((one) => one.symbol === symbol && one.time <= until)
+  return fixed?.price ?? (standIn.prices[symbol] * swing).toPrecision(7)
 }
 
 function obey(line) {
-  const [word, price] = line.trim().split(/\s+/)
+  const [word, ...rest] = line.trim().split(/\s+/)
+  const point = (symbol, price) => ({ symbol: symbol.toUpperCase(), price, time: Date.now() })
   if (['ok', 'note', 'drop'].includes(word)) standIn.mode = word
-  else if (word === 'age' && price) standIn.time = () => Date.now() - Number(price) * 1000
-  else if (Number(price) > 0) fixed[word.toUpperCase()] = price
+  else if (word === 'age' && rest[0]) standIn.time = () => Date.now() - Number(rest[0]) * 1000
+  else if (word === 'away' && Number(rest[1]) > 0) standIn.spikes.push(point(...rest))
+  else if (Number(rest[0]) > 0) typed.push(point(word, rest[0]))
   else return console.log(USAGE)
   console.log('Set for the next poll. Save source, in the Price feed sheet, polls at once.')
 }
 
-const USAGE = 'Type "BTC 49900" to set a price, "age 600" to date prices, or "note", "drop", "ok".'
+const USAGE =
+  'Type "BTC 49900" to set a price, "away BTC 45000" to put one in the history alone,\n' +
+  '"age 600" to date prices, or "note", "drop", "ok".'
 
 createServer((request, response) => {
   const send = (type, body) => response.writeHead(200, { 'content-type': type }).end(body)
-  movePrices()
   if (request.url === '/demo.js') return send('text/javascript', pageScript)
   if (/^\/+(index(\.html?)?\/?)?(\?|$)/.test(request.url))
     return send('text/html; charset=utf-8', page)

@@ -15,3 +15,6 @@ window.fetch = (address, options) => {
 
 // The stand-in answers on a computer with no network too.
 Object.defineProperty(navigator, 'onLine', { value: true })
+
+// A worker would serve the page without this script, and so with real requests.
+delete Navigator.prototype.serviceWorker

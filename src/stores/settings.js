@@ -1,11 +1,12 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef } from 'vue'
 import { askToPersist } from '../helpers/edge/device.js'
-import { FORMAT, isSettings } from '../helpers/journal/schema.js'
 import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
+import { decodeSettings } from '../helpers/journal/decode.js'
+import { FORMAT } from '../helpers/journal/schema.js'
 
-/** @import { Settings } from '../helpers/journal/schema.js' */
 /** @import { Stored } from '../helpers/edge/writePath.js' */
+/** @import { Settings } from '../helpers/journal/schema.js' */
 
 const KEY = 'settings'
 
@@ -18,14 +19,17 @@ const DEFAULTS = {
   staleAfterSec: 300,
   source: 'coinGecko',
   keys: { coinGecko: '', alphaVantage: '' },
+  lastBackupAt: null,
+  reminderDismissedAt: null,
 }
 
 export const useSettings = defineStore('settings', () => {
   const stored = shallowRef(/** @type {Stored<Settings>} */ (LOADING))
-  const path = createWritePath(KEY, isSettings, (next) => (stored.value = next))
+  const path = createWritePath(KEY, decodeSettings, (next) => (stored.value = next))
 
   const current = computed(() => stored.value.slots[KEY]?.record ?? DEFAULTS)
   const damage = computed(() => stored.value.slots[KEY]?.damage)
+  const lost = computed(() => Boolean(stored.value.slots[KEY]?.lost))
   /** After a failed read, the defaults say nothing about what the user chose. */
   const isKnown = computed(() => stored.value.state === 'loaded' || KEY in stored.value.slots)
   const needsIntro = computed(() => isKnown.value && !damage.value && !current.value.introSeen)
@@ -44,15 +48,19 @@ export const useSettings = defineStore('settings', () => {
     stored,
     current,
     damage,
+    lost,
     isKnown,
     needsIntro,
     load: path.load,
+    check: path.check,
+    storeAgain: path.storeAgain,
     finishIntro,
-    /** @param {string} defaultQuote */
-    setDefaultQuote: (defaultQuote) => change(() => ({ defaultQuote })),
-    /** @type {(source: Settings['source'], keys: Partial<Settings['keys']>) => Promise<unknown>} */
-    setSource: (source, keys) => change((saved) => ({ source, keys: { ...saved.keys, ...keys } })),
+    /** @param {Partial<Pick<Settings, 'defaultQuote' | 'lastBackupAt' | 'reminderDismissedAt'>>} facts */
+    remember: (facts) => change(() => facts),
+    /** @type {(source: Settings['source'], key: string) => Promise<unknown>} */
+    setSource: (source, key) =>
+      change(({ keys }) => ({ source, keys: { ...keys, [source]: key } })),
     reset: () => path.remove(KEY),
-    restore: () => path.restore(KEY),
+    restoreCopy: () => path.restoreCopy(KEY),
   }
 })

@@ -69,8 +69,9 @@ for (const [name, source] of Object.entries(SOURCES)) {
         await clock.pass(60)
         await expect(app.chip).toHaveText('Stale')
         await expect(app.card('BTC')).toContainText(`${name} · 10 min ago · not current`)
+        await app.show('hidden')
         await expect.poll(async () => (await app.record()).quote.price).toBe('49000')
-        expect((await app.record()).cycles[0].levels[0].attentionAt).toBeNull()
+        expect((await app.record()).cycle.levels[0].attentionAt).toBeNull()
       })
 
       test('6. offline shows the cached price', async ({ app, clock, context }) => {

@@ -1,6 +1,17 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, test } from '../support/app.js'
-import { armed, arming, buy, choice, decided, renewed } from '../support/builders.js'
+import { writeBackup } from '../../src/helpers/report/backup.js'
+import {
+  armed,
+  arming,
+  breakout,
+  buy,
+  choice,
+  decided,
+  NOW,
+  renewed,
+  stop,
+} from '../support/builders.js'
 import { IPHONE_AGENT } from '../support/phone.js'
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
@@ -12,6 +23,15 @@ function pepe(count) {
   const choices = levels.map((_, i) => choice(i % 2 ? 'missed' : 'followed', more))
   return arming(renewed(decided(first, choices)))
 }
+
+/** In francs, with a level that a live price flags and one that only the history reaches. */
+const sol = () =>
+  armed([breakout('140'), stop('120'), buy('100')], {
+    symbol: 'SOL',
+    quoteCurrency: 'CHF',
+    anchor: '130',
+    at: NOW - 7_200_000,
+  })
 
 /** Visits every screen and sheet, and calls `check` on each. */
 async function tour(app, levels, check) {
@@ -26,12 +46,25 @@ async function tour(app, levels, check) {
     await visit(name, open)
     await app.confirm(close)
   }
-  app.standIn.prices.PEPE = '0.00000891234'
+  Object.assign(app.standIn.prices, { PEPE: '0.00000891234', SOL: '150' })
+  app.standIn.spikes.push({ symbol: 'SOL', time: NOW - 3_600_000, price: 119 })
+  const oddCoin = { symbol: 'LONGMOON'.repeat(5), name: `<b>${'Moon'.repeat(30)}`, coinId: 'odd' }
+  app.standIn.coins = [...app.standIn.coins, oddCoin]
 
   await visit('Introduction', () => page.goto('/'))
   for (const slide of [2, 3, 4]) await visit(`Slide ${slide}`, () => app.tap('Next'))
   await visit('Empty Dashboard', () => app.tap('Get started'))
-  await visit('Dashboard', () => app.launch([pepe(levels)], { raw: { 'asset-ETH': 'corrupt' } }))
+  await visit('Dashboard', () =>
+    app.launch([pepe(levels), sol()], {
+      raw: { 'asset-ETH': 'corrupt' },
+      keys: { coinGecko: 'CG-key', alphaVantage: '' },
+    }),
+  )
+  await visit('Review', () => app.tap('Review'))
+  await app.back('Journal')
+  await visit('Reached levels', () => app.open('SOL'))
+  await sheet('Finish cycle', () => app.tap('Finish cycle'))
+  await app.back('Journal')
   await sheet('Price feed', () => app.chip.click())
   await visit('Asset Detail', () => app.open('PEPE'))
   await sheet(
@@ -40,8 +73,15 @@ async function tour(app, levels, check) {
     'Save decision',
   )
   await sheet('Holdings prompt', () => {}, 'Update holdings')
+  await sheet('Correct', () => app.tap('Correct'), 'Take back')
   await sheet('Remove asset', () => app.tap('Remove asset'))
   await visit('History', () => app.tap('History'))
+  await visit('A level’s detail', () =>
+    page
+      .getByRole('button', { name: /Missed/ })
+      .first()
+      .click(),
+  )
   await app.back('PEPE')
   await visit('Locked plan', () => app.tap('View plan'))
   await app.back('PEPE')
@@ -55,8 +95,18 @@ async function tour(app, levels, check) {
   await app.back('Journal')
   await visit('Add Asset', () => app.tap('Add asset'))
   await visit('Picked asset', () => page.getByRole('button', { name: /^FET / }).click())
+  await app.tap('Back')
+  await page.getByRole('searchbox').fill('moon')
+  await visit('Search', () => app.tap('Search CoinGecko'))
+  await page.getByRole('button', { name: /^LONGMOON/ }).click()
+  app.standIn.prices[oddCoin.symbol] = '2'
+  await visit('Empty plan', () => app.tap('Save asset'))
+  await sheet('Copy plan', () => app.tap('Copy plan'))
   await app.back('Journal')
   await visit('Export', () => app.tap('Export'))
+  await sheet('Restore', () =>
+    app.chooseBackup(writeBackup([pepe(1), sol(), armed([buy('1')])], new Date().toISOString())),
+  )
   await app.back('Journal')
   await app.tap('Help')
   await visit('Help', () => page.getByText('Feed status').click())
@@ -75,7 +125,8 @@ function layoutFaults() {
     if (!element.checkVisibility() || element.closest('[aria-hidden=true], option')) continue
     const name = `${element.localName} "${element.textContent.trim().slice(0, 30)}"`
     const { left, right } = element.getBoundingClientRect()
-    if (left < -1 || right > innerWidth + 1) faults.push(`${name} sticks out`)
+    const isClipped = getComputedStyle(element.parentElement).textOverflow === 'ellipsis'
+    if (!isClipped && (left < -1 || right > innerWidth + 1)) faults.push(`${name} sticks out`)
     if (element.matches('input') && element.scrollWidth > element.clientWidth + 1) {
       faults.push(`"${element.value}" is cut off`)
     }
@@ -83,6 +134,16 @@ function layoutFaults() {
       const range = document.createRange()
       range.selectNodeContents(element)
       if (range.getClientRects().length > 1) faults.push(`${name} is split over lines`)
+    }
+    // A code or a word that fits a line must not be split. Longer ones have to be.
+    for (const node of element.childNodes) {
+      for (const { index, 0: word } of node.data?.matchAll(/\b[a-z]{2,8}\b/gi) ?? []) {
+        const range = document.createRange()
+        range.setStart(node, index)
+        range.setEnd(node, index + word.length)
+        const lines = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)))
+        if (lines.size > 1) faults.push(`"${word}" is split in ${name}`)
+      }
     }
     if (!element.matches('a, button, ion-button, input, select, textarea, summary')) continue
 

@@ -33,13 +33,21 @@ test('the demo is marked, and flags a level by its own prices', async ({ app, pa
   const { child, words } = await start('stand-in/demo.js')
   test.skip(words.includes('cannot use port'), 'A demo is already running.')
   await page.goto('http://127.0.0.1:4748/icon.svg')
-  await writeDatabase(page, { settings: settings(), ...byKey([armed([buy('40000')])]) })
+  await writeDatabase(page, {
+    settings: settings(),
+    ...byKey([armed([buy('40000'), buy('30000')])]),
+  })
   await page.goto('http://127.0.0.1:4748')
   await expect(page.getByText('all prices are made up')).toBeInViewport()
   await expect(app.chip).toHaveText('Live')
   child.stdin.write('btc 39000\n')
   await once(child.stdout, 'data')
+  child.stdin.write('away btc 29000\n')
+  await once(child.stdout, 'data')
   await app.pollNow()
-  await expect(app.card('BTC')).toContainText('Needs attention')
+  await app.open('BTC')
+  await expect(app.rung('$40,000')).toContainText('Needs attention')
+  await expect(app.rung('$30,000')).toContainText('Reached while away')
+  expect(await page.evaluate(() => 'serviceWorker' in navigator)).toBe(false)
   expect(app.standIn.requests).toEqual([])
 })

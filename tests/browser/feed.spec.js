@@ -1,7 +1,9 @@
 import { expect, SOURCES, test } from '../support/app.js'
 import { armed, buy, draft } from '../support/builders.js'
 
-const urls = (app) => app.standIn.requests.map((request) => request.url())
+/** The requests for live prices. */
+const urls = (app) =>
+  app.standIn.requests.map((request) => request.url()).filter((url) => !url.includes('/coins/'))
 
 test('CoinGecko answers on a fresh install, with its credit', async ({ app, page }) => {
   await app.launch([draft()], { raw: { settings: undefined } })
@@ -16,6 +18,10 @@ test('each source keeps its own key, which goes nowhere else', async ({ app, pag
   await app.launch([armed([buy('43210', { note: 'private' })], secret)])
   await app.chip.click()
   await app.field('API key').fill('CG-demo')
+  await app.confirm('Save source')
+  await app.chip.click()
+  // A key pasted before its source is chosen is not kept for the other.
+  await app.field('API key').fill('AVKEY123')
   await app.choose('Alpha Vantage')
   await expect(app.sheet).toContainText('25 requests a day')
   await app.tap('Save source')
@@ -44,6 +50,7 @@ test('a daily limit is told in the app’s own words, with the next try', async 
   app.standIn.mode = { status: 200, body }
   await app.launch([draft()], SOURCES['Alpha Vantage'])
   await expect(app.chip).toHaveText('Retrying')
+  await expect(page.getByRole('alert')).toHaveText(/Levels are not being checked.*daily limit/)
   await app.chip.click()
   await expect(app.sheet).toContainText(/daily limit is used up. CoinGecko.*Next try in \d+ s/s)
   const shown = await page.locator('body').textContent()
@@ -61,7 +68,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
       await app.launch([draft()], source)
       await expect(app.chip).toHaveText('Retrying')
       app.standIn.mode = 'ok'
-      await clock.pass(15)
+      await clock.pass(name === 'CoinGecko' && mode === 'note' ? 60 : 15)
       await expect(app.chip).toHaveText('Live')
     })
   }
@@ -76,18 +83,12 @@ test('a request that hangs is given up after 10 s', async ({ app, clock }) => {
 })
 
 test('a hidden page does not poll, and warms up when it returns', async ({ app, clock, page }) => {
-  const show = (value) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true })
-      Object.defineProperty(document, 'hidden', { value: value === 'hidden', configurable: true })
-      document.dispatchEvent(new Event('visibilitychange'))
-    }, value)
   await app.launch([draft()])
   await expect(app.chip).toHaveText('Live')
-  await show('hidden')
+  await app.show('hidden')
   await clock.pass(600)
   app.standIn.mode = 'hang'
-  await show('visible')
+  await app.show('visible')
   await expect(app.chip).toHaveText('Warming up')
   await expect(app.card('BTC')).toContainText('10 min ago · not current')
   await expect.poll(() => urls(app)).toHaveLength(2)

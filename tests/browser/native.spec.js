@@ -46,12 +46,29 @@ for (const fault of [undefined, 'No vibrator']) {
   })
 }
 
-test('the status bar follows the theme', async ({ app, page }) => {
+test('the status bar and the navigation bar follow the theme', async ({ app, page }) => {
   await app.launch()
   await page.emulateMedia({ colorScheme: 'dark' })
-  await expect
-    .poll(() => phone.callsTo('StatusBar.setStyle'))
-    .toEqual([{ style: 'LIGHT' }, { style: 'DARK' }])
+  for (const call of ['StatusBar.setStyle', 'SystemBars.setStyle']) {
+    await expect.poll(() => phone.callsTo(call)).toEqual([{ style: 'LIGHT' }, { style: 'DARK' }])
+  }
+})
+
+test('Back steps back a slide, and then leaves a replayed introduction', async ({ app, page }) => {
+  await app.launch()
+  await app.tap('Help')
+  await app.tap('Replay introduction')
+  await app.tap('Next')
+  await expect(page.getByRole('status')).toHaveText('2 of 4')
+  await phone.emit('backButton')
+  await expect(page.getByRole('status')).toHaveText('1 of 4')
+  await phone.emit('backButton')
+  await app.at('Journal')
+  await app.tap('Help')
+  await app.tap('Replay introduction')
+  await app.tap('Next')
+  await app.tap('Close')
+  await app.at('Journal')
 })
 
 test('Back closes a sheet, asks about edits, goes back, then leaves', async ({ app, page }) => {

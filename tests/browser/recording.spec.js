@@ -9,9 +9,9 @@ test.beforeEach(({ app }) =>
 
 const holdings = async (app) => (await app.record()).asset.holdings
 
-test('no outcome is preselected, and the sheet says that a decision is final', async ({ app }) => {
+test('no outcome is preselected, and the sheet says what the amount is for', async ({ app }) => {
   await app.tap('Record decision', app.rung('$50,000'))
-  await expect(app.sheet).toContainText('A saved decision is final.')
+  await expect(app.sheet).toContainText('offers to update your holdings')
   await expect(app.sheet.getByRole('radio', { checked: true })).toHaveCount(0)
   await expect(app.button('Save decision')).toBeDisabled()
 })
@@ -54,6 +54,7 @@ test('markup in a note stays text', async ({ app, page }) => {
   await app.decide('$50,000', 'Missed', { Note })
   await app.tap('History')
   await app.at('BTC history')
+  await page.getByRole('button', { name: /Buy \$50,000/ }).click()
   await expect(app.screen.getByText(Note)).toBeVisible()
   await expect(page.locator('img')).toHaveCount(0)
 })
@@ -75,6 +76,45 @@ test('refused holdings are not saved, and leaving them asks first', async ({ app
   await expect(app.field('Holdings')).toHaveAccessibleDescription('This cannot be negative.')
   expect(await holdings(app)).toBe('0.1')
   await app.field('Holdings').fill('2,500')
+  await app.field('Holdings').press('Enter')
   await app.tap('2500 BTC')
   await expect.poll(() => holdings(app)).toBe('2500')
+})
+
+test('holdings are saved when the app is left in mid-typing', async ({ app }) => {
+  await app.field('Holdings').fill('7.5')
+  await app.show('hidden')
+  await expect.poll(() => holdings(app)).toBe('7.5')
+})
+
+test('an entry that was not saved never overwrites the accepted offer', async ({ app, page }) => {
+  await page.evaluate(() => {
+    window.put = IDBObjectStore.prototype.put
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError')
+    }
+  })
+  await app.field('Holdings').fill('9')
+  await page.keyboard.press('Enter')
+  await expect(page.getByRole('alert')).toContainText('Not saved')
+  await app.field('Holdings').blur()
+  await page.evaluate(() => void (IDBObjectStore.prototype.put = window.put))
+  await app.decide('$50,000', 'Followed', { Amount: '0.2' })
+  await app.confirm('Update holdings')
+  await expect(app.field('Holdings')).toHaveValue('0.3')
+  await app.back('Journal')
+  expect(await holdings(app)).toBe('0.3')
+})
+
+test('a second tap after Save decision does not answer the holdings offer', async ({
+  app,
+  page,
+}) => {
+  await app.fillDecision('$50,000', 'Followed', { Amount: '0.2' })
+  const { x, y, width } = await app.button('Save decision').boundingBox()
+  await page.touchscreen.tap(x + width - 20, y + 20)
+  await page.waitForTimeout(400)
+  await page.touchscreen.tap(x + width - 20, y + 20)
+  await expect(app.button('Update holdings')).toBeEnabled()
+  expect(await holdings(app)).toBe('0.1')
 })

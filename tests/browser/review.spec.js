@@ -58,6 +58,12 @@ test('the CSV reads back as what was entered, and holds no key', async ({ app })
       executed_amount: '',
       decision_note: Note,
       recorded_at: time,
+      level_trigger: 'at_or_below',
+      away_price: '',
+      away_source: '',
+      away_price_time: '',
+      earlier_outcomes: '',
+      corrected_at: '',
     },
     expect.objectContaining({ level_note: "'-5% dip", executed_amount: '0.00000001' }),
   ])
@@ -94,6 +100,7 @@ test('a reversed, empty or half-typed range gets a message and no file', async (
   await page.getByLabel('From').fill('2027-03-06')
   await refusal('No decisions were recorded in this range.')
   await page.getByLabel('To', { exact: true }).fill('2027-03-01')
+  await expect(page.getByRole('alert')).toHaveCount(0)
   await refusal('The From date is after the To date.')
   expect(files).toEqual([])
 })

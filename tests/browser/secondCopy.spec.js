@@ -37,7 +37,7 @@ test('a database cleared while the app runs is restored before a write', async (
   await cdp.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' })
   await app.decide('$60,000', 'Missed')
   await expect(app.screen).toContainText('Score 50%')
-  expect((await app.record()).cycles[0].decisions).toHaveLength(2)
+  expect((await app.record()).cycle.decisions).toHaveLength(2)
 })
 
 test('a mere price update writes no copy', async ({ app }) => {
@@ -45,6 +45,8 @@ test('a mere price update writes no copy', async ({ app }) => {
   const before = writes().length
   app.standIn.prices.BTC = '52000'
   await app.pollNow()
+  await expect(app.screen).toContainText('$52,000.00')
+  await phone.emit('pause')
   await expect.poll(async () => (await app.record()).quote.price).toBe('52000')
   expect(writes()).toHaveLength(before)
 })
@@ -92,7 +94,7 @@ for (const call of ['readdir', 'readFile']) {
 }
 
 test('an unreadable record never replaces its copy, which is offered', async ({ app }) => {
-  const broken = { ...(await app.record()), revision: 9, cycles: null }
+  const broken = { ...(await app.record()), revision: 9, cycle: null }
   await relaunch(app, (page) => writeDatabase(page, { 'asset-BTC': broken }))
   await app.tap('Restore from copy')
   expect([await app.record(), phone.filesOf('BTC')]).toEqual([broken, [copyAt(2)]])

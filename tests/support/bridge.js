@@ -6,6 +6,7 @@ const PLUGINS = {
   Haptics: ['impact'],
   Share: ['canShare', 'share'],
   StatusBar: ['setStyle'],
+  SystemBars: ['setStyle'],
 }
 
 function installInPage({ platform, plugins }) {

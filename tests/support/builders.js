@@ -1,17 +1,23 @@
-import { changeCycle, createRecord } from '../../src/helpers/journal/asset.js'
-import {
-  arm,
-  decide,
-  planVersion,
-  proposeCycle,
-  savePlan,
-  startCycle,
-} from '../../src/helpers/journal/cycle.js'
+import { changeCycle, createRecord, startCycle } from '../../src/helpers/journal/asset.js'
+import { arm, planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
+import { decide } from '../../src/helpers/journal/decisions.js'
+import { KINDS } from '../../src/helpers/journal/level.js'
+import { cyclesOf } from '../../src/helpers/journal/past.js'
+import { FORMAT } from '../../src/helpers/journal/schema.js'
+import { findCoin } from '../../src/helpers/market/coins.js'
 
-export const NOW = Date.parse('2027-01-05T14:04:00Z')
+/** Unit tests run on a simulated clock, and browsers on the real one. */
+export const NOW = process.env.VITEST ? Date.parse('2027-01-05T14:04:00Z') : Date.now()
 
-export const buy = (price, more) => ({ side: 'buy', price, amount: null, note: null, ...more })
-export const sell = (price, more) => buy(price, { side: 'sell', ...more })
+const level = (kind) => (price, more) => ({
+  ...KINDS[kind],
+  price,
+  amount: null,
+  note: null,
+  ...more,
+})
+export const [buy, sell, stop, breakout] = ['buy', 'sell', 'stop', 'breakout'].map(level)
+
 export const choice = (outcome, more) => ({
   outcome,
   executedPrice: null,
@@ -31,13 +37,15 @@ export const quote = (price, { at = NOW, fetched = at, ...more } = {}) => ({
 })
 
 export const settings = (more) => ({
-  format: 1,
+  format: FORMAT,
   revision: 1,
   introSeen: true,
   defaultQuote: 'USD',
   staleAfterSec: 300,
   source: 'coinGecko',
   keys: { coinGecko: '', alphaVantage: '' },
+  lastBackupAt: null,
+  reminderDismissedAt: null,
   ...more,
 })
 
@@ -45,7 +53,7 @@ export const withPlan = (record, levels, anchor = null) =>
   changeCycle(record, (cycle) => savePlan(cycle, { version: planVersion(cycle), levels }, anchor))
 
 export function draft(levels = [], { anchor = null, at = NOW, symbol = 'BTC', ...asset } = {}) {
-  const defaults = { quoteCurrency: 'USD', holdings: '0', sortOrder: 1 }
+  const defaults = { ...findCoin(symbol), quoteCurrency: 'USD', holdings: '0', sortOrder: 1 }
   const record = createRecord({ id: `id-${symbol}`, symbol, ...defaults, ...asset }, at)
   return withPlan({ ...record, revision: 1 }, levels, anchor)
 }
@@ -64,4 +72,7 @@ export const decided = (record, choices, at = NOW) =>
   )
 
 export const renewed = (record, price = null, at = NOW) =>
-  changeCycle(record, (cycle) => startCycle(cycle, proposeCycle(cycle, price), at))
+  startCycle(record, proposeCycle(record.cycle, price), at)
+
+/** Every cycle of a record, oldest first. */
+export const allCycles = (record) => [...cyclesOf(record)].reverse()

@@ -1,13 +1,25 @@
 import { applyQuote } from '../../src/helpers/journal/asset.js'
 import { searchCoins } from '../../src/helpers/market/coins.js'
 import { roundPrice } from '../../src/helpers/values/decimal.js'
-import { arming, buy, choice, decided, draft, quote, renewed, sell, withPlan } from './builders.js'
+import {
+  arming,
+  breakout,
+  buy,
+  choice,
+  decided,
+  draft,
+  quote,
+  renewed,
+  sell,
+  stop,
+  withPlan,
+} from './builders.js'
 
 const DAY = 86_400_000
 const PRICES = { BTC: 92013.57, ETH: 3412.8, SOL: 187.254, DOGE: 0.0932321, SHIB: 0.0000089 }
 const NOTES = [null, null, 'First third only', 'Waited for the weekly close, as planned', null]
 
-function seeded(seed) {
+export function seeded(seed) {
   return () => (seed = (seed * 48271) % 2147483647) / 2147483647
 }
 
@@ -17,6 +29,8 @@ export function makeJournal({
   decisions,
   perCycle = [2, 8],
   openLevels = () => 5,
+  awayMs = DAY / 3,
+  notes = NOTES,
   seed = 1,
 }) {
   const random = seeded(seed)
@@ -30,14 +44,19 @@ export function makeJournal({
       const levels = (count) =>
         Array.from({ length: count }, (_, index) => {
           const offset = 0.02 * (index + 1) + random() * 0.01
-          const more = { amount: pick(['0.25', '1', null]), note: pick(NOTES) }
-          const [side, factor] = index % 2 ? [sell, 1 + offset] : [buy, 1 - offset]
+          const more = { amount: pick(['0.25', '1', null]), note: pick(notes) }
+          const [side, factor] =
+            index % 2
+              ? [index % 6 === 5 ? breakout : sell, 1 + offset]
+              : [index % 6 === 4 ? stop : buy, 1 - offset]
           return side(roundPrice((price * factor).toPrecision(3)), more)
         })
       const quoteAt = (value, at) => quote(String(value), { symbol, at })
 
-      let left = decisions / assets
-      let at = Date.now() - left * DAY
+      let left = Math.ceil(decisions / assets)
+      // A decision a day, or more often where that would take over ten years.
+      const pace = Math.min(DAY, (3650 * DAY) / left)
+      let at = Date.now() - awayMs - left * pace
       const id = crypto.randomUUID().slice(0, 8)
       let record = draft([], { id, symbol, sortOrder, holdings: '2.5', at })
       while (left > 0) {
@@ -47,10 +66,10 @@ export function makeJournal({
         record = applyQuote(record, quoteAt(roundPrice(price * 0.5), at), at, 300)
         const choices = plan.map(({ price: executedPrice, amount }) =>
           random() < 0.7
-            ? choice('followed', { executedPrice, amount, note: pick(NOTES) })
-            : choice('missed'),
+            ? choice('followed', { executedPrice, amount, note: pick(notes) })
+            : choice('missed', { note: pick(notes) }),
         )
-        at += plan.length * DAY * 0.9
+        at += plan.length * pace
         record = renewed(decided(record, choices, at), null, at)
         left -= plan.length
       }

@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
+import sirv from 'sirv'
 import { serveApp } from '../../bin/serveApp.js'
 import { createStandIn, PROVIDERS } from '../../stand-in/standIn.js'
 
@@ -11,6 +12,9 @@ async function listen(listener) {
 }
 
 export const serveBuild = (folder) => listen(serveApp(folder))
+
+/** A host that knows only files. */
+export const serveStatic = (folder) => listen(sirv(folder, { dev: true }))
 
 export async function startStandIn() {
   const standIn = createStandIn()

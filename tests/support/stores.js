@@ -1,5 +1,6 @@
 import { createPinia, disposePinia } from 'pinia'
 import { afterEach, beforeEach, vi } from 'vitest'
+import { blameDevice } from '../../src/helpers/edge/faults.js'
 import { useJournal } from '../../src/stores/journal.js'
 import { useSettings } from '../../src/stores/settings.js'
 import { NOW } from './builders.js'
@@ -15,18 +16,19 @@ vi.mock('../../src/helpers/edge/database.js', () => ({
   get: async (key) => structuredClone(disk.values.get(key) ?? null),
   remove: async (key) => disk.values.delete(key),
   async set(key, value) {
-    if (disk.failWrites) throw new DOMException('Full', 'QuotaExceededError')
+    if (disk.failWrites) disk.blame(new DOMException('Full', 'QuotaExceededError'))
     disk.values.set(key, structuredClone(value))
   },
 }))
 
-vi.mock('@vueuse/core', async (original) => {
-  // VueUse starts no timer where it finds no window.
-  vi.stubGlobal('window', new EventTarget()).stubGlobal(
-    'document',
-    Object.assign(new EventTarget(), { visibilityState: 'visible' }),
-  )
-  return original()
+// VueUse starts no timer where it finds no window.
+vi.hoisted(() => {
+  const document = Object.assign(new EventTarget(), {
+    visibilityState: 'visible',
+    createElement() {},
+  })
+  vi.stubGlobal('window', new EventTarget()).stubGlobal('document', document)
+  vi.stubGlobal('Storage', class {})
 })
 
 vi.mock('../../src/helpers/edge/device.js', () => ({
@@ -65,11 +67,18 @@ beforeEach(() => {
     },
   )
   device.phone = null
-  Object.assign(disk, { values: new Map(), failWrites: false })
+  Object.assign(disk, { values: new Map(), failWrites: false, blame: blameDevice })
+  const local = new Map()
+  window.localStorage = {
+    getItem: (key) => local.get(key) ?? null,
+    setItem: (key, value) => local.set(key, value),
+  }
 })
 
-afterEach(() => {
-  disposePinia(pinia)
+afterEach(async () => {
+  if (pinia) disposePinia(pinia)
+  // Alpha Vantage's turn-taking would otherwise wait on this test's clock in the next.
+  await vi.advanceTimersByTimeAsync(30_000)
   vi.useRealTimers()
 })
 
@@ -80,5 +89,7 @@ export async function launch(stored = {}) {
   pinia = createPinia()
   const [journal, settings] = [useJournal(pinia), useSettings(pinia)]
   await Promise.all([journal.load(), settings.load()])
+  // Migrations and copies are written after the records show.
+  await navigator.locks.request('', () => {})
   return { pinia, journal, settings, disk, device }
 }

@@ -1,22 +1,14 @@
 import { describe, expect, test } from 'vitest'
-import {
-  applyQuote,
-  changeCycle,
-  currentCycle,
-  holdingsAfter,
-} from '../../src/helpers/journal/asset.js'
-import {
-  decide,
-  planVersion,
-  proposeCycle,
-  savePlan,
-  startCycle,
-} from '../../src/helpers/journal/cycle.js'
+import { applyQuote, holdingsAfter, startCycle } from '../../src/helpers/journal/asset.js'
+import { planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
+import { decide } from '../../src/helpers/journal/decisions.js'
 import { nearestLevel } from '../../src/helpers/journal/level.js'
-import { scoreOf, tallyCycles } from '../../src/helpers/journal/score.js'
+import { pool, scoreOf, tallyRecord } from '../../src/helpers/journal/score.js'
 import {
+  allCycles,
   armed,
   arming,
+  breakout,
   buy,
   choice,
   decided,
@@ -25,10 +17,12 @@ import {
   quote,
   renewed,
   sell,
+  stop,
   withPlan,
 } from '../support/builders.js'
 
 const MINUTE = 60_000
+const currentCycle = ({ cycle }) => cycle
 const statuses = (record) => currentCycle(record).levels.map(({ status }) => status)
 const anchor = (record) => currentCycle(record).anchorPrice
 const priced = (record, price, at = NOW) => applyQuote(record, quote(price, { at }), at, 300)
@@ -61,6 +55,10 @@ describe('attention', () => {
     [buy('0.0000085'), '0.00000851', 'pending'],
     [sell('50000'), '50000', 'attention'],
     [sell('50000'), '9000', 'pending'],
+    [stop('50000'), '50000', 'attention'],
+    [stop('50000'), '51000', 'pending'],
+    [breakout('50000'), '50000', 'attention'],
+    [breakout('50000'), '49000', 'pending'],
   ])('%o at %s is %s', (level, price, status) => {
     expect(statuses(priced(armed([level]), price))).toEqual([status])
   })
@@ -106,9 +104,26 @@ describe('attention', () => {
 describe('the anchor price', () => {
   const anchored = draft([buy('85000')], { anchor: '92000' })
 
-  test('is the fresh price, or null, when changed prices are saved', () => {
+  test('is the fresh price when changed prices are saved, and is never erased', () => {
     expect(anchor(withPlan(anchored, [buy('86000')], '95000'))).toBe('95000')
-    expect(anchor(withPlan(anchored, [buy('86000')], null))).toBeNull()
+    expect(anchor(withPlan(anchored, [buy('86000')], null))).toBe('92000')
+  })
+
+  test('moves only when more than half of the prices change', () => {
+    const edited = (from, to) =>
+      anchor(
+        withPlan(
+          draft(
+            from.map((price) => buy(price)),
+            { anchor: '92' },
+          ),
+          to.map((price) => buy(price)),
+          '95',
+        ),
+      )
+    expect(edited(['1', '2', '3'], ['1', '2', '4'])).toBe('92')
+    expect(edited(['1', '2'], ['1', '4'])).toBe('92')
+    expect(edited(['1', '2', '3'], ['1', '5', '4'])).toBe('95')
   })
 
   test('outlasts other edits and later quotes', () => {
@@ -147,21 +162,26 @@ describe('a new cycle', () => {
 
   test('replaces an unfinished cycle with no score, and leaves a completed one', () => {
     const unfinished = renewed(decided(armed(levels(3)), ['followed']))
-    expect(unfinished.cycles[0]).toMatchObject({
+    expect(allCycles(unfinished)[0]).toMatchObject({
       state: 'replaced',
       score: null,
       closedAt: '2027-01-05T14:04:00.000Z',
     })
-    expect(unfinished.cycles[0].decisions).toHaveLength(1)
-    expect(tallyCycles(unfinished.cycles)).toEqual({ followed: 0, decided: 0 })
+    expect(allCycles(unfinished)[0].decisions).toHaveLength(1)
+    expect(tallyRecord(unfinished)).toEqual({ followed: 0, decided: 0 })
     const completed = decided(armed(levels(1)), ['followed'])
-    expect(renewed(completed).cycles[0]).toBe(completed.cycles[0])
+    expect(allCycles(renewed(completed))[0]).toEqual(completed.cycle)
+  })
+
+  test('carries each kind over', () => {
+    const next = renewed(armed([stop('90'), breakout('110')], { anchor: '100' }), '200')
+    expect(next.cycle.levels).toMatchObject([stop('180'), breakout('220')])
   })
 
   test('starts once from one preview', () => {
     const record = armed(levels(1))
     const proposal = proposeCycle(currentCycle(record), null)
-    const start = (from) => changeCycle(from, (cycle) => startCycle(cycle, proposal, NOW))
+    const start = (from) => startCycle(from, proposal, NOW)
     expect(() => start(start(record))).toThrow(/another tab/)
   })
 })
@@ -185,7 +205,7 @@ describe('decisions and scores', () => {
   test('rings pool decisions: 1 of 1 and 1 of 4 make 40', () => {
     const one = decided(armed(levels(1)), ['followed'])
     const four = decided(armed(levels(4)), ['followed', 'missed', 'missed', 'missed'])
-    expect(scoreOf(tallyCycles([...one.cycles, ...four.cycles]))).toBe(40)
+    expect(scoreOf(pool([one, four].map(tallyRecord)))).toBe(40)
   })
 
   test('holdings change exactly, and never go below 0', () => {

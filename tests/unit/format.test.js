@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { searchCoins } from '../../src/helpers/market/coins.js'
 import { CURRENCIES } from '../../src/helpers/values/currencies.js'
-import { roundPrice } from '../../src/helpers/values/decimal.js'
-import { formatAge, formatDistance } from '../../src/helpers/values/format.js'
+import { roundApart, roundPrice } from '../../src/helpers/values/decimal.js'
+import { formatDistance } from '../../src/helpers/report/labels.js'
+import { fromFileName, toFileName } from '../../src/helpers/values/fileName.js'
+import { formatAge, formatTime } from '../../src/helpers/values/formatTime.js'
 import { NOW } from '../support/builders.js'
 
 test.each([
@@ -47,4 +49,40 @@ test('coins are found by symbol or name, the exact symbol first', () => {
 test('no listed ticker is also a currency code', () => {
   const codes = [...CURRENCIES, ...Intl.supportedValuesOf('currency')]
   expect(searchCoins('').filter(({ symbol }) => codes.includes(symbol))).toEqual([])
+})
+
+test.each([
+  ['MATIC', 'POL'],
+  ['Ripple', 'XRP'],
+  ['GRAM', 'TON'],
+  ['fetch.ai', 'FET'],
+  ['BTC/USDT', 'BTC'],
+  ['btcusdt', 'BTC'],
+  ['XBT-USD', 'BTC'],
+  ['SOL / TRY', 'SOL'],
+  ['ＥＴＨ', 'ETH'],
+  ['USDT', 'USDT'],
+])('%s finds %s first', (text, symbol) => expect(searchCoins(text)[0].symbol).toBe(symbol))
+
+test.each([
+  ['49000.004', '49000', '49000.004'],
+  ['48999.9996', '49000', '48999.9996'],
+  ['49000.0041', '49000.003', '49000.004'],
+  ['49000.004', '48000', '49000'],
+  ['49000', '49000', '49000'],
+])('%s beside a level at %s shows as %s', (price, level, shown) => {
+  expect(roundApart(price, [{ price: level }])).toBe(shown)
+})
+
+test('a time follows the device from New York to Tokyo', () => {
+  const inZone = (zone) =>
+    vi.stubEnv('TZ', zone) && formatTime('2027-01-02T20:30Z').replace(/\s/g, ' ')
+  expect(inZone('America/New_York')).toBe('Jan 2, 2027, 3:30:00 PM')
+  expect(inZone('Asia/Tokyo')).toBe('Jan 3, 2027, 5:30:00 AM')
+  vi.unstubAllEnvs()
+})
+
+test.each(['USDC.E', '../A_2E_%', '币🙂 *'])('%s survives in a file name', (symbol) => {
+  expect(toFileName(symbol)).toMatch(/^[\w-]+$/)
+  expect(fromFileName(toFileName(symbol))).toBe(symbol)
 })

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { noteEntry, numberEntry } from '../../src/helpers/values/entry.js'
+import { echoOf, noteEntry, numberEntry } from '../../src/helpers/values/entry.js'
 import { parseNumber } from '../../src/helpers/values/parseNumber.js'
 
 const PRICE = { kind: 'price', unit: 'USD' }
@@ -28,9 +28,12 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     ['12,34,567.89', '1234567.89'],
     ['1.200.000.000', '1200000000'],
     ['1,200,000,000', '1200000000'],
-    ['1234.567', '1234.567'],
     ['1,234.567', '1234.567'],
     ['0,250', '0.25'],
+    ['0。25', '0.25'],
+    ['0.0₅89', '0.0000089'],
+    ['0,0₁₀5', '0.00000000005'],
+    ['$0.0<sub>5</sub>89', '0.0000089'],
     ['0.000 008 9', '0.0000089'],
     ['$3450.50', '3450.5'],
     ['US$ 3,450.50', '3450.5'],
@@ -51,10 +54,14 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
 
   test('reads three decimals after the device’s own mark', () => {
     expect(read(`2${decimalMark}125`)).toEqual({ value: '2.125' })
+    expect(read(`1234${decimalMark}567`)).toEqual({ value: '1234.567' })
   })
 
   test.each([
     [`2${otherMark}125`, ['2125', '2.125']],
+    [`250${otherMark}0000`, ['2500000', '250']],
+    [`300000${otherMark}000`, ['300000000', '300000']],
+    [`1234${otherMark}567`, ['1234567', '1234.567']],
     ['85.000', ['85000', '85']],
     ['85,000', ['85000', '85']],
     ['$85,000', ['85000', '85']],
@@ -66,6 +73,7 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     ['-1', /negative/, PRICE],
     ['12abc', /“abc” is not part of a number/, PRICE],
     ['50k', /“k”/, PRICE],
+    ['5₅89', /“₅”/, PRICE],
     ['10²', /“²”/, PRICE],
     ['1,2,3', /separators/, PRICE],
     ['1.234,567.8', /separators/, PRICE],
@@ -123,4 +131,9 @@ test('a note takes 2,000 characters, and a longer one is kept but refused', () =
   expect(noteEntry('🙂'.repeat(2000)).error).toBeUndefined()
   const text = 'a'.repeat(2001)
   expect(noteEntry(text)).toEqual({ text, value: null, error: expect.stringMatching(/2.000/) })
+})
+
+test('a number is echoed as it was read, grouped and with its unit', () => {
+  expect(echoOf(numberEntry('750.5'), 'amount', 'PEPE')).toBe('750.5 PEPE')
+  expect(echoOf(numberEntry('250000000'), 'amount', 'PEPE')).toBe('250,000,000 PEPE')
 })

@@ -1,13 +1,20 @@
 import fc from 'fast-check'
 import { afterEach, describe, expect, test, vi } from 'vitest'
 import { readReply as readAlphaVantage } from '../../src/helpers/edge/alphaVantage.js'
-import { readReply as readCoinGecko } from '../../src/helpers/edge/coinGecko.js'
+import {
+  chart,
+  dayRanges,
+  prices,
+  readReply,
+  search,
+  urlOf,
+} from '../../src/helpers/edge/coinGecko.js'
 import { isFresh } from '../../src/helpers/market/quote.js'
-import { isAssetRecord } from '../../src/helpers/journal/schema.js'
+import { decodeAsset } from '../../src/helpers/journal/decode.js'
 import { draft, NOW, quote } from '../support/builders.js'
 
-const BTC = { symbol: 'BTC', quoteCurrency: 'USD' }
-const ETH = { symbol: 'ETH', quoteCurrency: 'EUR' }
+const BTC = { symbol: 'BTC', coinId: 'bitcoin', quoteCurrency: 'USD' }
+const ETH = { symbol: 'ETH', coinId: 'ethereum', quoteCurrency: 'EUR' }
 const FAILURES = ['key', 'rateLimit', 'dailyLimit', 'failure']
 
 afterEach(() => vi.unstubAllEnvs())
@@ -16,9 +23,10 @@ afterEach(() => vi.unstubAllEnvs())
 function expectSound(reply) {
   if ('failure' in reply) return void expect(FAILURES).toContain(reply.failure)
   const [answer] = reply.answers
-  if (typeof answer === 'string') return void expect(['bad', 'unsupported']).toContain(answer)
+  if (typeof answer === 'string')
+    return void expect(['bad', 'unsupported', 'missing']).toContain(answer)
   expect(Number(answer.price)).toBeGreaterThan(0)
-  expect(isAssetRecord({ ...draft(), quote: answer })).toBe(true)
+  expect(decodeAsset({ ...draft(), quote: answer }).record).toBeDefined()
 }
 
 describe('Alpha Vantage', () => {
@@ -116,8 +124,13 @@ describe('Alpha Vantage', () => {
   })
 })
 
+function ask(endpoint, body, status = 200) {
+  const reply = readReply(endpoint, { status, body }, NOW)
+  return reply.found ?? reply
+}
+
 describe('CoinGecko', () => {
-  const read = (body, status = 200) => readCoinGecko({ status, body }, [BTC, ETH], NOW)
+  const read = (body, status) => ask(prices([BTC, ETH]), body, status)
   const last_updated_at = NOW / 1000
   const ethereum = { usd: 3, eur: 6.44e-7, last_updated_at }
   const goodEth = quote('0.000000644', { symbol: 'ETH', quote: 'EUR' })
@@ -129,9 +142,9 @@ describe('CoinGecko', () => {
   })
 
   test.each([
-    [undefined, 'unsupported'],
-    [{}, 'unsupported'],
-    [{ eur: 5, last_updated_at }, 'unsupported'],
+    [undefined, 'missing'],
+    [{}, 'missing'],
+    [{ eur: 5, last_updated_at }, 'missing'],
     [{ usd: 0, last_updated_at }, 'bad'],
     [{ usd: null, last_updated_at }, 'bad'],
     [{ usd: 5 }, 'bad'],
@@ -143,6 +156,12 @@ describe('CoinGecko', () => {
   test.each([
     [401, {}, 'key'],
     [429, { status: { error_code: 429 } }, 'rateLimit'],
+    [400, { error_code: 10010 }, 'key'],
+    [400, { error_code: 1 }, 'failure'],
+    [429, { error: { status: { error_code: 10006 } } }, 'monthlyLimit'],
+    [401, { error: { status: { error_code: 10012 } } }, 'failure'],
+    [200, { status: { error_code: 500 } }, 'failure'],
+    [200, { error: 'No' }, 'failure'],
     [403, null, 'failure'],
     [500, { ethereum }, 'failure'],
     [200, null, 'failure'],
@@ -160,6 +179,93 @@ describe('CoinGecko', () => {
         expectSound(read(sent)),
       ),
       { seed: 4, numRuns: 2000 },
+    )
+  })
+})
+
+describe('CoinGecko’s history and search', () => {
+  const day = chart(BTC, { kind: 'day' })
+  const odd = fc.oneof(fc.jsonValue(), fc.double(), fc.nat(), fc.string({ unit: 'binary' }))
+  const holds = (bodies, check) =>
+    fc.assert(fc.property(fc.oneof(fc.jsonValue(), bodies), check), { seed: 5, numRuns: 1500 })
+  const listOf = (reply) => (reply.failure ? [] : reply)
+
+  test('an odd id is encoded in a path and in a query', () => {
+    const coin = { ...BTC, coinId: 'boringdao-[old]/?&' }
+    expect(urlOf(chart(coin, { kind: 'span', from: 1500, to: 9000 }), '')).toMatch(
+      /\/coins\/boringdao-%5Bold%5D%2F%3F%26\/market_chart\/range\?vs_currency=usd&from=1&to=9&/,
+    )
+    expect(urlOf(prices([coin]), '')).toContain('ids=boringdao-%5Bold%5D%2F%3F%26&')
+  })
+
+  test('points that are null, missing, 0 or in the future are dropped', () => {
+    const sent = [[NOW, 5], [NOW, null], null, [NOW], [NOW, 0], [null, 5], [NOW + 1e6, 5]]
+    expect(ask(day, { prices: sent })).toEqual([[NOW, 5]])
+    expect(ask(day, { prices: [] })).toEqual([])
+    expect(ask(day, {})).toEqual({ failure: 'failure' })
+  })
+
+  test('any chart gives only points with a time and a price above 0', () => {
+    holds(
+      fc.record({ prices: fc.array(fc.oneof(odd, fc.array(odd, { maxLength: 3 }))) }),
+      (body) => {
+        for (const [time, price] of listOf(ask(day, body)))
+          expect(time > 0 && price > 0 && price < Infinity).toBe(true)
+      },
+    )
+  })
+
+  test('a null or missing day range rules nothing out', () => {
+    const rows = [
+      { id: 'bitcoin', low_24h: 9.5e-7, high_24h: 2 },
+      { id: 'ethereum', low_24h: null, high_24h: 2 },
+    ]
+    expect(ask(dayRanges([BTC, ETH, { coinId: 'other' }]), rows)).toEqual([
+      { low: '0.00000095', high: '2', time: NOW },
+      null,
+      null,
+    ])
+  })
+
+  test('any day range is null or in order', () => {
+    const row = fc.record({
+      id: fc.constant('bitcoin'),
+      low_24h: odd,
+      high_24h: odd,
+      last_updated: odd,
+    })
+    holds(fc.array(fc.oneof(odd, row)), (body) => {
+      for (const range of listOf(ask(dayRanges([BTC]), body))) {
+        expect(
+          range === null || (range.low > 0 && +range.low <= +range.high && range.time > 0),
+        ).toBe(true)
+      }
+    })
+  })
+
+  test('a search gives each coin’s id, name, ticker and rank', () => {
+    const coins = [
+      { id: 'a', name: ' Two\nlines\u202e', symbol: 'usdc.e', market_cap_rank: null, thumb: 'x' },
+      { id: 'b' },
+    ]
+    expect(ask(search('a'), { coins })).toEqual([
+      { coinId: 'a', name: 'Two lines', symbol: 'USDC.E', rank: null },
+    ])
+  })
+
+  test('any coin that a search gives can be stored and put in an address', () => {
+    holds(
+      fc.record({
+        coins: fc.array(fc.record({ id: odd, name: odd, symbol: odd, market_cap_rank: odd })),
+      }),
+      (body) => {
+        for (const coin of listOf(ask(search('a'), body))) {
+          expect(decodeAsset(draft([], coin)).record.asset.symbol).toBe(
+            decodeURIComponent(encodeURIComponent(coin.symbol)),
+          )
+          expect(urlOf(prices([{ ...BTC, ...coin }]), '')).toMatch(/^[!-~]+$/)
+        }
+      },
     )
   })
 })

@@ -1,10 +1,22 @@
 import Papa from 'papaparse'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { applyQuote } from '../../src/helpers/journal/asset.js'
-import { reportRows } from '../../src/helpers/report/report.js'
+import { applyQuote, changeCycle } from '../../src/helpers/journal/asset.js'
+import { correct } from '../../src/helpers/journal/decisions.js'
+import { applyPoints } from '../../src/helpers/market/points.js'
+import { reportName, reportRows } from '../../src/helpers/report/report.js'
 import { reportCsv } from '../../src/helpers/report/reportCsv.js'
 import { reportText } from '../../src/helpers/report/reportText.js'
-import { armed, arming, buy, choice, decided, NOW, quote, renewed } from '../support/builders.js'
+import {
+  armed,
+  arming,
+  buy,
+  choice,
+  decided,
+  NOW,
+  quote,
+  renewed,
+  stop,
+} from '../support/builders.js'
 
 const ALL_TIME = { from: '', to: '' }
 const table = (records) =>
@@ -65,7 +77,7 @@ test('decisions of armed and replaced cycles get rows too', () => {
 
 test('the CSV starts with a BOM and ends its rows with CRLF', () => {
   const csv = reportCsv(reportRows([decidedAt('2027-03-05T10:00Z', null)], ALL_TIME))
-  expect(csv).toMatch(/^\uFEFFasset,[^\n]*recorded_at\r\nBTC,/)
+  expect(csv).toMatch(/^\uFEFFasset,[^\n]*corrected_at\r\nBTC,/)
 })
 
 test.each(['=1+1', '-5% dip', '+1', '@SUM(A1)', '=1+1\nmore', ' =1+1', '\t=1'])(
@@ -85,4 +97,54 @@ test('the plain text reads as a report', () => {
   expect(text).toMatch(/Followed: Buy at or below .*80.*\n {4}Planned {4}2 BTC\n/)
   expect(text).toContain('Plan note  first\n               second')
   expect(text).toContain('Recorded   2027-01-05 15:04:00 +01:00')
+})
+
+test('both reports carry the trigger, a point reached while away and corrections', () => {
+  const history = { points: [[NOW, 79.5]], source: 'CoinGecko' }
+  const reached = changeCycle(armed([stop('80')]), (cycle) => applyPoints(cycle, history, NOW))
+  const record = changeCycle(decided(reached, ['missed']), (cycle) =>
+    correct(
+      cycle,
+      cycle.levels[0],
+      choice('did_not_apply', { note: 'Sold earlier' }),
+      NOW + 86_400_000,
+    ),
+  )
+  expect(Object.entries(table([renewed(record)])[0]).slice(13)).toEqual([
+    ['outcome', 'did_not_apply'],
+    ['executed_price', ''],
+    ['executed_amount', ''],
+    ['decision_note', 'Sold earlier'],
+    ['recorded_at', '2027-01-05T15:04:00+01:00'],
+    ['level_trigger', 'at_or_below'],
+    ['away_price', '79.5'],
+    ['away_source', 'CoinGecko'],
+    ['away_price_time', '2027-01-05T15:04:00+01:00'],
+    ['earlier_outcomes', 'missed'],
+    ['corrected_at', '2027-01-06T15:04:00+01:00'],
+  ])
+  const text = reportText(reportRows([record], ALL_TIME), ALL_TIME, NOW)
+  expect(text).toContain('0 followed, 0 missed, 1 did not apply')
+  expect(text).toContain(
+    'Did not apply: Stop: sell at or below $80\n    While away $79.50 on CoinGecko',
+  )
+  expect(text).toContain('Corrected  2027-01-06, was Missed')
+})
+
+test('a file’s name carries its range', () => {
+  const rows = reportRows(
+    ['2026-10-09', '2026-10-03'].map((day) => decidedAt(`${day}T12:00Z`, null)),
+    ALL_TIME,
+  )
+  expect(reportName(rows, { from: '2026-10-01', to: '2026-10-31' })).toBe(
+    'journal-all-2026-10-01--2026-10-31',
+  )
+  expect(reportName(rows, { ...ALL_TIME, symbol: 'A/B' })).toBe(
+    'journal-A_2f_B-2026-10-03--2026-10-09',
+  )
+})
+
+test('an asset with no decisions is named', () => {
+  const records = [decidedAt('2027-03-05T10:00Z', null), armed([buy('1')], { symbol: 'ETH' })]
+  expect(() => reportRows(records, { ...ALL_TIME, symbol: 'ETH' })).toThrow('recorded for ETH yet')
 })

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest'
 import { applyQuote } from '../../src/helpers/journal/asset.js'
-import { isAssetRecord, isSettings } from '../../src/helpers/journal/schema.js'
+import { decodeAsset, decodeSettings } from '../../src/helpers/journal/decode.js'
 import { armed, buy, choice, decided, NOW, quote, settings } from '../support/builders.js'
+
+const isAssetRecord = (raw) => Boolean(decodeAsset(raw).record)
+const isSettings = (raw) => Boolean(decodeSettings(raw).record)
 
 const flagged = applyQuote(armed([buy('9', { amount: '1', note: 'a' })]), quote('8'), NOW, 300)
 const record = decided(flagged, [
@@ -26,21 +29,24 @@ test.each([null, 'text', 7, [], {}, { format: 1, revision: 1 }])('%j is no recor
 })
 
 test.each([
-  ['format', 2],
+  ['format', 3],
   ['asset', null],
   ['asset.holdings', 0.5],
   ['asset.quoteCurrency', 'XYZ!'],
-  ['cycles', []],
-  ['cycles.0', null],
-  ['cycles.0.state', 'open'],
-  ['cycles.0.anchorPrice', '0'],
-  ['cycles.0.levels', []],
-  ['cycles.0.levels.0', null],
-  ['cycles.0.levels.0.price', 'abc'],
-  ['cycles.0.levels.0.price', '0.00'],
-  ['cycles.0.levels.0.flaggedBy', {}],
-  ['cycles.0.decisions.0.recordedAt', '2027-13-01T00:00:00.000Z'],
-  ['cycles.0.decisions.0.note', {}],
+  ['cycle', []],
+  ['cycle.levels.0.trigger', undefined],
+  ['past', null],
+  ['past.packed', '\n[1]'],
+  ['cycle', null],
+  ['cycle.state', 'open'],
+  ['cycle.anchorPrice', '0'],
+  ['cycle.levels', []],
+  ['cycle.levels.0', null],
+  ['cycle.levels.0.price', 'abc'],
+  ['cycle.levels.0.price', '0.00'],
+  ['cycle.levels.0.flaggedBy', {}],
+  ['cycle.decisions.0.recordedAt', '2027-13-01T00:00:00.000Z'],
+  ['cycle.decisions.0.note', {}],
   ['quote', undefined],
   ['quote.price', '0'],
 ])('a record whose %s is %j is unreadable', (path, value) => {

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest'
 import { launch, onPhone } from '../support/stores.js'
-import { armed, buy } from '../support/builders.js'
+import { armed, buy, renewed } from '../support/builders.js'
 
 const KEY = 'asset-BTC'
 const copyAt = (revision) => `LIBRARY/journal/${KEY}.${revision}.json`
@@ -69,4 +69,41 @@ test('removal takes the copy first, and stops if it cannot', async () => {
   phone.faults['Filesystem.deleteFile'] = 'Denied'
   await expect(app.journal.removeAsset('BTC')).rejects.toThrow()
   expect(holdings(await launch())).toBe('2')
+})
+
+test('a copy one write behind never takes the place of what the app holds', async () => {
+  phone.faults['Filesystem.writeFile'] = 'No space left'
+  await hold(app, '3')
+  delete phone.faults['Filesystem.writeFile']
+  app.disk.values.clear()
+  await app.journal.check()
+  expect([holdings(app), app.journal.lost]).toEqual(['3', ['BTC']])
+  await expect(hold(app, '4')).rejects.toThrow(/Store again/)
+  await app.journal.storeAgain()
+  expect(holdings(await launch())).toBe('3')
+})
+
+test('a rule that returns an older record is numbered from the stored one', async () => {
+  await app.journal.observe(app.journal.find('BTC').asset, () => armed([buy('1')]))
+  expect([holdings(await launch()), phone.filesOf('BTC')]).toEqual(['0', [copyAt(3)]])
+})
+
+test('damage in packed history is named, and reaches neither the record nor its copy', async () => {
+  const { journal, disk } = await launch({ [KEY]: { ...renewed(armed([buy('7')])), revision: 5 } })
+  const whole = disk.values.get(KEY)
+  const damaged = {
+    ...whole,
+    past: { ...whole.past, packed: whole.past.packed.replace('"7"', '"8"') },
+  }
+  disk.values.set(KEY, damaged)
+  await expect(hold({ journal }, '9')).rejects.toThrow()
+  expect((await launch()).journal.damaged).toMatchObject([{ symbol: 'BTC', hasCopy: true }])
+  expect([disk.values.get(KEY), JSON.parse(phone.files.get(copyAt(5)))]).toEqual([damaged, whole])
+})
+
+test('a symbol with a dot comes back from its copy', async () => {
+  const coin = { symbol: 'USDC.E', name: 'Bridged', coinId: 'bridged' }
+  await app.journal.addAsset({ ...coin, quoteCurrency: 'USD', holdings: '1' })
+  app.disk.values.clear()
+  expect((await launch()).journal.find('USDC.E').asset).toMatchObject(coin)
 })

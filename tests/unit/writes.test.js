@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { launch } from '../support/stores.js'
+import { explain } from '../../src/helpers/edge/faults.js'
 import { armed, buy } from '../support/builders.js'
 
 const KEY = 'asset-BTC'
@@ -21,4 +22,23 @@ test('a record that could not be read back is never written', async () => {
   const { journal, disk, asset } = await start()
   await expect(journal.setHoldings(asset, '1e5')).rejects.toThrow(/not valid/)
   expect(disk.values.get(KEY).asset.holdings).toBe('0')
+})
+
+test('a journal holds one asset per id and per ticker, and names the one it has', async () => {
+  const { journal, asset } = await start()
+  for (const twin of [{ symbol: 'XBT' }, { coinId: 'batcat' }]) {
+    await expect(journal.addAsset({ ...asset, ...twin })).rejects.toThrow(
+      'already has Bitcoin (BTC)',
+    )
+  }
+})
+
+test('an unexpected error is logged without its text, and not blamed on the device', () => {
+  const log = vi.spyOn(console, 'error').mockImplementation(() => {})
+  expect(explain(new SyntaxError('note "secret"\n    at key.js:1:2'))).toMatch(/wrong in the app/)
+  expect(log.mock.calls).toEqual([
+    [expect.stringMatching(/^Unexpected SyntaxError at writes\.test\.js:\d+/)],
+  ])
+  expect(log.mock.calls.join()).not.toMatch(/secret|key\.js/)
+  log.mockRestore()
 })

@@ -1,74 +1,134 @@
 <script setup>
 import { computed } from 'vue'
 import { RouterLink } from 'vue-router'
-import { currentCycle } from '../../helpers/journal/asset.js'
-import { findCoin } from '../../helpers/market/coins.js'
-import { formatCount, formatDistance, formatLevel } from '../../helpers/values/format.js'
-import { highestFirst, nearestLevel, needsAttention } from '../../helpers/journal/level.js'
-import PriceLine from '../feed/PriceLine.vue'
+import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
+import { badgesOf, cardSummary } from '../../helpers/report/card.js'
+import { isolate } from '../../helpers/values/format.js'
+import { useFeed } from '../../stores/feed.js'
+import { assetPath } from '../composables/assetPath.js'
 import StatusTag from '../cycle/StatusTag.vue'
+import PriceLine from '../feed/PriceLine.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { AssetRecord, PriceQuote } from '../../helpers/journal/schema.js' */
+/** @import { AssetRecord } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({
   record: { type: /** @type {PropType<AssetRecord>} */ (Object), required: true },
-  quote: { type: /** @type {PropType<PriceQuote | null>} */ (Object), default: null },
-  age: { type: String, required: true },
-  supported: Boolean,
-  fresh: Boolean,
+  /** The ids of the reached levels that the list has made room for. */
+  placed: { type: /** @type {PropType<Set<string>>} */ (Set), required: true },
 })
 
+const feed = useFeed()
 const asset = computed(() => props.record.asset)
-const name = computed(() => findCoin(asset.value.symbol)?.name)
-const cycle = computed(() => currentCycle(props.record))
-const flagged = computed(() => highestFirst(cycle.value.levels.filter(needsAttention)))
+const summary = computed(() => cardSummary(props.record, feed.priceOf(asset.value)?.quote?.price))
+const reached = computed(() => highestFirst(props.record.cycle.levels.filter(needsAnswer)))
 
-const summary = computed(() => {
-  const { levels, score } = cycle.value
-  if (score !== null) return `Every level is decided. Score ${score}%.`
-  const price = props.quote?.price
-  const nearest = price && nearestLevel(levels, price)
-  if (!nearest) return levels.length ? formatCount(levels.length, 'level') : 'No levels yet'
-  const level = formatLevel(nearest, asset.value.quoteCurrency)
-  return `${level} · ${formatDistance(nearest.price, price)}`
-})
+/** @param {boolean} isPlaced */
+const badges = (isPlaced) =>
+  badgesOf(
+    reached.value.filter(({ id }) => props.placed.has(id) === isPlaced),
+    asset.value.quoteCurrency,
+  )
+/** A level reached under the user's eyes takes the summary's line, so that no card grows. */
+const news = computed(() => badges(false))
 </script>
 
 <template>
-  <RouterLink :to="`/asset/${asset.symbol}`" class="leaf" :class="{ flagged: flagged.length }">
-    <div class="row">
-      <h3>
-        {{ asset.symbol }} <span v-if="name !== asset.symbol" class="small">{{ name }}</span>
-      </h3>
-      <StatusTag :status="cycle.state" />
+  <RouterLink :to="assetPath(asset.symbol)" class="leaf" :class="{ flagged: reached.length }">
+    <div class="top">
+      <div class="coin">
+        <h3>
+          <bdi>{{ asset.symbol }}</bdi>
+          <span v-if="asset.name !== asset.symbol" class="small">{{
+            ` ${isolate(asset.name)}`
+          }}</span>
+        </h3>
+        <StatusTag :status="record.cycle.state" />
+      </div>
+      <PriceLine :asset />
     </div>
-    <PriceLine :quote :age :supported :fresh />
-    <p class="summary">{{ summary }}</p>
-    <StatusTag v-for="level in flagged" :key="level.id" status="attention" class="badge"
-      >: {{ formatLevel(level, asset.quoteCurrency) }}</StatusTag
-    >
+    <StatusTag
+      v-if="news.length > 0"
+      :status="news[0].status"
+      :detail="news[0].text"
+      class="news"
+    />
+    <p v-else class="summary">{{ summary }}</p>
+    <StatusTag
+      v-for="{ status, text } in badges(true)"
+      :key="status"
+      :status
+      :detail="text"
+      class="badge"
+    />
   </RouterLink>
 </template>
 
 <style scoped>
+.leaf {
+  --price-size: 1.375rem;
+  padding: 6px 12px 6px 22px;
+  background-position-x: 10px;
+}
+
 .flagged {
   --margin-line: var(--amber-line);
 }
 
-h3 .small {
-  font-weight: 400;
+.top {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 8px;
 }
 
-.summary {
-  margin-top: 10px;
-  padding-top: 8px;
-  border-top: 1px solid var(--rule);
+.coin {
+  flex: 1 1 4.5rem;
+  min-width: 0;
+
+  .tag {
+    display: flex;
+    font-size: 0.8125rem;
+  }
+}
+
+h3 {
+  overflow: hidden;
+  line-height: 1.65;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+
+  .small {
+    font-weight: 400;
+    line-height: 1;
+  }
+}
+
+.price-line {
+  margin-inline-start: auto;
+  text-align: end;
+}
+
+.price-line :deep(.absent) {
   font-size: 0.875rem;
+}
+
+.summary,
+.tag.news {
+  display: flex;
+  margin-top: 2px;
+  padding-block: 1px;
+  font-size: 0.875rem;
+}
+
+.news :deep(span:last-child) {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .tag.badge {
   display: flex;
-  margin-top: 6px;
+  margin-block: 4px 2px;
 }
 </style>

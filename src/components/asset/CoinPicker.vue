@@ -1,62 +1,74 @@
 <script setup>
-import { computed, shallowRef } from 'vue'
+import { IonButton } from '@ionic/vue'
+import { computed, shallowRef, watch } from 'vue'
 import { searchCoins } from '../../helpers/market/coins.js'
+import { usePlanning } from '../../stores/planning.js'
+import { useAction } from '../composables/useAction.js'
 import FormField from '../form/FormField.vue'
 import { typedText } from '../form/typedText.js'
+import CoinList from './CoinList.vue'
 
-defineProps({ isAdded: { type: Function, required: true } })
-defineEmits(['pick'])
+/** @import { Coin } from '../../helpers/market/coins.js' */
 
-const search = shallowRef('')
-const coins = computed(() => searchCoins(search.value))
+const emit = defineEmits(['pick'])
+
+const planning = usePlanning()
+const { error, busy, run } = useAction('Not searched')
+const typed = shallowRef('')
+const text = computed(() => typed.value.trim())
+const builtIn = computed(() => searchCoins(text.value))
+const found = shallowRef(/** @type {Coin[] | null} */ (null))
+
+watch(text, () => {
+  found.value = null
+  error.value = ''
+})
+
+const searchCoinGecko = () =>
+  run(async () => {
+    const asked = text.value
+    const coins = await planning.searchCoinGecko(asked)
+    if (asked === text.value) found.value = coins
+  })
+
+/** @param {KeyboardEvent} enter */
+function pickFirst(enter) {
+  // Safari ends the composition before its Enter, and marks that by the code alone.
+  if (enter.isComposing || enter.keyCode === 229) return
+  if (text.value && builtIn.value.length > 0) emit('pick', builtIn.value[0])
+}
 </script>
 
 <template>
   <div class="stack">
     <FormField v-slot="{ control }" label="Search assets">
       <input
-        :value="search"
+        :value="typed"
         v-bind="control"
         type="search"
         placeholder="Name or symbol"
         autocomplete="off"
         autocorrect="off"
         spellcheck="false"
-        @input="search = typedText($event)"
-        @keydown.enter="coins.length > 0 && search && $emit('pick', coins[0])"
+        @input="typed = typedText($event)"
+        @keydown.enter="pickFirst"
       />
     </FormField>
-    <ul v-if="coins.length > 0">
-      <li v-for="coin in coins" :key="coin.symbol">
-        <button type="button" @click="$emit('pick', coin)">
-          <b>{{ coin.symbol }}</b> <span class="name">{{ coin.name }}</span>
-          <span v-if="isAdded(coin.symbol)" class="small"> Added</span>
-        </button>
-      </li>
-    </ul>
-    <p v-else role="status">No supported asset matches “{{ search }}”. Try its symbol.</p>
+    <CoinList v-if="builtIn.length > 0" :coins="builtIn" @pick="emit('pick', $event)" />
+    <p v-else role="status">No built-in asset matches “{{ text }}”.</p>
+    <section v-if="found?.length">
+      <h2>On CoinGecko</h2>
+      <CoinList :coins="found" @pick="emit('pick', $event)" />
+    </section>
+    <p v-else-if="found" role="status">CoinGecko has no coin that matches “{{ text }}”.</p>
+    <div v-else-if="text" class="stack tight">
+      <IonButton fill="outline" :disabled="busy" @click="searchCoinGecko"
+        >Search CoinGecko</IonButton
+      >
+      <p v-if="error" class="fault" role="alert">{{ error }}</p>
+      <p v-else class="small">
+        {{ busy ? 'Searching…' : 'This sends what you typed to CoinGecko.' }}
+      </p>
+    </div>
   </div>
 </template>
-
-<style scoped>
-button {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 0 12px;
-  width: 100%;
-  min-height: 48px;
-  padding-block: 4px;
-  border-bottom: 1px solid var(--rule);
-}
-
-b {
-  min-width: 4.25rem;
-  font-weight: 600;
-}
-
-.name {
-  flex: auto;
-  color: var(--faint-ink);
-}
-</style>

@@ -14,6 +14,7 @@ const typed = shallowRef('')
     :message="`This deletes the holdings, plan and decision history of ${symbol} from this device. It cannot be undone.`"
     action="Remove"
     failure="Not removed"
+    progress="Removing…"
     destructive
     :disabled="typed.trim().toUpperCase() !== symbol"
   >

@@ -1,3 +1,4 @@
+import { stepBack } from './useBackStep.js'
 import { isHeld, mayLeave } from './useLeaveGuard.js'
 
 /** @import { Router, RouterHistory } from 'vue-router' */
@@ -33,7 +34,7 @@ export function steadyNavigation(browser) {
     if (delta === 0 && undone) {
       const move = undone
       undone = 0
-      if (await mayLeave()) browser.go(move)
+      if (!stepBack() && (await mayLeave())) browser.go(move)
     } else if (!isHeld()) {
       undone = 0
       // On a "pop", Ionic shows the screen that its own list holds there, whatever the address.

@@ -1,5 +1,6 @@
-import { computed, onScopeDispose, shallowReactive } from 'vue'
+import { onScopeDispose, shallowReactive } from 'vue'
 import { closeTopSheet, confirmDiscard, hasOpenSheet } from '../ui/sheets.js'
+import { canStepBack } from './useBackStep.js'
 import { useUnloadGuard } from './useUnloadGuard.js'
 
 /**
@@ -12,9 +13,9 @@ import { useUnloadGuard } from './useUnloadGuard.js'
 /** @type {Set<Guard>} */
 const guards = shallowReactive(new Set())
 
-export const hasUnsavedEdits = computed(() => [...guards].some(({ isDirty }) => isDirty()))
-
-export const isHeld = () => hasOpenSheet() || hasUnsavedEdits.value
+/** Whether Back has something else to do before it leaves this screen. */
+export const isHeld = () =>
+  canStepBack() || [...guards].some(({ isDirty }) => isDirty()) || hasOpenSheet()
 
 /** Back closes a sheet first, and then asks about unsaved edits. */
 export async function mayLeave() {

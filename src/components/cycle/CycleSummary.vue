@@ -1,14 +1,22 @@
 <script setup>
-import { tallyDecisions } from '../../helpers/journal/score.js'
+import { computed } from 'vue'
+import { formatScore } from '../../helpers/report/labels.js'
 import StatusTag from './StatusTag.vue'
 
-defineProps({
+const props = defineProps({
   cycle: {
     type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Cycle>} */ (
       Object
     ),
     required: true,
   },
+})
+
+const progress = computed(() => {
+  const { state, levels, decisions } = props.cycle
+  if (state === 'draft')
+    return levels.length > 0 ? 'Not tracked until it is armed.' : 'No levels yet.'
+  return `${state === 'replaced' ? 'No score · ' : ''}${decisions.length} of ${levels.length} decided`
 })
 </script>
 
@@ -17,15 +25,15 @@ defineProps({
     <h2>Cycle {{ cycle.number }}</h2>
     <StatusTag :status="cycle.state" />
   </div>
-  <p v-if="cycle.score !== null">
-    <b>Score {{ cycle.score }}%</b> · {{ tallyDecisions([cycle]).followed }} of
-    {{ cycle.decisions.length }} followed
-  </p>
-  <p v-else-if="cycle.state === 'draft'" class="small">
-    {{ cycle.levels.length > 0 ? 'Not tracked until it is armed.' : 'No levels yet.' }}
-  </p>
-  <p v-else class="small">
-    {{ cycle.state === 'replaced' ? 'No score · ' : '' }}{{ cycle.decisions.length }} of
-    {{ cycle.levels.length }} decided
-  </p>
+  <div class="row">
+    <b v-if="cycle.state === 'completed'">{{ formatScore(cycle) }}</b>
+    <p v-else class="small">{{ progress }}</p>
+    <slot />
+  </div>
 </template>
+
+<style scoped>
+b {
+  font-weight: 600;
+}
+</style>

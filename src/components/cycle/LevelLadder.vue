@@ -1,9 +1,12 @@
 <script setup>
-import { computed } from 'vue'
-import { formatLevel, formatMarketPrice } from '../../helpers/values/format.js'
-import { highestFirst, isUndecided } from '../../helpers/journal/level.js'
+import { computed, onMounted, useTemplateRef } from 'vue'
+import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
+import { decisionOn } from '../../helpers/journal/score.js'
+import { formatWayToGo } from '../../helpers/report/labels.js'
+import { useFeed } from '../../stores/feed.js'
+import DecisionButton from './DecisionButton.vue'
+import LevelFacts from './LevelFacts.vue'
 import LevelRow from './LevelRow.vue'
-import { useGradual } from '../composables/useGradual.js'
 
 /** @import { PropType } from 'vue' */
 /** @import { Asset, Cycle, Level } from '../../helpers/journal/schema.js' */
@@ -11,40 +14,47 @@ import { useGradual } from '../composables/useGradual.js'
 const props = defineProps({
   asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
   cycle: { type: /** @type {PropType<Cycle>} */ (Object), required: true },
-  marketPrice: { type: String, default: '' },
-  fresh: Boolean,
-})
-defineEmits(['record'])
-
-const sorted = computed(() => {
-  /** @type {{ price: string, level?: Level }[]} */
-  const all = props.cycle.levels.map((level) => ({ price: level.price, level }))
-  return highestFirst(props.marketPrice ? [...all, { price: props.marketPrice }] : all)
 })
 
-const rungs = useGradual(() => sorted.value, 4)
+const feed = useFeed()
+const ladder = useTemplateRef('ladder')
+const market = computed(() => feed.priceOf(props.asset))
 
-/** @param {Level} level */
-const decisionOf = ({ id }) => props.cycle.decisions.find(({ levelId }) => levelId === id)
+const rungs = computed(() => {
+  const price = market.value?.quote?.price
+  /** @type {{ price: string, level?: Level, distance?: string }[]} */
+  const all = props.cycle.levels.map((level) => ({
+    level,
+    price: level.price,
+    distance: price && formatWayToGo(level, props.cycle.state, price),
+  }))
+  return highestFirst(price ? [...all, { price }] : all)
+})
+
+onMounted(async () => {
+  const reached = ladder.value?.querySelector('.reached')
+  await reached?.closest('ion-content')?.getScrollElement()
+  requestAnimationFrame(() => reached?.scrollIntoView({ block: 'nearest' }))
+})
 </script>
 
 <template>
-  <ol aria-label="Levels">
-    <li v-for="{ level, price } in rungs" :key="level?.id ?? 0" :class="level?.status ?? 'market'">
-      <LevelRow v-if="level" :asset :level :decision="decisionOf(level)" :market-price>
-        <button
-          v-if="cycle.state === 'armed' && isUndecided(level)"
-          type="button"
-          class="link"
-          :aria-description="formatLevel(level, asset.quoteCurrency)"
-          @click="$emit('record', level)"
-        >
-          Record decision
-        </button>
-      </LevelRow>
+  <ol ref="ladder" aria-label="Levels">
+    <li
+      v-for="{ level, distance } in rungs"
+      :key="level?.id ?? 0"
+      :class="level ? (needsAnswer(level) ? 'reached' : level.status) : 'market'"
+    >
+      <template v-if="level">
+        <LevelRow :level :currency="asset.quoteCurrency" :distance>
+          <DecisionButton v-if="!needsAnswer(level)" :asset :cycle :level />
+        </LevelRow>
+        <LevelFacts :asset :level :decision="decisionOn(cycle.decisions, level)" />
+        <DecisionButton v-if="needsAnswer(level)" :asset :cycle :level />
+      </template>
       <p v-else class="row">
-        <span>{{ fresh ? 'Current price' : 'Last price' }}</span>
-        <span>{{ formatMarketPrice(price, asset.quoteCurrency) }}</span>
+        <span>{{ market?.current ? 'Current price' : 'Last price' }}</span>
+        <span>{{ market?.text }}</span>
       </p>
     </li>
   </ol>
@@ -54,7 +64,7 @@ const decisionOf = ({ id }) => props.cycle.decisions.find(({ levelId }) => level
 li {
   position: relative;
   margin-inline-start: 5px;
-  padding: 10px 0 10px 18px;
+  padding: 9px 0 9px 16px;
   border-inline-start: 2px solid var(--rule);
 
   &::before {
@@ -69,11 +79,11 @@ li {
   }
 }
 
-:is(.followed, .missed)::before {
+:is(.followed, .missed, .did_not_apply)::before {
   background: var(--edge);
 }
 
-.attention::before {
+.reached::before {
   border-color: var(--amber-line);
   background: var(--amber-line);
 }
@@ -82,17 +92,20 @@ ol {
   margin-top: 8px;
 }
 
-.pending .link {
-  margin-bottom: -10px;
+.link {
+  justify-content: end;
+  margin-block: -8px;
+  font-size: 0.875rem;
 }
 
-.attention .link {
+.reached .link {
   justify-content: center;
   width: 100%;
-  margin-top: 8px;
+  margin-block: 8px 0;
   border-radius: var(--radius);
   background: var(--accent);
   color: var(--on-accent);
+  font-size: 1rem;
   text-align: center;
 }
 

@@ -1,70 +1,57 @@
 <script setup>
 import { computed } from 'vue'
-import {
-  formatDistance,
-  formatPrice,
-  formatTime,
-  SIDE_LABELS,
-} from '../../helpers/values/format.js'
-import { isUndecided } from '../../helpers/journal/level.js'
-import { levelFacts } from '../../helpers/report/levelFacts.js'
+import { kindOf } from '../../helpers/journal/level.js'
+import { KIND_LABELS } from '../../helpers/report/labels.js'
+import { formatPrice } from '../../helpers/values/format.js'
+import AppIcon from '../ui/AppIcon.vue'
 import StatusTag from './StatusTag.vue'
 
-/** @import { PropType } from 'vue' */
-/** @import { Asset, Decision, Level } from '../../helpers/journal/schema.js' */
-
 const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
-  level: { type: /** @type {PropType<Level>} */ (Object), required: true },
-  decision: { type: /** @type {PropType<Decision>} */ (Object), default: undefined },
-  marketPrice: { type: String, default: '' },
+  level: {
+    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Level>} */ (
+      Object
+    ),
+    required: true,
+  },
+  currency: { type: String, required: true },
+  distance: { type: String, default: '' },
 })
 
-const price = computed(() => formatPrice(props.level.price, props.asset.quoteCurrency))
+const kind = computed(() => kindOf(props.level))
+const price = computed(() => formatPrice(props.level.price, props.currency))
 </script>
 
 <template>
-  <div class="level">
-    <p class="row">
-      <span class="side">{{ SIDE_LABELS[level.side] }}</span> <StatusTag :status="level.status" />
-    </p>
-    <p class="row">
-      <span class="figure fitted" :style="{ '--length': price.length }">{{ price }}</span>
-      <span v-if="marketPrice && isUndecided(level)" class="small">
-        {{ formatDistance(level.price, marketPrice) }}
-      </span>
-    </p>
-    <p v-for="[label, text] in levelFacts($props, formatTime)" :key="label" class="fact">
-      <span>{{ label }}</span> <span>{{ text }}</span>
-    </p>
+  <div class="row">
+    <span class="kind"
+      ><AppIcon :name="kind" /> <span>{{ KIND_LABELS[kind] }}</span></span
+    >
+    <StatusTag :status="level.status" />
+  </div>
+  <div class="row amounts">
+    <span class="figure fitted" :style="{ '--length': price.length }">{{ price }}</span>
+    <span v-if="distance" class="small">{{ distance }}</span>
     <slot />
   </div>
 </template>
 
 <style scoped>
-.side {
+.kind {
+  display: flex;
+  gap: 4px;
   font-size: 0.875rem;
   font-weight: 500;
+}
+
+.amounts {
+  gap: 0 10px;
 }
 
 .figure {
   --size: 1.25rem;
 }
 
-.fact {
-  display: flex;
-  flex-wrap: wrap;
-  margin-top: 2px;
-  font-size: 0.875rem;
-
-  :first-child {
-    width: 5.2em;
-    color: var(--faint-ink);
-  }
-
-  :last-child {
-    flex: 1 1 10em;
-    white-space: pre-wrap;
-  }
+.small {
+  flex: auto;
 }
 </style>

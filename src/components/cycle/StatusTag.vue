@@ -1,5 +1,5 @@
 <script setup>
-import { STATUS_LABELS } from '../../helpers/values/format.js'
+import { STATUS_LABELS } from '../../helpers/report/labels.js'
 import AppIcon from '../ui/AppIcon.vue'
 
 defineProps({
@@ -8,13 +8,14 @@ defineProps({
     type: /** @type {import('vue').PropType<keyof typeof STATUS_LABELS>} */ (String),
     required: true,
   },
+  detail: { type: String, default: '' },
 })
 </script>
 
 <template>
   <span class="tag" :class="status">
     <AppIcon :name="status" />
-    <span>{{ STATUS_LABELS[status] }}<slot /></span>
+    <span>{{ STATUS_LABELS[status] }}{{ detail && `: ${detail}` }}</span>
   </span>
 </template>
 
@@ -37,7 +38,8 @@ defineProps({
   color: var(--accent);
 }
 
-.attention {
+.attention,
+.away {
   padding: 3px 8px;
   border-radius: var(--radius);
   background: var(--amber-wash);

@@ -1,21 +1,20 @@
 <script setup>
+import { useFeed } from '../../stores/feed.js'
 import AppIcon from '../ui/AppIcon.vue'
-import { FEED_LABELS } from '../../helpers/market/feedStatus.js'
+import { openFeedSheet } from './openFeedSheet.js'
 
-defineProps({
-  status: {
-    type: /** @type {import('vue').PropType<import('../../helpers/market/feedStatus.js').Status>} */ (
-      String
-    ),
-    required: true,
-  },
-})
+const feed = useFeed()
 </script>
 
 <template>
-  <button type="button" :class="status" :aria-label="`Price feed: ${FEED_LABELS[status]}`">
-    <AppIcon :name="status" />
-    {{ FEED_LABELS[status] }}
+  <button
+    type="button"
+    :class="[feed.state.status, { stopped: feed.state.needsUser }]"
+    :aria-label="`Price feed: ${feed.state.label}`"
+    @click="openFeedSheet"
+  >
+    <AppIcon :name="feed.state.needsUser ? 'warning' : feed.state.status" />
+    <span>{{ feed.state.label }}</span>
   </button>
 </template>
 
@@ -25,7 +24,7 @@ button {
   align-items: center;
   gap: 6px;
   min-height: 44px;
-  padding: 4px 16px 4px 14px;
+  padding: 4px 14px 4px 12px;
   border: 1px solid var(--edge);
   border-radius: 22px;
   font-size: 0.875rem;
@@ -36,5 +35,10 @@ button {
   border-color: transparent;
   background: var(--accent-wash);
   color: var(--accent);
+}
+
+.stopped {
+  border-color: var(--fault);
+  color: var(--fault);
 }
 </style>

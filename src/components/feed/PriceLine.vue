@@ -1,52 +1,53 @@
 <script setup>
 import { computed } from 'vue'
-import { formatMarketPrice, formatTime } from '../../helpers/values/format.js'
+import { useDevice } from '../../stores/device.js'
+import { useFeed } from '../../stores/feed.js'
 
 const props = defineProps({
-  quote: {
-    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').PriceQuote | null>} */ (
+  asset: {
+    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Asset>} */ (
       Object
     ),
-    default: null,
+    required: true,
   },
-  age: { type: String, required: true },
-  supported: Boolean,
-  fresh: Boolean,
   timestamp: Boolean,
 })
 
-const price = computed(() =>
-  props.quote ? formatMarketPrice(props.quote.price, props.quote.quote) : '',
-)
+const device = useDevice()
+const feed = useFeed()
+const price = computed(() => feed.priceOf(props.asset))
 </script>
 
 <template>
-  <div v-if="quote">
-    <p class="price figure fitted" :class="{ fresh }" :style="{ '--length': price.length }">
-      {{ price }}
+  <div class="price-line">
+    <template v-if="price?.quote">
+      <p
+        class="price figure fitted"
+        :class="{ old: !price.current }"
+        :style="{ '--length': price.text.length }"
+      >
+        {{ price.text }}
+      </p>
+      <p class="small">{{ price.origin }}</p>
+      <p v-if="timestamp" class="small">{{ device.format.time(price.quote.providerTime) }}</p>
+    </template>
+    <p v-else class="old absent">
+      {{ price?.supported ? 'No price yet' : 'Prices unavailable for this asset' }}
     </p>
-    <p class="small">
-      {{ quote.source }} · {{ age }}<template v-if="!fresh"> · not current</template>
-    </p>
-    <p v-if="timestamp" class="small">{{ formatTime(quote.providerTime) }}</p>
   </div>
-  <p v-else class="absent">
-    {{ supported ? 'No price yet' : 'Prices unavailable for this asset' }}
-  </p>
 </template>
 
 <style scoped>
 .price {
-  --size: 2rem;
+  --size: var(--price-size, 2rem);
   line-height: 1.2;
 }
 
-.price:not(.fresh),
-.absent {
-  color: var(--faint-ink);
+.small {
+  font-size: 0.8125rem;
 }
 
-.absent {
-  padding-block: 6px;
+.old {
+  color: var(--faint-ink);
 }
 </style>

@@ -8,16 +8,22 @@ defineProps({
   /** The label of each value. */
   options: { type: Object, required: true },
   disabled: Boolean,
+  /** Tabs on one line, for a row that is short of room. */
+  compact: Boolean,
 })
 
 const name = useId()
 </script>
 
 <template>
-  <div class="choices" role="radiogroup" :aria-label="label">
-    <label v-for="(text, value) in options" :key="value" :class="{ chosen: value === choice }">
+  <div class="choices" :class="{ compact }" role="radiogroup" :aria-label="label">
+    <label
+      v-for="(text, value) in options"
+      :key="value"
+      :class="{ chosen: value === choice, disabled }"
+    >
       <input v-model="choice" type="radio" :name :value :disabled />
-      <AppIcon v-if="value === choice" name="check" />
+      <AppIcon v-if="value === choice && !compact" name="check" />
       <span>{{ text }}</span>
     </label>
   </div>
@@ -39,18 +45,14 @@ label {
   gap: 4px;
   min-width: fit-content;
   min-height: 46px;
-  padding: 4px 8px;
+  padding: 4px 6px;
   border: 1px solid var(--edge);
   border-radius: var(--radius);
+  font-size: 0.9375rem;
   font-weight: 500;
 
-  &:has(:disabled) {
-    border-color: transparent;
-    color: var(--faint-ink);
-  }
-
   &.chosen,
-  &:has(:enabled):active {
+  &:not(.disabled):active {
     border-color: var(--accent);
     background: var(--accent-wash);
     color: var(--accent);
@@ -61,8 +63,25 @@ label {
   }
 }
 
+.compact {
+  gap: 0;
+  border-radius: var(--radius);
+  background: var(--wash);
+
+  label {
+    flex: auto;
+    min-width: 46px;
+    font-size: 0.875rem;
+
+    &:not(.chosen) {
+      border-color: transparent;
+      color: var(--faint-ink);
+    }
+  }
+}
+
 .icon {
-  font-size: 18px;
+  font-size: 16px;
 }
 
 input {

@@ -1,8 +1,9 @@
 <script setup>
 import { computed } from 'vue'
-import { numberEntry, typedNumber } from '../../helpers/values/entry.js'
+import { echoOf, numberEntry, typedNumber } from '../../helpers/values/entry.js'
 import { formatEditable } from '../../helpers/values/format.js'
 import FormField from './FormField.vue'
+import { pasteNumber } from './pasteNumber.js'
 import { typedText } from './typedText.js'
 
 /** @import { PropType } from 'vue' */
@@ -20,6 +21,7 @@ const props = defineProps({
     required: true,
   },
   unit: { type: String, required: true },
+  /** Stands under the field in place of the number as it was read. */
   hint: { type: String, default: '' },
   placeholder: { type: String, default: 'Optional' },
   required: Boolean,
@@ -40,10 +42,11 @@ function choose(reading) {
 
 <template>
   <FormField
+    class="decimal"
     :label="`${label} (${unit})`"
-    :hint
+    :hint="hint || echoOf(entry, kind, unit) || ' '"
     :error
-    :style="{ '--length': entry.text.length || 1 }"
+    :doubt="entry.error && 'Check this'"
   >
     <template #default="{ control }">
       <!-- A number input would turn a typed "0,5" into "05". -->
@@ -53,17 +56,25 @@ function choose(reading) {
         type="text"
         inputmode="decimal"
         autocomplete="off"
-        :placeholder="required || readonly ? '' : placeholder"
+        :name="kind"
+        :placeholder="readonly ? '' : placeholder"
         :aria-required="required"
         :readonly
-        class="fitted"
+        :style="{ '--length': entry.text.length || 1 }"
         @input="entry = typedNumber(typedText($event), kind, unit)"
+        @paste="readonly || pasteNumber($event)"
         @change="emit('settle')"
       />
     </template>
     <template #remedy>
       <div v-if="entry.readings" class="readings">
-        <button v-for="value in entry.readings" :key="value" type="button" @click="choose(value)">
+        <button
+          v-for="value in entry.readings"
+          :key="value"
+          type="button"
+          class="offer"
+          @click="choose(value)"
+        >
           {{ formatEditable(value) }} {{ unit }}
         </button>
       </div>
@@ -72,25 +83,18 @@ function choose(reading) {
 </template>
 
 <style scoped>
+.decimal {
+  container-type: inline-size;
+}
+
+/* A long figure shrinks to stay in sight. A digit is 0.64 em in the widest system font. */
 input {
-  --size: 1rem;
-  --margins: 100px;
-  /* In em, for the widest system font. */
-  --digit: 0.64;
+  font-size: clamp(11px, (100cqw - 22px) / var(--length) / 0.64, 1rem);
 }
 
 .readings {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-
-  button {
-    min-height: 44px;
-    padding-inline: 12px;
-    border-radius: var(--radius);
-    background: var(--accent-wash);
-    color: var(--accent);
-    font-weight: 600;
-  }
 }
 </style>

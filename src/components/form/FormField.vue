@@ -1,33 +1,61 @@
 <script setup>
-import { computed, useId } from 'vue'
-import { useSubmitted } from './useFieldCheck.js'
+import { useTimeoutFn } from '@vueuse/core'
+import { computed, shallowRef, useId, watch } from 'vue'
+import { useChecks } from './useFieldCheck.js'
+
+const TAP_LANDS_MS = 300
 
 const props = defineProps({
   label: { type: String, required: true },
   hint: { type: String, default: '' },
   error: { type: String, default: '' },
+  /** A word of the error that fits the hint's line, shown once the field is left. */
+  doubt: { type: String, default: '' },
 })
 
 const id = useId()
-const submitted = useSubmitted()
-const refusal = computed(() => (submitted.value ? props.error : ''))
+/** The error at the last check. It keeps its room while the user retypes, so nothing jumps. */
+const refusal = shallowRef('')
+const typing = shallowRef(false)
+const isRefused = computed(() => !typing.value && refusal.value !== '' && props.error !== '')
+const isDoubted = computed(() => !typing.value && props.doubt !== '')
+
+watch([typing, () => props.error], () => typing.value || props.error || (refusal.value = ''))
+watch(useChecks(), () => {
+  refusal.value = props.error
+  typing.value = false
+})
+// The tap that leaves the field must land before anything moves.
+const leaving = useTimeoutFn(() => (typing.value = false), TAP_LANDS_MS, { immediate: false })
+
 const control = computed(() => ({
   id,
   class: 'control',
-  'aria-invalid': Boolean(refusal.value),
-  'aria-describedby': refusal.value || props.hint ? `${id}-about` : undefined,
+  'aria-invalid': isRefused.value,
+  'aria-describedby': isRefused.value || props.hint ? `${id}-about` : undefined,
 }))
 </script>
 
 <template>
-  <div class="field">
+  <div
+    class="field"
+    :class="{ refused: refusal }"
+    @input="typing = true"
+    @focusin="leaving.stop()"
+    @focusout="leaving.start()"
+  >
     <label :for="id" class="small">{{ label }}</label>
     <slot :control />
-    <template v-if="refusal">
-      <p :id="`${id}-about`" class="fault" role="alert">{{ refusal }}</p>
+    <template v-if="isRefused">
+      <p :id="`${id}-about`" class="fault" role="alert">{{ error }}</p>
       <slot name="remedy" />
     </template>
-    <p v-else-if="hint" :id="`${id}-about`" class="small">{{ hint }}</p>
+    <div v-else-if="hint || (typing && refusal)" class="about">
+      <p :id="`${id}-about`" :class="isDoubted ? 'fault' : 'small'">
+        {{ isDoubted ? doubt : hint }}
+      </p>
+      <p v-if="typing && refusal" class="fault room">{{ refusal }}</p>
+    </div>
   </div>
 </template>
 
@@ -35,7 +63,26 @@ const control = computed(() => ({
 .field {
   display: flex;
   flex-direction: column;
-  gap: 3px;
+  gap: 1px;
+  min-width: 0;
+}
+
+.small,
+.fault {
+  font-size: 0.8125rem;
+  white-space: pre-wrap;
+}
+
+.about {
+  display: grid;
+
+  > * {
+    grid-area: 1 / 1;
+  }
+}
+
+.room {
+  visibility: hidden;
 }
 
 label {
@@ -44,8 +91,8 @@ label {
 
 :slotted(.control) {
   width: 100%;
-  min-height: 46px;
-  padding: 10px;
+  min-height: max(44px, 1.4rem + 20px);
+  padding: 9px 10px;
   border: 1px solid var(--edge);
   border-radius: var(--radius);
   background: var(--paper);

@@ -9,16 +9,26 @@ const entry = defineModel({
   ),
   required: true,
 })
-defineProps({ readonly: Boolean })
+defineProps({
+  readonly: Boolean,
+  /** Why a note is needed, if it is. */
+  required: { type: String, default: '' },
+})
 </script>
 
 <template>
-  <FormField v-slot="{ control }" label="Note" :error="entry.error">
+  <FormField
+    v-slot="{ control }"
+    label="Note"
+    :error="entry.error ?? (entry.value ? '' : required)"
+  >
     <textarea
       :value="entry.text"
       v-bind="control"
-      :placeholder="readonly ? '' : 'Optional'"
+      :placeholder="readonly ? '' : required ? 'Why it did not apply' : 'Optional'"
       :readonly
+      dir="auto"
+      rows="1"
       @input="entry = noteEntry(typedText($event))"
     />
   </FormField>

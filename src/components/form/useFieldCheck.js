@@ -1,18 +1,18 @@
 import { inject, nextTick, provide, shallowRef } from 'vue'
 
-/** @type {import('vue').InjectionKey<import('vue').Ref<boolean>>} */
-const SUBMITTED = Symbol('submitted')
+/** @type {import('vue').InjectionKey<import('vue').Ref<number>>} */
+const CHECKS = Symbol('checks')
 
 /**
- * Fields keep their refusals back until the first submit, so that a half-typed number is
- * not scolded. The returned check shows them, and moves to the first.
+ * Fields keep their refusals back until a submit, so that a half-typed number is not scolded.
+ * The returned check shows them, and moves to the first.
  */
 export function useFieldCheck() {
-  const submitted = shallowRef(false)
-  provide(SUBMITTED, submitted)
+  const checks = shallowRef(0)
+  provide(CHECKS, checks)
   /** @param {Element | null | undefined} form */
   return async function fieldsAreValid(form) {
-    submitted.value = true
+    checks.value++
     await nextTick()
     const refused = form?.querySelector('[aria-invalid="true"]')
     if (!(refused instanceof HTMLElement)) return true
@@ -22,4 +22,5 @@ export function useFieldCheck() {
   }
 }
 
-export const useSubmitted = () => inject(SUBMITTED, shallowRef(true))
+/** How often the form around a field has been checked. */
+export const useChecks = () => inject(CHECKS, shallowRef(0))

@@ -9,7 +9,9 @@ defineProps({
 
 <template>
   <details>
-    <summary>{{ title }} <AppIcon name="chevronDown" /></summary>
+    <summary>
+      <span>{{ title }}</span> <AppIcon name="chevronDown" />
+    </summary>
     <p v-for="(paragraph, index) in paragraphs" :key="index">{{ paragraph }}</p>
   </details>
 </template>

@@ -1,27 +1,17 @@
 <script setup>
-import { OUTCOME_LABELS } from '../../helpers/values/format.js'
-import { createLevels } from '../../helpers/journal/level.js'
-import ChoiceGroup from '../form/ChoiceGroup.vue'
-import DisciplineRing from '../cycle/DisciplineRing.vue'
-import FeedChip from '../feed/FeedChip.vue'
+import { createLevels, KINDS } from '../../helpers/journal/level.js'
+import { OUTCOME_LABELS } from '../../helpers/report/labels.js'
 import LevelRow from '../cycle/LevelRow.vue'
-import StatusTag from '../cycle/StatusTag.vue'
+import ChoiceGroup from '../form/ChoiceGroup.vue'
+import DisciplineRing from '../ui/DisciplineRing.vue'
 
 defineProps({ step: { type: String, required: true } })
 
-const asset = {
-  id: '',
-  symbol: 'BTC',
-  quoteCurrency: 'USD',
-  holdings: '0',
-  createdAt: '',
-  sortOrder: 0,
-}
 // Figures far from any real price, so that the example suggests nothing.
-const [sell, buy] = createLevels(
+const [sell, stop] = createLevels(
   [
-    { side: 'sell', price: '120', amount: null, note: null },
-    { side: 'buy', price: '80', amount: null, note: null },
+    { ...KINDS.sell, price: '120', amount: null, note: null },
+    { ...KINDS.stop, price: '80', amount: null, note: null },
   ],
   'example',
 )
@@ -30,15 +20,15 @@ const [sell, buy] = createLevels(
 <template>
   <div class="leaf" inert aria-hidden="true">
     <div v-if="step === 'plan'" class="stack">
-      <LevelRow :asset :level="sell" market-price="100" />
-      <LevelRow :asset :level="buy" market-price="100" />
+      <div><LevelRow :level="sell" currency="USD" distance="20% above" /></div>
+      <div><LevelRow :level="stop" currency="USD" distance="20% below" /></div>
     </div>
     <div v-else-if="step === 'arm'" class="stack">
-      <div class="row"><FeedChip status="live" /> <StatusTag status="armed" /></div>
-      <LevelRow :asset :level="{ ...buy, status: 'attention' }" />
+      <div><LevelRow :level="{ ...sell, status: 'attention' }" currency="USD" /></div>
+      <div><LevelRow :level="stop" currency="USD" distance="33.3% to go" /></div>
     </div>
     <div v-else-if="step === 'record'" class="stack">
-      <LevelRow :asset :level="{ ...buy, status: 'followed' }" />
+      <div><LevelRow :level="{ ...sell, status: 'followed' }" currency="USD" /></div>
       <ChoiceGroup model-value="followed" label="Outcome" :options="OUTCOME_LABELS" />
     </div>
     <DisciplineRing v-else label="Discipline" :followed="3" :decided="4" />

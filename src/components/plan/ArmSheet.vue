@@ -1,58 +1,69 @@
 <script setup>
 import { computed } from 'vue'
-import { formatDistance, formatLevel, formatMarketPrice } from '../../helpers/values/format.js'
-import { highestFirst, isReached } from '../../helpers/journal/level.js'
+import { tapLightly } from '../../helpers/edge/device.js'
+import { highestFirst } from '../../helpers/journal/level.js'
+import { formatDistance, formatLevel } from '../../helpers/report/labels.js'
+import { planWarnings } from '../../helpers/report/warnings.js'
+import { formatCoins } from '../../helpers/values/format.js'
+import { useFeed } from '../../stores/feed.js'
+import { usePlanning } from '../../stores/planning.js'
+import AppNotice from '../ui/AppNotice.vue'
 import AppSheet from '../ui/AppSheet.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { ShownPrice } from '../../helpers/market/feedStatus.js' */
-/** @import { PlannedLevel } from '../../helpers/journal/level.js' */
+/** @import { Plan } from '../../helpers/journal/cycle.js' */
+/** @import { Asset } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({
-  levels: { type: /** @type {PropType<PlannedLevel[]>} */ (Array), required: true },
-  currency: { type: String, required: true },
-  /** A getter, so that the marks follow a price that arrives while the sheet is open. */
-  price: { type: /** @type {PropType<() => ShownPrice>} */ (Function), required: true },
+  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
+  plan: { type: /** @type {PropType<Plan>} */ (Object), required: true },
 })
 
-const quote = computed(() => props.price().quote)
-const marketPrice = computed(() => quote.value?.price)
-const rows = computed(() =>
-  highestFirst(props.levels).map((level) => ({
-    text: formatLevel(level, props.currency),
-    distance: marketPrice.value && formatDistance(level.price, marketPrice.value),
-    reached: marketPrice.value && isReached(level, marketPrice.value),
-  })),
-)
+const feed = useFeed()
+const planning = usePlanning()
+const levels = highestFirst(props.plan.levels)
+const price = computed(() => feed.priceOf(props.asset))
+const warnings = computed(() => planWarnings(levels, props.asset, price.value?.quote?.price))
 </script>
 
 <template>
   <AppSheet
     action="Arm plan"
-    message="Its levels will be locked for this cycle, and checked while the app is open."
+    message="Its levels will be locked for this cycle, and tracking starts."
+    :submit="() => planning.armPlan(asset, plan).then(tapLightly)"
   >
-    <p v-if="quote" class="small">
-      Measured from {{ formatMarketPrice(quote.price, currency) }} ({{ quote.source }},
-      {{ price().age }}{{ price().fresh ? '' : ', not current' }}).
+    <AppNotice v-if="warnings.length > 0" fault>
+      <p v-for="warning in warnings" :key="warning" class="warning">{{ warning }}</p>
+    </AppNotice>
+    <p class="small">
+      {{
+        price?.quote
+          ? `Measured from ${price.text} (${price.origin}).`
+          : 'There is no price to measure these levels from.'
+      }}
     </p>
-    <p v-else class="small">There is no price to measure these levels from.</p>
     <ul class="ruled">
-      <li v-for="({ text, distance, reached }, index) in rows" :key="index" class="row">
-        <span>{{ text }}</span>
-        <span class="small">{{ distance }}</span>
-        <strong v-if="reached">Already reached: this price would flag it at once.</strong>
+      <li v-for="(level, index) in levels" :key="index">
+        <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
+        <p class="row small">
+          <span>{{ level.amount ? formatCoins(level.amount, asset.symbol) : 'No amount' }}</span>
+          <span v-if="price?.quote">{{ formatDistance(level.price, price.quote.price) }}</span>
+        </p>
       </li>
     </ul>
   </AppSheet>
 </template>
 
 <style scoped>
-strong {
-  width: 100%;
-  padding: 6px 8px;
-  border-radius: var(--radius);
-  background: var(--wash);
-  font-size: 0.875rem;
+.warning {
   font-weight: 600;
+
+  + .warning {
+    margin-top: 6px;
+  }
+}
+
+.ruled > li {
+  padding-block: 8px;
 }
 </style>

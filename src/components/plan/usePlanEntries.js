@@ -1,14 +1,22 @@
 import { computed, shallowRef, watch } from 'vue'
 import { planVersion } from '../../helpers/journal/cycle.js'
-import { enteredLevel, levelEntry } from '../../helpers/values/entry.js'
+import { enteredLevel, levelEntry, nextEntry } from '../../helpers/journal/planEntry.js'
 
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
-/** @import { LevelEntry } from '../../helpers/values/entry.js' */
+/** @import { PlannedLevel } from '../../helpers/journal/level.js' */
+/** @import { LevelEntry } from '../../helpers/journal/planEntry.js' */
 /** @typedef {LevelEntry & { key: number }} Row */
 
 /** @param {Row[]} rows */
 const asTyped = (rows) =>
-  JSON.stringify(rows.map((row) => [row.side, row.price.text, row.amount.text, row.note.text]))
+  JSON.stringify(
+    rows.map((row) => [
+      row.kind,
+      row.price.text || row.distance.text,
+      row.amount.text,
+      row.note.text,
+    ]),
+  )
 
 /**
  * The levels as they stand in the editor, which may differ from the saved plan.
@@ -22,13 +30,19 @@ export function usePlanEntries(cycle) {
   const storing = shallowRef(false)
   const dirty = computed(() => asTyped(rows.value) !== saved.value)
   let version = ''
+  let keys = 0
+
+  /** @param {PlannedLevel[]} levels */
+  function fill(levels) {
+    rows.value = levels.map((level) => ({ ...levelEntry(level), key: keys++ }))
+  }
 
   // Another tab can change the plan. Typing survives that, unless the plan is now locked.
   watch(
     [() => planVersion(cycle()), () => cycle().state !== 'draft', storing],
     ([latest, isLocked]) => {
       if (storing.value || (version && dirty.value && !isLocked)) return
-      rows.value = cycle().levels.map((level, key) => ({ key, ...levelEntry(level) }))
+      fill(cycle().levels)
       saved.value = asTyped(rows.value)
       locked.value = isLocked
       version = latest
@@ -40,6 +54,7 @@ export function usePlanEntries(cycle) {
     rows,
     locked,
     dirty,
+    fill,
     /** @param {(plan: Plan) => Promise<unknown>} write Resolves to something truthy once stored. */
     async store(write) {
       storing.value = true
@@ -59,8 +74,9 @@ export function usePlanEntries(cycle) {
     },
     discard: () => (saved.value = asTyped(rows.value)),
     add() {
-      const key = (rows.value.at(-1)?.key ?? 0) + 1
-      rows.value = [...rows.value, { key, ...levelEntry() }]
+      const added = { ...nextEntry(rows.value.at(-1)), key: keys++ }
+      rows.value = [...rows.value, added]
+      return added
     },
     /** @type {(key: number, change: Partial<LevelEntry>) => void} */
     edit(key, change) {

@@ -30,7 +30,7 @@ p {
 .actions {
   display: flex;
   flex-wrap: wrap;
-  gap: 6px 10px;
+  gap: 6px 8px;
 
   > :slotted(*) {
     flex: 1 1 auto;

@@ -1,6 +1,8 @@
 <script setup>
 import { IonHeader, IonPage, isPlatform } from '@ionic/vue'
 import { useRouter } from 'vue-router'
+import { isolate } from '../../helpers/values/format.js'
+import { stepBack } from '../composables/useBackStep.js'
 import AppIcon from './AppIcon.vue'
 
 const props = defineProps({
@@ -10,7 +12,7 @@ const props = defineProps({
 })
 
 const router = useRouter()
-const goBack = () => (history.state.back ? router.back() : router.replace(props.back))
+const goBack = () => stepBack() || (history.state.back ? router.back() : router.replace(props.back))
 </script>
 
 <template>
@@ -20,7 +22,7 @@ const goBack = () => (history.state.back ? router.back() : router.replace(props.
         <button v-if="back" type="button" class="link glyph back" aria-label="Back" @click="goBack">
           <AppIcon :name="isPlatform('ios') ? 'chevronBack' : 'arrowBack'" />
         </button>
-        <h1>{{ title }}</h1>
+        <h1>{{ isolate(title) }}</h1>
         <div v-if="$slots.tools" class="tools"><slot name="tools" /></div>
       </div>
     </IonHeader>
@@ -51,6 +53,7 @@ h1 {
 
 .tools {
   display: flex;
+  align-items: center;
   gap: 16px;
 }
 

@@ -1,8 +1,9 @@
 import { modalController } from '@ionic/vue'
+import { shallowReactive } from 'vue'
 import AppSheet from './AppSheet.vue'
 
 /** @type {(() => void)[]} A way to close each open sheet, the top one last. */
-const open = []
+const open = shallowReactive([])
 
 /**
  * Shows a sheet built on AppSheet. Resolves with its result, or undefined if it is cancelled.

@@ -1,3 +1,4 @@
+import { isBuiltIn } from '../market/coins.js'
 import { createQuote } from '../market/quote.js'
 import { requestJson } from './request.js'
 import { parseZonedTime } from '../values/time.js'
@@ -19,7 +20,7 @@ const NOTICES = [
 
 /**
  * Errors come with status 200. Their text can repeat the key, so none leaves this function.
- * @type {(response: { status: number, body: any }, pair: Pair, now: number) => Reply}
+ * @type {(response: import('./request.js').Response, pair: Pair, now: number) => Reply}
  */
 export function readReply({ status, body }, pair, now) {
   if (status !== 200 || !body) return { failure: 'failure' }
@@ -42,6 +43,17 @@ export function readReply({ status, body }, pair, now) {
   return { answers: [isPair ? createQuote(pair, sent, now) : 'bad'] }
 }
 
+/** @type {(pair: Pair, apikey: string) => string} */
+export function urlOf({ symbol, quoteCurrency }, apikey) {
+  const query = new URLSearchParams({
+    function: 'CURRENCY_EXCHANGE_RATE',
+    from_currency: symbol,
+    to_currency: quoteCurrency,
+    apikey,
+  })
+  return `https://www.alphavantage.co/query?${query}`
+}
+
 /** The free key allows one request a second, so each waits for its turn, across sessions too. */
 let nextTurn = Promise.resolve()
 
@@ -49,20 +61,15 @@ let nextTurn = Promise.resolve()
 export const alphaVantage = {
   name: NAME,
   terms:
-    'Needs your own key. A free key allows 25 requests a day, and each asset uses one a minute.',
+    'Needs your own key. A free key allows 25 requests a day, and each asset uses one a minute. Time away is not checked.',
   keyPage: 'https://www.alphavantage.co/support/#api-key',
   needsKey: true,
   onePairAtATime: true,
-  async fetchQuotes([pair], apikey, signal) {
-    const query = new URLSearchParams({
-      function: 'CURRENCY_EXCHANGE_RATE',
-      from_currency: pair.symbol,
-      to_currency: pair.quoteCurrency,
-      apikey,
-    })
-    const response = nextTurn.then(() =>
-      requestJson(`https://www.alphavantage.co/query?${query}`, signal),
-    )
+  rateLimitMs: 0,
+  // By ticker it could price another coin, or a currency.
+  covers: isBuiltIn,
+  async fetchQuotes([pair], key, signal) {
+    const response = nextTurn.then(() => requestJson(urlOf(pair, key), signal))
     nextTurn = response.then(() => new Promise((resolve) => setTimeout(resolve, GAP_MS)))
     return readReply(await response, pair, Date.now())
   },

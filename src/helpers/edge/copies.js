@@ -1,5 +1,6 @@
 import { Capacitor } from '@capacitor/core'
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem'
+import { fromFileName, toFileName } from '../values/fileName.js'
 import { blameDevice } from './faults.js'
 
 /**
@@ -16,11 +17,11 @@ async function listFiles() {
   if (!Capacitor.isNativePlatform()) return []
   // This fails when the folder exists. If it fails otherwise, so does the listing.
   await Filesystem.mkdir({ path: FOLDER, directory }).catch(() => {})
-  const { files } = await Filesystem.readdir({ path: FOLDER, directory })
+  const { files } = await Filesystem.readdir({ path: FOLDER, directory }).catch(blameDevice)
   return files
     .map(({ name }) => {
       const [key, revision] = name.split('.')
-      return { key, revision: Number(revision) || 0, path: `${FOLDER}/${name}` }
+      return { key: fromFileName(key), revision: Number(revision) || 0, path: `${FOLDER}/${name}` }
     })
     .sort((a, b) => a.revision - b.revision)
 }
@@ -46,7 +47,9 @@ export async function revisions() {
 export async function get(key) {
   const newest = (await filesOf(key)).at(-1)
   if (!newest?.revision) return null
-  const { data } = await Filesystem.readFile({ path: newest.path, directory, encoding })
+  const { data } = await Filesystem.readFile({ path: newest.path, directory, encoding }).catch(
+    blameDevice,
+  )
   try {
     return JSON.parse(String(data)) ?? data
   } catch {
@@ -62,8 +65,8 @@ export async function set(key, record) {
   if (!Capacitor.isNativePlatform()) return
   const older = (await filesOf(key)).filter(({ revision }) => revision > 0)
   if (older.some(({ revision }) => revision >= record.revision)) return
-  const from = `${FOLDER}/${key}.tmp`
-  const to = `${FOLDER}/${key}.${record.revision}.json`
+  const from = `${FOLDER}/${toFileName(key)}.tmp`
+  const to = `${FOLDER}/${toFileName(key)}.${record.revision}.json`
   await Filesystem.writeFile({ path: from, data: JSON.stringify(record), directory, encoding })
   await Filesystem.rename({ from, to, directory, toDirectory: directory })
   await deleteFiles(older)

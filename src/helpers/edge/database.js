@@ -1,8 +1,63 @@
-import { Drivers, Storage } from '@ionic/storage'
+import { Storage } from '@ionic/storage'
+import { openDB } from 'idb'
 import { blameDevice } from './faults.js'
 
-// Left to choose, the library falls back to localStorage, where the journal looks empty.
-const opened = new Storage({ name: 'crypto-journal', driverOrder: [Drivers.IndexedDB] }).create()
+/** @import { IDBPDatabase } from 'idb' */
+
+const STORE = '_ionickv'
+const ATTEMPTS = 3
+
+/** @type {Promise<IDBPDatabase> | null} */
+let connection = null
+
+async function open() {
+  const database = await openDB('crypto-journal', undefined, {
+    upgrade: (created) => void created.createObjectStore(STORE),
+  })
+  database.onversionchange = () => database.close()
+  return database
+}
+
+/**
+ * iOS drops the connection in the background, and can fail the first reopen too.
+ * @type {<T>(work: (database: IDBPDatabase) => Promise<T>, attempt?: number) => Promise<T>}
+ */
+async function connected(work, attempt = 1) {
+  const used = (connection ??= open())
+  try {
+    return await work(await used)
+  } catch (cause) {
+    if (connection === used) connection = null
+    used.then(
+      (database) => database.close(),
+      () => {},
+    )
+    return attempt < ATTEMPTS ? connected(work, attempt + 1) : blameDevice(cause)
+  }
+}
+
+const unused = () => Promise.reject(new Error('Not part of this driver'))
+
+// The library's own IndexedDB driver never recovers once a reopen has failed, and its
+// localStorage one would show an empty journal. This one uses the same database and store.
+const driver = {
+  _driver: 'reconnectingIndexedDB',
+  _initStorage: async () => {},
+  keys: () => connected((database) => database.getAllKeys(STORE)),
+  /** @param {string} key */
+  getItem: async (key) => (await connected((database) => database.get(STORE, key))) ?? null,
+  /** @type {(key: string, value: unknown) => Promise<unknown>} */
+  setItem: (key, value) => connected((database) => database.put(STORE, value, key)),
+  /** @param {string} key */
+  removeItem: (key) => connected((database) => database.delete(STORE, key)),
+  clear: unused,
+  iterate: unused,
+  key: unused,
+  length: unused,
+}
+
+const storage = new Storage({ driverOrder: [driver._driver] })
+const opened = storage.defineDriver(driver).then(() => storage.create())
 
 export const keys = async () => (await opened).keys()
 
@@ -10,7 +65,7 @@ export const keys = async () => (await opened).keys()
 export const get = async (key) => (await opened).get(key)
 
 /** @type {(key: string, value: unknown) => Promise<unknown>} */
-export const set = async (key, value) => (await opened).set(key, value).catch(blameDevice)
+export const set = async (key, value) => (await opened).set(key, value)
 
 /** @param {string} key */
 export const remove = async (key) => (await opened).remove(key)

@@ -1,5 +1,5 @@
 import { App } from '@capacitor/app'
-import { Capacitor } from '@capacitor/core'
+import { Capacitor, SystemBars, SystemBarsStyle } from '@capacitor/core'
 import { Haptics, ImpactStyle } from '@capacitor/haptics'
 import { StatusBar, Style } from '@capacitor/status-bar'
 
@@ -8,9 +8,14 @@ const ignore = () => {}
 
 export const tapLightly = () => void Haptics.impact({ style: ImpactStyle.Light }).catch(ignore)
 
+export const isBrowser = () => !Capacitor.isNativePlatform()
+
 /** @param {boolean} dark */
-export const matchStatusBar = (dark) =>
-  void StatusBar.setStyle({ style: dark ? Style.Dark : Style.Light }).catch(ignore)
+export function matchSystemBars(dark) {
+  StatusBar.setStyle({ style: dark ? Style.Dark : Style.Light }).catch(ignore)
+  // Only this call reaches Android's navigation bar.
+  SystemBars.setStyle({ style: dark ? SystemBarsStyle.Dark : SystemBarsStyle.Light }).catch(ignore)
+}
 
 export const leaveApp = () => App.exitApp()
 
@@ -25,5 +30,13 @@ export function onForegroundChange(listener) {
 
 /** Asks a browser not to evict the journal. Phones keep a second copy instead. */
 export function askToPersist() {
-  if (!Capacitor.isNativePlatform()) navigator.storage.persist().catch(ignore)
+  if (isBrowser()) navigator.storage.persist().catch(ignore)
+}
+
+/**
+ * Lets a browser open the app with no network. A phone has its files already. The worker takes
+ * over without a reload, so a new version shows at the next launch.
+ */
+export function installWorker() {
+  if (import.meta.env.PROD && isBrowser()) navigator.serviceWorker?.register('sw.js').catch(ignore)
 }

@@ -1,13 +1,16 @@
 import * as copies from './copies.js'
 import * as database from './database.js'
-import { isNewerFormat } from '../journal/schema.js'
+
+/** @import { Decoded } from '../journal/decode.js' */
 
 /** @typedef {{ newer: boolean, hasCopy: boolean }} Damage */
 
 /**
- * What a key holds: a record, or something that this version cannot read.
+ * What a key holds: a record, or something that this version cannot read. A `migrated` record is
+ * still stored in an older format. A `lost` one is held in memory, and no longer stored.
  * @template T
- * @typedef {{ record: T, damage?: undefined } | { record?: undefined, damage: Damage }} Slot
+ * @typedef {{ record: T, migrated?: boolean, lost?: boolean, damage?: undefined }
+ *   | { record?: undefined, migrated?: undefined, lost?: undefined, damage: Damage }} Slot
  */
 
 /**
@@ -15,27 +18,40 @@ import { isNewerFormat } from '../journal/schema.js'
  * Null means that it is gone. A failed read throws, because that is not the same.
  * @template {{ revision: number }} T
  * @param {string} key
- * @param {(value: unknown) => value is T} isReadable
- * @param {number} [copyRevision]
+ * @param {(raw: unknown) => Decoded<T>} decode
+ * @param {number} expected The newest revision that is known to have existed.
  * @returns {Promise<Slot<T> | null>}
  */
-export async function readSlot(key, isReadable, copyRevision = 0) {
-  const stored = await database.get(key).catch((error) => {
+export async function readSlot(key, decode, expected) {
+  const raw = await database.get(key).catch((error) => {
     // The browser's word for a value that is lost for good, which no retry will read.
-    if (error?.name === 'NotReadableError') return error
+    if (error.name === 'NotReadableError') return error
     throw error
   })
-  const record = isReadable(stored) ? stored : null
-  if (record && record.revision >= copyRevision) return { record }
-  if (isNewerFormat(stored)) return { damage: { newer: true, hasCopy: false } }
+  const { record, migrated, newer } = decode(raw)
+  if (record && record.revision >= expected) return { record, migrated }
+  if (newer) return { damage: { newer, hasCopy: false } }
 
-  const copy = await copies.get(key)
-  if (stored !== null && !record) return { damage: { newer: false, hasCopy: isReadable(copy) } }
-  if (isReadable(copy)) {
+  const rawCopy = await copies.get(key)
+  const copy = decode(rawCopy)
+  if (raw !== null && !record) return { damage: { newer: false, hasCopy: Boolean(copy.record) } }
+  if (copy.record && copy.record.revision > (record?.revision ?? -1)) {
     // On a full device the copy still shows, and the next read tries again.
-    await database.set(key, copy).catch(() => {})
-    return { record: copy }
+    await database.set(key, copy.record).catch(() => {})
+    return { record: copy.record }
   }
-  if (record) return { record }
-  return copy === null ? null : { damage: { newer: isNewerFormat(copy), hasCopy: false } }
+  if (record) return { record, migrated }
+  return rawCopy === null ? null : { damage: { newer: Boolean(copy.newer), hasCopy: false } }
+}
+
+/**
+ * Keeps the record that the app holds when storage has lost it or has an older one.
+ * @template {{ revision: number }} T
+ * @param {Slot<T> | null} slot
+ * @param {T | undefined} held
+ * @returns {Slot<T> | null}
+ */
+export function keepHeld(slot, held) {
+  const isBehind = held && !slot?.damage?.newer && (slot?.record?.revision ?? -1) < held.revision
+  return isBehind ? { record: held, lost: true } : slot
 }

@@ -14,20 +14,27 @@ export const storeUrl = /** @type {string | undefined} */ (
   }[Capacitor.getPlatform()] || undefined
 )
 
-/**
- * A phone reports a cancelled share by its message alone.
- * @param {Error} error
- */
-function unlessCancelled(error) {
-  if (error.name !== 'AbortError' && error.message !== 'Share canceled') blameDevice(error)
-}
+/** @typedef {'shared' | 'downloaded' | 'cancelled'} Handover */
 
 /**
- * Hands a report to the share sheet, or downloads it in a browser that cannot share it.
- * @param {{ name: string, type: string, text: string }} report
- * @returns {Promise<'downloaded' | void>}
+ * A phone reports a cancelled share by its message alone.
+ * @type {(share: Promise<unknown>) => Promise<Handover>}
  */
-export async function shareReport({ name, type, text }) {
+const outcomeOf = (share) =>
+  share.then(
+    () => 'shared',
+    (error) =>
+      error.name === 'AbortError' || error.message === 'Share canceled'
+        ? 'cancelled'
+        : blameDevice(error),
+  )
+
+/**
+ * Hands a report or a backup to the share sheet, or downloads it in a browser that cannot share it.
+ * @param {{ name: string, type: string, text: string }} file
+ * @returns {Promise<Handover>}
+ */
+export async function shareFile({ name, type, text }) {
   if (Capacitor.isNativePlatform()) {
     const { uri } = await Filesystem.writeFile({
       path: `${REPORTS}/${name}`,
@@ -36,16 +43,12 @@ export async function shareReport({ name, type, text }) {
       encoding: Encoding.UTF8,
       recursive: true,
     }).catch(blameDevice)
-    await Share.share({ title: name, files: [uri] }).catch(unlessCancelled)
-    return
+    return outcomeOf(Share.share({ title: name, files: [uri] }))
   }
   // The plugin's web part drops files, so this calls the browser itself.
   const file = new File([text], name, { type })
   if (!navigator.canShare?.({ files: [file] })) return download(file)
-  return navigator
-    .share({ files: [file] })
-    .catch(unlessCancelled)
-    .catch(() => download(file))
+  return outcomeOf(navigator.share({ files: [file] })).catch(() => download(file))
 }
 
 /** @type {(file: File) => 'downloaded'} */
@@ -56,8 +59,8 @@ function download(file) {
   return 'downloaded'
 }
 
-/** Deletes the reports left in a phone's cache. The call rejects when there are none. */
-export async function deleteReports() {
+/** Deletes the reports and backups left in a phone's cache. The call rejects when there are none. */
+export async function deleteShared() {
   if (!Capacitor.isNativePlatform()) return
   await Filesystem.rmdir({ path: REPORTS, directory, recursive: true }).catch(() => {})
 }
@@ -70,8 +73,8 @@ export async function shareApp() {
   const title = 'Crypto Trading Journal'
   const text = `${title}: set your levels, arm the plan and review how closely you kept to it.`
   if (!(await Share.canShare()).value) {
-    await navigator.clipboard.writeText(text)
+    await navigator.clipboard.writeText(text).catch(blameDevice)
     return 'copied'
   }
-  await Share.share({ title, text, url: storeUrl }).catch(unlessCancelled)
+  await outcomeOf(Share.share({ title, text, url: storeUrl }))
 }

@@ -10,9 +10,9 @@ import { coinGecko } from './coinGecko.js'
  * @property {string} keyPage Where the provider hands out keys.
  * @property {boolean} needsKey
  * @property {boolean} onePairAtATime
+ * @property {number} rateLimitMs The least wait after it reports a limit.
+ * @property {(pair: Pair) => boolean} covers Whether it may be asked for a pair.
  * @property {(pairs: Pair[], key: string, signal: AbortSignal) => Promise<Reply>} fetchQuotes
  */
-
-/** @typedef {keyof typeof SOURCES} SourceId */
 
 export const SOURCES = { coinGecko, alphaVantage }

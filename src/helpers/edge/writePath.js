@@ -1,8 +1,10 @@
+import { Refusal } from '../journal/refusal.js'
 import * as copies from './copies.js'
 import * as database from './database.js'
-import { readSlot } from './recovery.js'
-import { Refusal } from '../journal/refusal.js'
+import { DeviceFault, logUnexpected } from './faults.js'
+import { keepHeld, readSlot } from './recovery.js'
 
+/** @import { Decoded } from '../journal/decode.js' */
 /** @import { Slot } from './recovery.js' */
 
 /**
@@ -12,19 +14,20 @@ import { Refusal } from '../journal/refusal.js'
  * @property {'loading' | 'loaded' | 'failed'} state
  * @property {Record<string, Slot<T>>} slots By key.
  * @property {string[]} uncopied The keys whose second copy is behind.
+ * @property {boolean} unreachable The database failed the last read, even once reopened.
  */
 
 /** @type {Stored<never>} */
-export const LOADING = { state: 'loading', slots: {}, uncopied: [] }
+export const LOADING = { state: 'loading', slots: {}, uncopied: [], unreachable: false }
 
 /**
  * The one way to change stored records: lock, read again, apply a rule, write, publish.
  * @template {{ revision: number }} T
  * @param {string} prefix
- * @param {(value: unknown) => value is T} isReadable
+ * @param {(raw: unknown) => Decoded<T>} decode
  * @param {(stored: Stored<T>) => void} publish
  */
-export function createWritePath(prefix, isReadable, publish) {
+export function createWritePath(prefix, decode, publish) {
   /** @type {Stored<T>} */
   let stored = LOADING
   /** @param {Partial<Stored<T>>} change */
@@ -33,11 +36,9 @@ export function createWritePath(prefix, isReadable, publish) {
   /** @type {(task: () => Promise<unknown>) => Promise<unknown>} */
   const locked = (task) => navigator.locks.request(prefix, task)
 
-  const otherTabs = new BroadcastChannel(prefix)
-  otherTabs.onmessage = ({ data: key }) =>
-    locked(async () => show(key, await readSlot(key, isReadable))).catch(fail)
-
-  const fail = () => update({ state: 'failed' })
+  const otherTabs = new BroadcastChannel(`changes to ${prefix}`)
+  otherTabs.onmessage = ({ data: { key, removed } }) =>
+    locked(async () => (removed ? show(key, null) : read(key))).catch(logUnexpected)
 
   /** @type {(key: string, slot: Slot<T> | null) => void} */
   function show(key, slot) {
@@ -45,6 +46,34 @@ export function createWritePath(prefix, isReadable, publish) {
     if (slot) slots[key] = slot
     else delete slots[key]
     update({ slots })
+  }
+
+  /** @type {<R>(reading: Promise<R>) => Promise<R>} */
+  async function noteReach(reading) {
+    const unreachable = await reading.then(
+      () => false,
+      (cause) => cause instanceof DeviceFault,
+    )
+    if (unreachable !== stored.unreachable) update({ unreachable })
+    return reading
+  }
+
+  /** @type {(key: string, copyRevision?: number) => Promise<Slot<T> | null>} */
+  async function reread(key, copyRevision = 0) {
+    const held = stored.slots[key]?.record
+    const expected = Math.max(copyRevision, held?.revision ?? 0)
+    return keepHeld(await noteReach(readSlot(key, decode, expected)), held)
+  }
+
+  /**
+   * Reads a key again, and shows what another tab or the system has done to it.
+   * @param {string} key
+   */
+  async function read(key) {
+    const [slot, shown] = [await reread(key), stored.slots[key]]
+    const isSame = slot?.record && slot.record.revision === shown?.record?.revision
+    if (!isSame || slot.lost !== shown.lost) show(key, slot)
+    return slot
   }
 
   /** @type {(key: string, record: T) => Promise<void>} */
@@ -58,28 +87,53 @@ export function createWritePath(prefix, isReadable, publish) {
     }
   }
 
-  /** Reads every record. One that fails does not keep the others from opening. */
+  /** @type {(key: string, changed: T, revision: number) => Promise<void>} */
+  async function commit(key, changed, revision) {
+    const { record } = decode({ ...changed, revision })
+    if (!record) throw new Refusal('One of its values is not valid.')
+    await database.set(key, record)
+    show(key, { record })
+    otherTabs.postMessage({ key })
+    await copy(key, record)
+  }
+
+  /**
+   * Brings the database up to this format, and the copies up to the database.
+   * @param {Map<string, number>} revisions
+   */
+  async function catchUp(revisions) {
+    for (const [key, { record, migrated, lost }] of Object.entries(stored.slots)) {
+      if (!record || lost) continue
+      // Until this one write succeeds, the older format stays and is migrated on each read.
+      if (migrated) await database.set(key, record).catch(logUnexpected)
+      if (record.revision > (revisions.get(key) ?? 0)) await copy(key, record)
+    }
+  }
+
+  /**
+   * Reads every record. One that fails does not keep the others from opening.
+   * @returns {Promise<void>} Settles once they show, while the lock is still held to catch up.
+   */
   const load = () =>
-    locked(async () => {
-      const listing = copies.revisions().catch(() => null)
-      const [keys, revisions] = await Promise.all([database.keys(), listing])
-      const own = [...new Set([...keys, ...(revisions?.keys() ?? [])])].filter((key) =>
-        key.startsWith(prefix),
-      )
-      /** @type {Stored<T>['slots']} */
-      const slots = {}
-      const reads = await Promise.allSettled(
-        own.map(async (key) => {
-          const slot = await readSlot(key, isReadable, revisions?.get(key))
-          if (slot) slots[key] = slot
-        }),
-      )
-      const whole = revisions && reads.every(({ status }) => status === 'fulfilled')
-      update({ slots, state: whole ? 'loaded' : 'failed' })
-      for (const [key, { record }] of Object.entries(slots)) {
-        if (record && record.revision > (revisions?.get(key) ?? 0)) await copy(key, record)
-      }
-    }).catch(fail)
+    new Promise((shown) =>
+      locked(async () => {
+        const listing = copies.revisions().catch(() => null)
+        const [keys, revisions] = await Promise.all([noteReach(database.keys()), listing])
+        const own = new Set(
+          [...keys, ...(revisions?.keys() ?? [])].filter((key) => key.startsWith(prefix)),
+        )
+        const slots = { ...stored.slots }
+        const reads = await Promise.allSettled(
+          [...own].map(async (key) => {
+            const slot = await reread(key, revisions?.get(key))
+            if (slot) slots[key] = slot
+          }),
+        )
+        const whole = revisions && reads.every(({ status }) => status === 'fulfilled')
+        shown(update({ slots, state: whole ? 'loaded' : 'failed' }))
+        if (whole) await catchUp(revisions)
+      }).catch(() => shown(update({ state: 'failed' }))),
+    )
 
   /**
    * @param {string} key
@@ -87,51 +141,71 @@ export function createWritePath(prefix, isReadable, publish) {
    */
   const write = (key, rule) =>
     locked(async () => {
-      const slot = await readSlot(key, isReadable)
-      // What another tab did shows even if the rule now refuses.
-      if (slot?.record?.revision !== stored.slots[key]?.record?.revision) show(key, slot)
+      const slot = await read(key)
       if (slot?.damage) throw new Refusal('The saved record cannot be read, so it is left as is.')
-
+      if (slot?.lost)
+        throw new Refusal('This device’s storage lost the record. Tap Store again first.')
       const before = slot?.record ?? null
       const after = rule(before)
       if (!after || after === before) return
-      const isChange = !before || isMoreThanPrice(before, after)
-      const record = { ...after, revision: after.revision + Number(isChange) }
-      if (isChange && !isReadable(record)) throw new Refusal('One of its values is not valid.')
-
-      await database.set(key, record)
-      show(key, { record })
-      if (!isChange) return
-      otherTabs.postMessage(key)
-      await copy(key, record)
-    })
-
-  /**
-   * The copy goes first, so that it can never bring the record back.
-   * @param {string} key
-   */
-  const remove = (key) =>
-    locked(async () => {
-      await copies.remove(key)
-      await database.remove(key)
-      show(key, null)
-      update({ uncopied: stored.uncopied.filter((other) => other !== key) })
-      otherTabs.postMessage(key)
-    })
-
-  /**
-   * Puts the copy in the place of an unreadable record.
-   * @param {string} key
-   */
-  const restore = (key) =>
-    locked(async () => {
-      if ((await readSlot(key, isReadable))?.damage?.hasCopy) {
-        await database.set(key, await copies.get(key))
+      if (!before || isMoreThanPrice(before, after)) {
+        return commit(key, after, (before?.revision ?? 0) + 1)
       }
-      show(key, await readSlot(key, isReadable))
+      await database.set(key, after)
+      show(key, { record: after })
     })
 
-  return { load, write, remove, restore }
+  /**
+   * Puts a record in a key's place, whatever is there. It outranks all that went before.
+   * @param {string} key
+   * @param {(slot: Slot<T> | null) => Promise<T | undefined> | T | undefined} choose
+   */
+  const replace = (key, choose) =>
+    locked(async () => {
+      const slot = await read(key)
+      const record = await choose(slot)
+      if (!record) return
+      const outranked = [slot?.record?.revision ?? 0, (await copies.revisions()).get(key) ?? 0]
+      await commit(key, record, Math.max(record.revision, Math.max(...outranked) + 1))
+    })
+
+  return {
+    load,
+    write,
+    replace,
+
+    /**
+     * The copy goes first, so that it can never bring the record back.
+     * @param {string} key
+     */
+    remove: (key) =>
+      locked(async () => {
+        await copies.remove(key)
+        await database.remove(key)
+        show(key, null)
+        update({ uncopied: stored.uncopied.filter((other) => other !== key) })
+        otherTabs.postMessage({ key, removed: true })
+      }),
+
+    /** @param {string} key */
+    restoreCopy: (key) =>
+      replace(key, async (slot) =>
+        slot?.damage?.hasCopy ? decode(await copies.get(key)).record : undefined,
+      ),
+
+    /** Notices records that have vanished, at the cost of listing the keys. */
+    check: () =>
+      locked(async () => {
+        const keys = await noteReach(database.keys())
+        for (const key of Object.keys(stored.slots)) if (!keys.includes(key)) await read(key)
+      }),
+
+    async storeAgain() {
+      for (const [key, { lost }] of Object.entries(stored.slots)) {
+        if (lost) await replace(key, (slot) => (slot?.lost ? slot.record : undefined))
+      }
+    },
+  }
 }
 
 /** @type {(before: Record<string, unknown>, after: Record<string, unknown>) => boolean} */

@@ -1,16 +1,14 @@
-import { createLevels, flagLevels, isUndecided, plannedLevel, recentre } from './level.js'
+import { HOUR } from '../values/time.js'
+import { createLevels, isReached, plannedLevel, recentre } from './level.js'
 import { Refusal } from './refusal.js'
 import { MAX_LEVELS } from './schema.js'
-import { scoreOf, tallyDecisions } from './score.js'
+import { settle } from './score.js'
 
 /** @import { PlannedLevel } from './level.js' */
-/** @import { Cycle, Decision, Level, PriceQuote } from './schema.js' */
+/** @import { Cycle, Level, PriceQuote } from './schema.js' */
 
 /** @typedef {{ version: string, levels: PlannedLevel[] }} Plan */
-/** @typedef {Pick<Decision, 'outcome' | 'executedPrice' | 'amount' | 'note'>} Choice */
 /** @typedef {Plan & { anchorPrice: string | null, missing: ('anchor' | 'price')[] }} Proposal */
-
-const ANCHOR_WINDOW_MS = 60 * 60 * 1000
 
 /**
  * @param {{ assetId: string, number: number, levels: PlannedLevel[], anchorPrice: string | null }} start
@@ -27,6 +25,7 @@ export function createCycle({ assetId, number, levels, anchorPrice }, now) {
     createdAt: new Date(now).toISOString(),
     armedAt: null,
     closedAt: null,
+    checkedTo: null,
     score: null,
     anchorPrice,
     levels: createLevels(levels, id),
@@ -51,11 +50,12 @@ export function savePlan(cycle, plan, freshPrice) {
   if (cycle.state !== 'draft') throw new Refusal('This plan is armed, so its levels are locked.')
   if (plan.levels.length > MAX_LEVELS) throw new Refusal(`A plan holds ${MAX_LEVELS} levels.`)
   requireVersion(cycle, plan)
-  const hasNewPrice = plan.levels.some(({ price }) => !cycle.levels.some((l) => l.price === price))
+  const changed = plan.levels.filter(({ price }) => !cycle.levels.some((l) => l.price === price))
+  const isNewPlan = changed.length > plan.levels.length / 2
   return {
     ...cycle,
     levels: createLevels(plan.levels, cycle.id),
-    anchorPrice: hasNewPrice ? freshPrice : cycle.anchorPrice,
+    anchorPrice: isNewPlan ? (freshPrice ?? cycle.anchorPrice) : (cycle.anchorPrice ?? freshPrice),
   }
 }
 
@@ -63,51 +63,37 @@ export function savePlan(cycle, plan, freshPrice) {
 export function arm(cycle, now) {
   if (cycle.state !== 'draft') throw new Refusal('This plan is already armed.')
   if (cycle.levels.length === 0) throw new Refusal('Add a level to arm this plan.')
-  return { ...cycle, state: 'armed', armedAt: new Date(now).toISOString() }
+  const armedAt = new Date(now).toISOString()
+  return { ...cycle, state: 'armed', armedAt, checkedTo: armedAt }
 }
 
 /**
  * Applies a fresh quote. Returns the same cycle when the quote changes nothing.
  * @type {(cycle: Cycle, quote: PriceQuote, now: number) => Cycle}
  */
-export function judge(cycle, quote, now) {
-  const levels = cycle.state === 'armed' ? flagLevels(cycle.levels, quote, now) : cycle.levels
-  const mayAnchor = !cycle.armedAt || Math.abs(now - Date.parse(cycle.armedAt)) <= ANCHOR_WINDOW_MS
-  const anchorPrice = cycle.anchorPrice ?? (mayAnchor ? quote.price : null)
-  const unchanged = levels === cycle.levels && anchorPrice === cycle.anchorPrice
-  return unchanged ? cycle : { ...cycle, levels, anchorPrice }
+export function judge(cycle, { price, source, providerTime }, now) {
+  /** @param {Level} level */
+  const flags = (level) =>
+    cycle.state === 'armed' && ['pending', 'away'].includes(level.status) && isReached(level, price)
+  const mayAnchor = !cycle.armedAt || Math.abs(now - Date.parse(cycle.armedAt)) <= HOUR
+  const anchorPrice = cycle.anchorPrice ?? (mayAnchor ? price : null)
+  if (anchorPrice === cycle.anchorPrice && !cycle.levels.some(flags)) return cycle
+
+  const flag = {
+    attentionAt: new Date(now).toISOString(),
+    flaggedBy: { price, source, providerTime },
+  }
+  const levels = cycle.levels.map((level) => (flags(level) ? { ...level, ...flag } : level))
+  return settle({ ...cycle, levels, anchorPrice }, now)
 }
-
-/** @type {(cycle: Cycle, levelId: string, choice: Choice, now: number) => Cycle} */
-export function decide(cycle, levelId, choice, now) {
-  const level = cycle.levels.find(({ id }) => id === levelId)
-  if (level && !isUndecided(level)) throw new Refusal('This level already has a decision.')
-  if (!level || cycle.state !== 'armed') throw new Refusal('This level is not in an armed plan.')
-
-  const recordedAt = new Date(now).toISOString()
-  const decision = { id: `${levelId}.d`, levelId, cycleId: cycle.id, ...choice, recordedAt }
-  const decisions = [...cycle.decisions, decision]
-  const levels = cycle.levels.with(cycle.levels.indexOf(level), {
-    ...level,
-    status: choice.outcome,
-  })
-  if (levels.some(isUndecided)) return { ...cycle, levels, decisions }
-  const score = scoreOf(tallyDecisions([{ decisions }]))
-  return { ...cycle, levels, decisions, state: 'completed', closedAt: recordedAt, score }
-}
-
-/** @type {(cycle: Cycle, decision: Decision) => Level} */
-export const levelOf = (cycle, { levelId }) =>
-  /** @type {Level} */ (cycle.levels.find(({ id }) => id === levelId))
 
 /**
  * The next cycle's levels: re-centred, or copied when the anchor or a fresh price is missing.
  * @type {(cycle: Cycle, freshPrice: string | null) => Proposal}
  */
 export function proposeCycle(cycle, freshPrice) {
-  const { anchorPrice } = cycle
+  const { anchorPrice, levels } = cycle
   const version = planVersion(cycle)
-  const levels = cycle.levels.map(plannedLevel)
   if (anchorPrice && freshPrice) {
     const moved = levels.map((level) => recentre(level, anchorPrice, freshPrice))
     return { version, levels: moved, anchorPrice: freshPrice, missing: [] }
@@ -116,16 +102,15 @@ export function proposeCycle(cycle, freshPrice) {
   const missing = []
   if (!anchorPrice) missing.push('anchor')
   if (!freshPrice) missing.push('price')
-  return { version, levels, anchorPrice, missing }
+  return { version, levels: levels.map(plannedLevel), anchorPrice, missing }
 }
 
 /**
  * Closes a cycle and opens the proposed one. An unfinished cycle is replaced, with no score.
  * @type {(cycle: Cycle, proposal: Proposal, now: number) => [Cycle, Cycle]}
  */
-export function startCycle(cycle, proposal, now) {
+export function renewCycle(cycle, proposal, now) {
   requireVersion(cycle, proposal)
   const next = createCycle({ ...proposal, assetId: cycle.assetId, number: cycle.number + 1 }, now)
-  if (cycle.state === 'completed') return [cycle, next]
-  return [{ ...cycle, state: 'replaced', closedAt: next.createdAt }, next]
+  return [cycle.state === 'completed' ? cycle : settle({ ...cycle, state: 'replaced' }, now), next]
 }

@@ -1,11 +1,31 @@
-import { Decimal, MAX_PRICE, MIN_PRICE, roundPrice } from '../values/decimal.js'
+import { boundPrice, Decimal } from '../values/decimal.js'
 
-/** @import { Level, PriceQuote } from './schema.js' */
+/** @import { Level } from './schema.js' */
 
-/** @typedef {Pick<Level, 'side' | 'price' | 'amount' | 'note'>} PlannedLevel */
+/** @typedef {Pick<Level, 'side' | 'trigger' | 'price' | 'amount' | 'note'>} PlannedLevel */
+/** @typedef {keyof typeof KINDS} Kind */
+
+export const KINDS = /** @type {const} */ ({
+  buy: { side: 'buy', trigger: 'below' },
+  sell: { side: 'sell', trigger: 'above' },
+  stop: { side: 'sell', trigger: 'below' },
+  breakout: { side: 'buy', trigger: 'above' },
+})
+
+/** @type {(level: Pick<Level, 'side' | 'trigger'>) => Kind} */
+export function kindOf({ side, trigger }) {
+  if (trigger === 'below') return side === 'buy' ? 'buy' : 'stop'
+  return side === 'sell' ? 'sell' : 'breakout'
+}
 
 /** @type {(level: PlannedLevel) => PlannedLevel} */
-export const plannedLevel = ({ side, price, amount, note }) => ({ side, price, amount, note })
+export const plannedLevel = ({ side, trigger, price, amount, note }) => ({
+  side,
+  trigger,
+  price,
+  amount,
+  note,
+})
 
 /** @type {(planned: PlannedLevel[], cycleId: string) => Level[]} */
 export const createLevels = (planned, cycleId) =>
@@ -16,49 +36,47 @@ export const createLevels = (planned, cycleId) =>
     status: 'pending',
     attentionAt: null,
     flaggedBy: null,
+    reachedAway: null,
+    corrections: [],
   }))
 
 /** @param {Level} level */
-export const isUndecided = ({ status }) => status === 'pending' || status === 'attention'
-
-/** @param {Level} level */
-export const needsAttention = ({ status }) => status === 'attention'
-
-/** @type {(level: PlannedLevel, price: string) => boolean} */
-export const isReached = (level, price) =>
-  level.side === 'buy' ? Decimal(price).lte(level.price) : Decimal(price).gte(level.price)
+export const isPending = ({ status }) => status === 'pending'
 
 /**
- * Flags each pending level that the quote reaches. Returns the same list when none is.
- * @type {(levels: Level[], quote: PriceQuote, now: number) => Level[]}
+ * Reached, by a live price or while away, and not yet decided.
+ * @param {Level} level
  */
-export function flagLevels(levels, { price, source, providerTime }, now) {
-  const reached = levels.filter((level) => level.status === 'pending' && isReached(level, price))
-  if (reached.length === 0) return levels
-  const flag = {
-    attentionAt: new Date(now).toISOString(),
-    flaggedBy: { price, source, providerTime },
-  }
-  return levels.map((level) =>
-    reached.includes(level) ? { ...level, status: 'attention', ...flag } : level,
-  )
-}
+export const needsAnswer = ({ status }) => status === 'attention' || status === 'away'
 
-/** @type {(levels: Level[], price: string) => Level | undefined} */
+/** @type {(level: Pick<Level, 'trigger' | 'price'>, price: Big.BigSource) => boolean} */
+export const isReached = (level, price) =>
+  level.trigger === 'below' ? Decimal(price).lte(level.price) : Decimal(price).gte(level.price)
+
+/**
+ * How far a level is above the price, in %. Below is negative.
+ * @type {(levelPrice: string, price: string) => Big}
+ */
+export const distance = (levelPrice, price) =>
+  Decimal(levelPrice).minus(price).times(100).div(price)
+
+/**
+ * The nearest level that is not yet reached.
+ * @type {(levels: Level[], price: string) => Level | undefined}
+ */
 export function nearestLevel(levels, price) {
   const gap = (/** @type {Level} */ level) => Decimal(level.price).minus(price).abs()
-  return levels.filter(isUndecided).sort((a, b) => gap(a).cmp(gap(b)))[0]
+  return levels.filter(isPending).sort((a, b) => gap(a).cmp(gap(b)))[0]
 }
 
 /** @type {<T extends { price: string }>(levels: T[]) => T[]} */
 export const highestFirst = (levels) => levels.toSorted((a, b) => Decimal(b.price).cmp(a.price))
 
 /**
- * Keeps a level's % offset while its anchor moves to the price, within what a price field takes.
+ * Keeps a level's % offset while its anchor moves to the price.
  * @type {(level: PlannedLevel, anchorPrice: string, price: string) => PlannedLevel}
  */
-export function recentre(level, anchorPrice, price) {
-  const moved = Decimal(price).times(level.price).div(anchorPrice)
-  const bounded = moved.lt(MIN_PRICE) ? MIN_PRICE : moved.gt(MAX_PRICE) ? MAX_PRICE : moved
-  return { ...level, price: roundPrice(bounded) }
-}
+export const recentre = (level, anchorPrice, price) => ({
+  ...plannedLevel(level),
+  price: boundPrice(Decimal(price).times(level.price).div(anchorPrice)),
+})

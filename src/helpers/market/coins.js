@@ -1,71 +1,82 @@
-/** @typedef {{ symbol: string, name: string, coinGeckoId: string }} Coin */
+import { CURRENCIES } from '../values/currencies.js'
+
+/** @typedef {{ symbol: string, name: string, coinId: string, rank?: number | null }} Coin */
 
 /**
- * The supported assets. A ticker that is also a currency code (MNT) cannot be listed,
- * because Alpha Vantage takes both in one field.
- * @type {Coin[]}
+ * The built-in assets: symbol, name, CoinGecko's id, then any other names. A ticker that is also
+ * a currency code (MNT) cannot be listed, because Alpha Vantage takes both in one field.
  */
 const COINS = [
-  { symbol: 'BTC', name: 'Bitcoin', coinGeckoId: 'bitcoin' },
-  { symbol: 'ETH', name: 'Ethereum', coinGeckoId: 'ethereum' },
-  { symbol: 'XRP', name: 'XRP', coinGeckoId: 'ripple' },
-  { symbol: 'BNB', name: 'BNB', coinGeckoId: 'binancecoin' },
-  { symbol: 'SOL', name: 'Solana', coinGeckoId: 'solana' },
-  { symbol: 'DOGE', name: 'Dogecoin', coinGeckoId: 'dogecoin' },
-  { symbol: 'TRX', name: 'TRON', coinGeckoId: 'tron' },
-  { symbol: 'ADA', name: 'Cardano', coinGeckoId: 'cardano' },
-  { symbol: 'LINK', name: 'Chainlink', coinGeckoId: 'chainlink' },
-  { symbol: 'HYPE', name: 'Hyperliquid', coinGeckoId: 'hyperliquid' },
-  { symbol: 'SUI', name: 'Sui', coinGeckoId: 'sui' },
-  { symbol: 'XLM', name: 'Stellar', coinGeckoId: 'stellar' },
-  { symbol: 'AVAX', name: 'Avalanche', coinGeckoId: 'avalanche-2' },
-  { symbol: 'BCH', name: 'Bitcoin Cash', coinGeckoId: 'bitcoin-cash' },
-  { symbol: 'HBAR', name: 'Hedera', coinGeckoId: 'hedera-hashgraph' },
-  { symbol: 'LTC', name: 'Litecoin', coinGeckoId: 'litecoin' },
-  { symbol: 'SHIB', name: 'Shiba Inu', coinGeckoId: 'shiba-inu' },
-  { symbol: 'CRO', name: 'Cronos', coinGeckoId: 'crypto-com-chain' },
-  { symbol: 'TON', name: 'Toncoin', coinGeckoId: 'the-open-network' },
-  { symbol: 'DOT', name: 'Polkadot', coinGeckoId: 'polkadot' },
-  { symbol: 'XMR', name: 'Monero', coinGeckoId: 'monero' },
-  { symbol: 'UNI', name: 'Uniswap', coinGeckoId: 'uniswap' },
-  { symbol: 'AAVE', name: 'Aave', coinGeckoId: 'aave' },
-  { symbol: 'PEPE', name: 'Pepe', coinGeckoId: 'pepe' },
-  { symbol: 'ENA', name: 'Ethena', coinGeckoId: 'ethena' },
-  { symbol: 'NEAR', name: 'NEAR Protocol', coinGeckoId: 'near' },
-  { symbol: 'APT', name: 'Aptos', coinGeckoId: 'aptos' },
-  { symbol: 'TAO', name: 'Bittensor', coinGeckoId: 'bittensor' },
-  { symbol: 'ETC', name: 'Ethereum Classic', coinGeckoId: 'ethereum-classic' },
-  { symbol: 'ONDO', name: 'Ondo', coinGeckoId: 'ondo-finance' },
-  { symbol: 'ZEC', name: 'Zcash', coinGeckoId: 'zcash' },
-  { symbol: 'WLD', name: 'Worldcoin', coinGeckoId: 'worldcoin-wld' },
-  { symbol: 'POL', name: 'Polygon', coinGeckoId: 'polygon-ecosystem-token' },
-  { symbol: 'ICP', name: 'Internet Computer', coinGeckoId: 'internet-computer' },
-  { symbol: 'ARB', name: 'Arbitrum', coinGeckoId: 'arbitrum' },
-  { symbol: 'KAS', name: 'Kaspa', coinGeckoId: 'kaspa' },
-  { symbol: 'VET', name: 'VeChain', coinGeckoId: 'vechain' },
-  { symbol: 'PENGU', name: 'Pudgy Penguins', coinGeckoId: 'pudgy-penguins' },
-  { symbol: 'ALGO', name: 'Algorand', coinGeckoId: 'algorand' },
-  { symbol: 'ATOM', name: 'Cosmos Hub', coinGeckoId: 'cosmos' },
-  { symbol: 'RENDER', name: 'Render', coinGeckoId: 'render-token' },
-  { symbol: 'FLR', name: 'Flare', coinGeckoId: 'flare-networks' },
-  { symbol: 'SEI', name: 'Sei', coinGeckoId: 'sei-network' },
-  { symbol: 'FIL', name: 'Filecoin', coinGeckoId: 'filecoin' },
-  { symbol: 'BONK', name: 'Bonk', coinGeckoId: 'bonk' },
-  { symbol: 'FET', name: 'Artificial Superintelligence Alliance', coinGeckoId: 'fetch-ai' },
-  { symbol: 'USDT', name: 'Tether', coinGeckoId: 'tether' },
-  { symbol: 'USDC', name: 'USDC', coinGeckoId: 'usd-coin' },
-]
+  ['BTC', 'Bitcoin', 'bitcoin', 'XBT'],
+  ['ETH', 'Ethereum', 'ethereum', 'Ether'],
+  ['XRP', 'XRP', 'ripple', 'Ripple'],
+  ['BNB', 'BNB', 'binancecoin', 'Binance Coin'],
+  ['SOL', 'Solana', 'solana'],
+  ['DOGE', 'Dogecoin', 'dogecoin'],
+  ['TRX', 'TRON', 'tron'],
+  ['ADA', 'Cardano', 'cardano'],
+  ['LINK', 'Chainlink', 'chainlink'],
+  ['HYPE', 'Hyperliquid', 'hyperliquid'],
+  ['SUI', 'Sui', 'sui'],
+  ['XLM', 'Stellar', 'stellar'],
+  ['AVAX', 'Avalanche', 'avalanche-2'],
+  ['BCH', 'Bitcoin Cash', 'bitcoin-cash'],
+  ['HBAR', 'Hedera', 'hedera-hashgraph'],
+  ['LTC', 'Litecoin', 'litecoin'],
+  ['SHIB', 'Shiba Inu', 'shiba-inu'],
+  ['CRO', 'Cronos', 'crypto-com-chain'],
+  ['TON', 'Toncoin', 'the-open-network', 'GRAM'],
+  ['DOT', 'Polkadot', 'polkadot'],
+  ['XMR', 'Monero', 'monero'],
+  ['UNI', 'Uniswap', 'uniswap'],
+  ['AAVE', 'Aave', 'aave'],
+  ['PEPE', 'Pepe', 'pepe'],
+  ['ENA', 'Ethena', 'ethena'],
+  ['NEAR', 'NEAR Protocol', 'near'],
+  ['APT', 'Aptos', 'aptos'],
+  ['TAO', 'Bittensor', 'bittensor'],
+  ['ETC', 'Ethereum Classic', 'ethereum-classic'],
+  ['ONDO', 'Ondo', 'ondo-finance'],
+  ['ZEC', 'Zcash', 'zcash'],
+  ['WLD', 'Worldcoin', 'worldcoin-wld'],
+  ['POL', 'Polygon', 'polygon-ecosystem-token', 'MATIC'],
+  ['ICP', 'Internet Computer', 'internet-computer'],
+  ['ARB', 'Arbitrum', 'arbitrum'],
+  ['KAS', 'Kaspa', 'kaspa'],
+  ['VET', 'VeChain', 'vechain'],
+  ['PENGU', 'Pudgy Penguins', 'pudgy-penguins'],
+  ['ALGO', 'Algorand', 'algorand'],
+  ['ATOM', 'Cosmos Hub', 'cosmos'],
+  ['RENDER', 'Render', 'render-token', 'RNDR'],
+  ['FLR', 'Flare', 'flare-networks'],
+  ['SEI', 'Sei', 'sei-network'],
+  ['FIL', 'Filecoin', 'filecoin'],
+  ['BONK', 'Bonk', 'bonk'],
+  ['FET', 'Artificial Superintelligence Alliance', 'fetch-ai', 'Fetch.ai', 'ASI'],
+  ['USDT', 'Tether', 'tether'],
+  ['USDC', 'USDC', 'usd-coin'],
+].map(([symbol, name, coinId, ...others]) => ({
+  coin: { symbol, name, coinId },
+  names: [symbol, name, ...others].map((known) => known.toUpperCase()),
+}))
+
+const QUOTES = [...CURRENCIES, 'USDT', 'USDC', 'BUSD', 'FDUSD', 'BTC', 'ETH']
+const PAIR = RegExp(`^(.+?)[ _:-]?(?:${QUOTES.join('|')})$`)
 
 /** @param {string} symbol */
-export const findCoin = (symbol) => COINS.find((coin) => coin.symbol === symbol)
+export const findCoin = (symbol) => COINS.find(({ coin }) => coin.symbol === symbol)?.coin
+
+/** @param {Pick<Coin, 'symbol' | 'coinId'>} coin */
+export const isBuiltIn = ({ symbol, coinId }) => findCoin(symbol)?.coinId === coinId
 
 /**
- * The coins whose symbol or name holds the text, an exact symbol first.
- * @param {string} text
+ * The built-in coins with a name that holds the text, exact names first. A pair finds its coin.
+ * @type {(text: string) => Coin[]}
  */
 export function searchCoins(text) {
-  const wanted = text.trim().toUpperCase().replace(/^\$/, '').replace(/\s+/g, ' ')
-  return COINS.filter((coin) => `${coin.symbol} ${coin.name.toUpperCase()}`.includes(wanted)).sort(
-    (a, b) => Number(b.symbol === wanted) - Number(a.symbol === wanted),
-  )
+  const wanted = text.normalize('NFKC').trim().toUpperCase().replace(/^\$/, '').replace(/\s+/g, ' ')
+  const base = wanted.includes('/') ? wanted.split('/')[0].trim() : wanted.match(PAIR)?.[1]
+  const exact = COINS.filter(({ names }) => names.some((name) => name === wanted || name === base))
+  const partial = COINS.filter(({ names }) => names.join(' ').includes(wanted))
+  return [...new Set([...exact, ...partial])].map(({ coin }) => coin)
 }

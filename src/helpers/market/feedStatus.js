@@ -1,65 +1,150 @@
-import { formatAge } from '../values/format.js'
-import { backoffMs, freshQuote, isSupported, sessionQuote } from './session.js'
+import { formatMarketPrice } from '../values/format.js'
+import { formatAge } from '../values/formatTime.js'
+import { arrivedFresh } from './quote.js'
+import { freshQuote } from './track.js'
 
-/** @import { Failure, Pair } from './quote.js' */
-/** @import { AssetRecord, PriceQuote } from '../journal/schema.js' */
-/** @import { Session } from './session.js' */
+/** @import { Asset, AssetRecord, PriceQuote } from '../journal/schema.js' */
+/** @import { Outcome, Polling } from './polling.js' */
+/** @import { Failure } from './quote.js' */
+/** @import { Track } from './track.js' */
 
-/** @typedef {'none' | 'offline' | 'retrying' | 'warming' | 'stale' | 'live'} Status */
-/** @typedef {{ status: Status, reason: string, retryInSec?: number }} FeedState */
-/** @typedef {{ quote: PriceQuote | null, supported: boolean, fresh: boolean, age: string }} ShownPrice */
-
-/** @type {Record<Failure | Exclude<Status, 'retrying' | 'stale'>, string>} */
-const REASONS = {
-  none: 'There is no asset that this source has prices for, so nothing is requested.',
-  offline: 'This device has no connection. Levels are not being checked.',
-  warming: 'Waiting for the first price. Levels are not checked until it arrives.',
-  live: 'Every price is fresh. Armed levels are checked once a minute while the app is open.',
-  key: 'The source did not accept the request. Check the key.',
-  rateLimit: 'The source’s rate limit was reached.',
-  dailyLimit: 'This key’s daily limit is used up. CoinGecko works with no key.',
-  failure: 'The source gave no usable answer. It may be down, or limiting requests.',
-  storage: 'Not saved: this device failed to store a price, so a reached level may not be flagged.',
-}
+/** @typedef {keyof typeof LABELS} Status */
 
 /**
- * @param {{ session: Session, pairs: Pair[], online: boolean, staleAfterSec: number }} facts
- *   Its pairs are the supported ones.
- * @param {number} now
- * @returns {FeedState}
+ * @typedef {object} FeedState
+ * @property {Status} status
+ * @property {string} label
+ * @property {string} reason
+ * @property {boolean} needsUser Levels are not checked until the user removes the cause.
  */
-export function feedState({ session, pairs, online, staleAfterSec }, now) {
-  if (pairs.length === 0) return { status: 'none', reason: REASONS.none }
-  if (!online) return { status: 'offline', reason: REASONS.offline }
-  if (session.failure) {
-    // The timer does not follow the wall clock, so a clock set back cannot lengthen the wait.
-    const wait = Math.min((session.nextRetryAt ?? now) - now, backoffMs(session.failedRounds))
-    const retryInSec = Math.max(0, Math.ceil(wait / 1000))
-    return { status: 'retrying', reason: REASONS[session.failure], retryInSec }
-  }
-  if (session.lastSuccessAt === null) return { status: 'warming', reason: REASONS.warming }
-  const stale = pairs.filter((pair) => !freshQuote(session, pair, now, staleAfterSec))
-  if (stale.length === 0) return { status: 'live', reason: REASONS.live }
-  const symbols = stale.map(({ symbol }) => symbol).join(', ')
-  return { status: 'stale', reason: `No fresh price for ${symbols}. Those levels are not checked.` }
-}
+
+/** @typedef {{ asset: Asset, track: Track, outcome?: Outcome }} Watched */
 
 /**
- * The price to show for an asset: this session's, or else the cached one.
- * @type {(session: Session, record: AssetRecord, now: number, staleAfterSec: number) => ShownPrice}
+ * @typedef {object} ShownPrice
+ * @property {PriceQuote | null} quote
+ * @property {string} text
+ * @property {string} origin Its source and age.
+ * @property {boolean} supported
+ * @property {string | null} freshPrice
+ * @property {boolean} current Fresh, on a device that is still connected.
  */
-export function shownPrice(session, { asset, quote: cached }, now, staleAfterSec) {
-  const supported = isSupported(session, asset)
-  const quote = supported ? (sessionQuote(session, asset) ?? cached) : null
-  const fresh = freshQuote(session, asset, now, staleAfterSec) !== null
-  return { quote, supported, fresh, age: quote ? formatAge(quote.providerTime, now) : '' }
-}
 
-export const FEED_LABELS = {
+const LABELS = {
   none: 'No prices',
   offline: 'Offline',
   retrying: 'Retrying',
   warming: 'Warming up',
   stale: 'Stale',
   live: 'Live',
+}
+
+/** @type {Partial<Record<Failure | 'clock', string>>} */
+const CAUSES = {
+  key: 'The source did not accept the request. Check the key. For CoinGecko, use a free Demo key or none, not a paid one.',
+  dailyLimit: 'This key’s daily limit is used up. CoinGecko works with no key.',
+  monthlyLimit: 'This key’s monthly limit is used up. Remove the key, or choose Alpha Vantage.',
+  storage:
+    'Not saved: this device’s storage is failing, so a reached level cannot be flagged. Check its free space.',
+  clock:
+    'Every price arrives minutes off this device’s clock. Check its date and time. If they are right, the source is behind.',
+}
+
+/** @param {Watched[]} watched */
+const named = (watched) => watched.map(({ asset }) => asset.symbol).join(', ')
+
+/** @type {(status: Status, reason: string, more?: Partial<FeedState>) => FeedState} */
+const state = (status, reason, more) => ({
+  status,
+  label: LABELS[status],
+  reason,
+  needsUser: false,
+  ...more,
+})
+
+/** @type {(cause: Failure, watched: Watched[]) => FeedState} */
+function retrying(cause, watched) {
+  if (CAUSES[cause]) return state('retrying', CAUSES[cause], { needsUser: true })
+  if (cause === 'rateLimit') return state('retrying', 'The source’s rate limit was reached.')
+  const failed = watched.filter(({ outcome }) => outcome === 'failed')
+  const whose = failed.length > 0 && failed.length < watched.length ? ` for ${named(failed)}` : ''
+  return state(
+    'retrying',
+    `The source gave no usable answer${whose}. It may be down, or limiting requests.`,
+  )
+}
+
+/** @param {Watched} watched */
+const priceOf = ({ track, outcome }) => (outcome === 'unsupported' ? null : track.quote)
+
+/**
+ * @param {{ watched: Watched[], polling: Polling, online: boolean, staleAfterSec: number }} facts
+ * @param {number} now
+ * @returns {FeedState}
+ */
+export function feedState({ watched, polling, online, staleAfterSec }, now) {
+  if (watched.length === 0) return state('none', 'There are no assets, so nothing is requested.')
+  if (!online)
+    return state('offline', 'This device has no connection. Levels are not being checked.')
+  if (polling.failure) return retrying(polling.failure.cause, watched)
+  if (!polling.warm && watched.some(({ outcome }) => !outcome)) {
+    return state(
+      'warming',
+      'Waiting for the first prices. Levels are not checked until theirs arrives.',
+    )
+  }
+
+  const priced = watched.filter(priceOf)
+  if (priced.length === 0) return state('none', 'The source has no price for any of your assets.')
+  const unpriced = watched.filter((one) => !priceOf(one))
+  const gaps =
+    unpriced.length > 0 ? ` No price for ${named(unpriced)}, so those levels are not checked.` : ''
+
+  const arrived = priced.flatMap(({ track }) => (track.inSession && track.quote) || [])
+  if (arrived.length > 0 && !arrived.some((quote) => arrivedFresh(quote, staleAfterSec))) {
+    return state('stale', `No fresh price for ${named(priced)}. ${CAUSES.clock}`, {
+      needsUser: true,
+    })
+  }
+  const stale = priced.filter(({ track }) => !freshQuote(track, now, staleAfterSec))
+  if (stale.length > 0) {
+    const held = stale.some(({ track }) => track.held)
+      ? ' A price far from the last one waits for the next to agree.'
+      : ''
+    return state(
+      'stale',
+      `No fresh price for ${named(stale)}. Those levels are not checked.${held}${gaps}`,
+    )
+  }
+  const reason = `Armed levels are checked once a minute while the app is open.${gaps}`
+  return state(
+    'live',
+    reason,
+    gaps ? { label: `Live · ${priced.length} of ${watched.length}` } : {},
+  )
+}
+
+/**
+ * The price to show for an asset: this session's, or else the cached one.
+ * @param {Watched & { record: AssetRecord, online: boolean, staleAfterSec: number }} facts
+ * @param {number} now
+ * @returns {ShownPrice}
+ */
+export function shownPrice({ record, online, staleAfterSec, ...watched }, now) {
+  const quote = priceOf(watched)
+  const freshPrice = (quote && freshQuote(watched.track, now, staleAfterSec)?.price) ?? null
+  const current = freshPrice !== null && online
+  const origin = quote && [
+    quote.source,
+    formatAge(quote.providerTime, now),
+    ...(current ? [] : ['not current']),
+  ]
+  return {
+    quote,
+    text: quote ? formatMarketPrice(quote.price, quote.quote, record.cycle.levels) : '',
+    origin: origin?.join(' · ') ?? '',
+    supported: watched.outcome !== 'unsupported' && watched.outcome !== 'missing',
+    freshPrice,
+    current,
+  }
 }

@@ -23,6 +23,13 @@ const COLUMNS = {
   executed_amount: ({ decision }) => decision.amount,
   decision_note: ({ decision }) => decision.note,
   recorded_at: ({ decision }) => localTime(decision.recordedAt),
+  level_trigger: ({ level }) => `at_or_${level.trigger}`,
+  away_price: ({ level }) => level.reachedAway?.price,
+  away_source: ({ level }) => level.reachedAway?.source,
+  away_price_time: ({ level }) => level.reachedAway && localTime(level.reachedAway.providerTime),
+  earlier_outcomes: ({ level }) => level.corrections.map(({ outcome }) => outcome).join(' '),
+  corrected_at: ({ level }) =>
+    level.corrections.map(({ correctedAt }) => localTime(correctedAt)).join(' '),
 }
 
 // The library's own pattern misses a formula that runs over several lines or follows a space.

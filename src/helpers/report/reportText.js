@@ -1,7 +1,8 @@
-import { findCoin } from '../market/coins.js'
-import { formatCount, formatLevel, STATUS_LABELS } from '../values/format.js'
+import { tallyDecisions } from '../journal/score.js'
+import { formatCount, isolate } from '../values/format.js'
+import { localDay, localTime } from '../values/time.js'
+import { formatCoin, formatLevel, STATUS_LABELS } from './labels.js'
 import { levelFacts } from './levelFacts.js'
-import { localTime } from '../values/time.js'
 
 /** @import { Range, Row } from './report.js' */
 /** @import { Asset, Cycle } from '../journal/schema.js' */
@@ -11,14 +12,15 @@ import { localTime } from '../values/time.js'
  * @type {(rows: Row[], range: Range, now: number) => string}
  */
 export function reportText(rows, { from, to }, now) {
-  const followed = rows.filter(({ decision }) => decision.outcome === 'followed').length
+  const { followed, decided } = tallyDecisions(rows.map(({ decision }) => decision))
+  const moot = rows.length > decided ? `, ${rows.length - decided} did not apply` : ''
   const range = [from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' ')
   const blocks = [
     [
       'Crypto Trading Journal',
       `Exported ${readable(now)}`,
       `Range: ${range || 'all time'}`,
-      `${formatCount(rows.length, 'decision')}: ${followed} followed, ${rows.length - followed} missed`,
+      `${formatCount(rows.length, 'decision')}: ${followed} followed, ${decided - followed} missed${moot}`,
     ].join('\n'),
   ]
   rows.forEach((row, index) => {
@@ -39,8 +41,8 @@ function readable(time) {
 }
 
 /** @param {Asset} asset */
-function assetHeading({ symbol, quoteCurrency }) {
-  const title = `${findCoin(symbol)?.name ?? symbol} (${symbol}), in ${quoteCurrency}`
+function assetHeading(asset) {
+  const title = `${formatCoin(asset)}, in ${asset.quoteCurrency}`
   return `\n${title}\n${'='.repeat(title.length)}`
 }
 
@@ -52,8 +54,9 @@ const cycleHeading = ({ number, state, score }) =>
 function decisionBlock(row) {
   const { asset, level, decision } = row
   let block = `  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`
-  for (const [label, text] of levelFacts(row, readable)) {
-    block += `\n    ${label.padEnd(11)}${text.replaceAll('\n', '\n'.padEnd(16))}`
+  for (const { label, text, typed } of levelFacts(row, { time: readable, day: localDay })) {
+    const lines = typed ? text.split('\n').map(isolate) : text.split('\n')
+    block += `\n    ${label.padEnd(11)}${lines.join('\n'.padEnd(16))}`
   }
   return block
 }

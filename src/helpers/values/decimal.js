@@ -12,12 +12,35 @@ Decimal.DP = 40
 export const MIN_PRICE = Decimal(10).pow(-PRICE_DECIMALS)
 export const MAX_PRICE = Decimal(10).pow(MAX_WHOLE_DIGITS).minus(1)
 
+/** @param {Big} price */
+const usualPlaces = (price) => Math.min(Math.max(2, 5 - price.e), PRICE_DECIMALS)
+
 /**
  * Rounds half up to 2 decimals or 6 significant digits, whichever keeps more.
  * @param {Big.BigSource} price
  */
-export function roundPrice(price) {
+export const roundPrice = (price) => roundApart(price, [])
+
+/**
+ * Rounds as `roundPrice` does, but never onto or across one of the levels.
+ * @type {(price: Big.BigSource, levels: { price: string }[]) => string}
+ */
+export function roundApart(price, levels) {
   const exact = Decimal(price)
-  const places = Math.min(Math.max(2, 5 - exact.e), PRICE_DECIMALS)
-  return exact.round(places, Decimal.roundHalfUp).toFixed()
+  for (let places = usualPlaces(exact); ; places++) {
+    const rounded = exact.round(places, Decimal.roundHalfUp)
+    const agrees = levels.every((level) => rounded.cmp(level.price) === exact.cmp(level.price))
+    if (agrees) return rounded.toFixed()
+  }
 }
+
+/**
+ * Rounds a computed price, within what a price field takes.
+ * @param {Big} price
+ */
+export const boundPrice = (price) =>
+  roundPrice(price.lt(MIN_PRICE) ? MIN_PRICE : price.gt(MAX_PRICE) ? MAX_PRICE : price)
+
+/** @type {(a: Big.BigSource, b: Big.BigSource, times: number) => boolean} */
+export const isTimesOff = (a, b, times) =>
+  Decimal(a).times(times).lte(b) || Decimal(b).times(times).lte(a)

@@ -1,7 +1,6 @@
-import { decimalMark, formatEditable, formatNumber } from './format.js'
+import { decimalMark, formatCoins, formatEditable, formatNumber, formatPrice } from './format.js'
 import { parseNumber } from './parseNumber.js'
 
-/** @import { PlannedLevel } from '../journal/level.js' */
 /** @import { NumberKind, Reading } from './parseNumber.js' */
 
 /**
@@ -21,6 +20,15 @@ export const typedNumber = (text, kind, unit) => ({
   ...parseNumber(text, { kind, unit, decimalMark: decimalMark() }),
 })
 
+/**
+ * The number as it was read, grouped and with its unit.
+ * @type {(entry: Entry, kind: NumberKind, unit: string) => string}
+ */
+export function echoOf({ value }, kind, unit) {
+  if (!value) return ''
+  return kind === 'price' ? formatPrice(value, unit) : formatCoins(value, unit)
+}
+
 /** @type {(text?: string | null) => Entry} */
 export function noteEntry(text) {
   text ??= ''
@@ -29,21 +37,3 @@ export function noteEntry(text) {
   const error = `A note takes ${formatNumber(MAX_NOTE)} characters. This has ${formatNumber(length)}.`
   return { text, value: null, error }
 }
-
-/** @typedef {{ side: PlannedLevel['side'], price: Entry, amount: Entry, note: Entry }} LevelEntry */
-
-/** @type {(level?: PlannedLevel) => LevelEntry} */
-export const levelEntry = (level) => ({
-  side: level?.side ?? 'buy',
-  price: numberEntry(level?.price),
-  amount: numberEntry(level?.amount),
-  note: noteEntry(level?.note),
-})
-
-/** @type {(entry: LevelEntry) => PlannedLevel} */
-export const enteredLevel = ({ side, price, amount, note }) => ({
-  side,
-  price: price.value ?? '',
-  amount: amount.value,
-  note: note.value,
-})

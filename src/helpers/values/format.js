@@ -1,29 +1,19 @@
-import { Decimal, roundPrice } from './decimal.js'
+import { roundApart } from './decimal.js'
 
-/** @import { Cycle, Level } from '../journal/schema.js' */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/
 
-/** @type {Record<Level['side'], string>} */
-export const SIDE_LABELS = { buy: 'Buy at or below', sell: 'Sell at or above' }
-
-export const OUTCOME_LABELS = { followed: 'Followed', missed: 'Missed' }
-
-/** @type {Record<Level['status'] | Cycle['state'], string>} */
-export const STATUS_LABELS = {
-  pending: 'Pending',
-  attention: 'Needs attention',
-  ...OUTCOME_LABELS,
-  draft: 'Draft',
-  armed: 'Armed',
-  completed: 'Completed',
-  replaced: 'Replaced',
-}
+/**
+ * Keeps right-to-left text from reordering the figures, arrows and clauses around it.
+ * @param {string} text
+ */
+export const isolate = (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text)
 
 /**
  * Makes each formatter once, on first use: building one costs far more than using it.
  * @template T
  * @param {(key: string) => T} build
  */
-function cached(build) {
+export function cached(build) {
   /** @type {Record<string, T>} */
   const built = {}
   return (key = '') => (built[key] ??= build(key))
@@ -38,68 +28,41 @@ const wholeMoney = cached((currency) =>
   exact({ style: 'currency', currency, minimumFractionDigits: 0 }),
 )
 const money = cached((currency) => exact({ style: 'currency', currency, minimumFractionDigits: 2 }))
-const day = cached(() => new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' }))
-const moment = cached(
-  () => new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'medium' }),
-)
 
 /**
  * Intl keeps every digit of a string, where a number would lose some.
- * @param {string | number} value
+ * @type {(formatter: Intl.NumberFormat, value: string | number) => string}
  */
-const digits = (value) => /** @type {`${number}`} */ (value)
+const digits = (formatter, value) => isolate(formatter.format(/** @type {`${number}`} */ (value)))
 
 /** The device's decimal mark. */
 export const decimalMark = cached(() => grouped().formatToParts(0.5)[1].value)
 
 /** @param {string | number} value */
-export const formatNumber = (value) => grouped().format(digits(value))
+export const formatNumber = (value) => digits(grouped(), value)
 
 /** @param {string} value */
 export const formatEditable = (value) => value.replace('.', decimalMark())
 
 /** @type {(amount: string, symbol: string) => string} */
-export const formatCoins = (amount, symbol) => `${formatNumber(amount)} ${symbol}`
+export const formatCoins = (amount, symbol) => `${formatNumber(amount)} ${isolate(symbol)}`
+
+/**
+ * A narrow line may break beside a code such as CHF, or it would break inside it.
+ * @param {string} price
+ */
+const breakable = (price) => price.replace(/(?<=[A-Z]{3})\u00a0|\u00a0(?=\u200f?[A-Z]{3})/, ' ')
 
 /** @type {(price: string, currency: string) => string} */
 export const formatPrice = (price, currency) =>
-  (price.includes('.') ? money : wholeMoney)(currency).format(digits(price))
-
-/** @type {(price: string, currency: string) => string} */
-export const formatMarketPrice = (price, currency) =>
-  money(currency).format(digits(roundPrice(price)))
-
-/** @type {(level: Pick<Level, 'side' | 'price'>, currency: string) => string} */
-export const formatLevel = ({ side, price }, currency) =>
-  `${SIDE_LABELS[side]} ${formatPrice(price, currency)}`
+  breakable(digits((price.includes('.') ? money : wholeMoney)(currency), price))
 
 /**
- * How far a level is from the price, as in "7.6% below".
- * @type {(levelPrice: string, price: string) => string}
+ * Rounded, but with the digits that tell it from each of the levels.
+ * @type {(price: string, currency: string, levels?: { price: string }[]) => string}
  */
-export function formatDistance(levelPrice, price) {
-  const gap = Decimal(levelPrice).minus(price)
-  if (gap.eq(0)) return 'at the price'
-  const percent = gap.abs().times(100).div(price).round(1)
-  const size = percent.eq(0) ? `under ${formatNumber(0.1)}` : formatNumber(percent.toFixed())
-  return `${size}% ${gap.lt(0) ? 'below' : 'above'}`
-}
-
-/** @param {string} time */
-export const formatDay = (time) => day().format(new Date(time))
-
-/** @param {string} time */
-export const formatTime = (time) => moment().format(new Date(time))
-
-/** @type {(time: string, now: number) => string} */
-export function formatAge(time, now) {
-  const minutes = Math.trunc((now - Date.parse(time)) / 60_000)
-  if (minutes < 0) return 'ahead of this device’s clock'
-  if (minutes < 1) return 'under 1 min ago'
-  if (minutes < 60) return `${minutes} min ago`
-  const hours = Math.floor(minutes / 60)
-  return hours < 48 ? `${hours} h ago` : `${formatNumber(Math.floor(hours / 24))} days ago`
-}
+export const formatMarketPrice = (price, currency, levels = []) =>
+  breakable(digits(money(currency), roundApart(price, levels)))
 
 /** @type {(count: number, noun: string) => string} */
 export const formatCount = (count, noun) =>

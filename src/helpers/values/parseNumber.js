@@ -1,7 +1,7 @@
 import { CURRENCY_SIGNS } from './currencies.js'
 import { AMOUNT_DECIMALS, MAX_WHOLE_DIGITS, PRICE_DECIMALS } from './decimal.js'
 
-/** @typedef {'price' | 'amount' | 'holdings'} NumberKind */
+/** @typedef {'price' | 'amount' | 'holdings' | 'percent'} NumberKind */
 
 /**
  * @typedef {object} Reading
@@ -12,7 +12,10 @@ import { AMOUNT_DECIMALS, MAX_WHOLE_DIGITS, PRICE_DECIMALS } from './decimal.js'
 
 const MAX_LENGTH = 100
 const DIGIT = /\p{Nd}/u
-const COULD_BE_GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/
+const COULD_BE_GROUPED = /^0*[1-9]\d*[.,]\d{3,}$/
+const THOUSANDS = /^[1-9]\d{0,2}[.,]000$/
+// Price pages write 0.0000089 as 0.0₅89, with the number of zeros lowered.
+const LOWERED_ZEROS = /(?<=[.,])0(?:([₀-₉]{1,2})|<sub>(\d{1,2})<\/sub>)(?=[1-9])/
 // Groups of three, or India's groups of two before the last three.
 const GROUPED = /^[1-9]\d{0,2}([., ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/
 
@@ -28,15 +31,21 @@ const refuse = (error) => ({ value: null, error })
 export function parseNumber(typed, { kind, unit, decimalMark }) {
   if (typed.trim() === '') return { value: null }
   if (typed.trim().length > MAX_LENGTH) return refuse(limits(kind))
-  const text = withoutUnit(normalize(typed), unit)
+  // A distance may carry a sign, which its level's kind has to agree with.
+  const text = withoutUnit(
+    normalize(kind === 'percent' ? typed.replace(/^\s*[-−–+]/, '') : typed),
+    unit,
+  )
   const stray = strayCharacter(text, unit)
   if (stray) return refuse(stray)
   const reading = readDigits(text, kind)
-  if (!COULD_BE_GROUPED.test(text)) return reading
+  if (!reading.value || !COULD_BE_GROUPED.test(text)) return reading
 
   // Nobody needs three zero decimals, so "85.000" may be a grouping on any device.
-  if (text.includes(normalize(decimalMark)) && !text.endsWith('000')) return reading
-  const readings = [text.replace(/\D/, ''), /** @type {string} */ (reading.value)]
+  if (text.includes(normalize(decimalMark)) && !THOUSANDS.test(text)) return reading
+  const whole = readDigits(text.replace(/\D/, ''), kind).value
+  if (!whole) return reading
+  const readings = [whole, reading.value]
   return { ...refuse(`“${text}” can be read in two ways. Tap the one you mean.`), readings }
 }
 
@@ -48,8 +57,9 @@ const normalize = (text) =>
   text
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, asciiDigit)
-    .replace(/[٫．]/g, '.')
+    .replace(/[٫．。｡]/g, '.')
     .replace(/，/g, ',')
+    .replace(LOWERED_ZEROS, (_, low, tagged) => '0'.repeat(tagged ?? low.normalize('NFKC')))
     .replace(/[\s'’ʼ٬]+/g, ' ')
     .trim()
 
@@ -88,9 +98,9 @@ function strayCharacter(text, unit) {
 function readDigits(text, kind) {
   // The last dot or comma is the decimal mark, unless the same mark came before it.
   const last = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','))
-  const hreadings = last >= 0 && text.indexOf(text[last]) === last
-  const before = hreadings ? text.slice(0, last) : text
-  const after = hreadings ? text.slice(last + 1) : ''
+  const hasMark = last >= 0 && text.indexOf(text[last]) === last
+  const before = hasMark ? text.slice(0, last) : text
+  const after = hasMark ? text.slice(last + 1) : ''
   if ((/\D/.test(before) && !GROUPED.test(before)) || !/^(\d{3} )*\d*$/.test(after)) {
     return refuse('The separators are out of place. Use one decimal mark, and groups of three.')
   }

@@ -1,3 +1,13 @@
+export const MINUTE = 60_000
+export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
+
+/**
+ * What is left of a wait. A clock that was set back further than the wait ends it.
+ * @type {(since: number, ms: number, now: number) => number}
+ */
+export const timeLeft = (since, ms, now) => Math.max(0, ms - Math.abs(now - since))
+
 /** @param {number} value */
 const pad = (value) => (value < 10 ? `0${value}` : `${value}`)
 

@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
-import { formatNumber } from '../../helpers/values/format.js'
 import { scoreOf } from '../../helpers/journal/score.js'
+import { formatTally } from '../../helpers/report/labels.js'
 
 const props = defineProps({
   label: { type: String, required: true },
@@ -31,15 +31,17 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
           :stroke-dasharray="score === 100 ? 'none' : `${score ?? 0} 100`"
         />
       </svg>
-      {{ figure }}
+      <span>{{ figure }}</span>
     </div>
     <div class="words">
-      <h2>{{ label }}</h2>
+      <div class="title">
+        <h2>{{ label }}</h2>
+        <slot />
+      </div>
       <p class="small">
-        <template v-if="score === null">Complete a cycle to see adherence</template>
-        <template v-else>
-          {{ formatNumber(followed) }} of {{ formatNumber(decided) }} followed
-        </template>
+        {{
+          score === null ? 'Complete a cycle to see adherence' : formatTally({ followed, decided })
+        }}
       </p>
     </div>
   </div>
@@ -47,6 +49,7 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
 
 <style scoped>
 .discipline {
+  position: relative;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -57,17 +60,37 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
   position: relative;
   display: grid;
   place-items: center;
-  width: 4em;
-  height: 4em;
-  font-size: 1.25rem;
-}
-
-.compact .ring {
-  font-size: 1rem;
+  width: 3.6em;
+  height: 3.6em;
+  font-size: 1.375rem;
 }
 
 .words {
-  flex: 1 1 8rem;
+  flex: 1 1 6rem;
+}
+
+.title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 8px;
+}
+
+.compact {
+  gap: 4px 10px;
+
+  .ring {
+    font-size: 0.9375rem;
+  }
+
+  h2 {
+    font-size: 1.0625rem;
+  }
+
+  .small {
+    font-size: 0.8125rem;
+    line-height: 1.2;
+  }
 }
 
 svg {

@@ -1,0 +1,44 @@
+<script setup>
+import { IonButton } from '@ionic/vue'
+import { computed } from 'vue'
+import { useRouter } from 'vue-router'
+import { assetPath } from '../composables/assetPath.js'
+import ActionBar from '../ui/ActionBar.vue'
+import { finishCycle, newCycle } from './flows.js'
+
+const props = defineProps({
+  symbol: { type: String, required: true },
+  cycle: {
+    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Cycle>} */ (
+      Object
+    ),
+    required: true,
+  },
+})
+
+const router = useRouter()
+const state = computed(() => props.cycle.state)
+const openPlan = () => router.push(assetPath(props.symbol, 'plan'))
+
+async function renew() {
+  if (await newCycle(props.symbol)) openPlan()
+}
+</script>
+
+<template>
+  <ActionBar>
+    <IonButton :fill="state === 'draft' ? 'solid' : 'outline'" @click="openPlan">
+      <span>{{ state === 'draft' ? 'Edit plan' : 'View plan' }}</span>
+    </IonButton>
+    <IonButton v-if="state === 'armed'" fill="outline" @click="finishCycle(symbol)"
+      >Finish cycle</IonButton
+    >
+    <IonButton
+      v-if="cycle.levels.length > 0"
+      :fill="state === 'completed' ? 'solid' : 'outline'"
+      @click="renew"
+    >
+      New cycle
+    </IonButton>
+  </ActionBar>
+</template>

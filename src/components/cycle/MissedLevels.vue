@@ -1,0 +1,54 @@
+<script setup>
+import { shallowRef } from 'vue'
+import { formatLevel } from '../../helpers/report/labels.js'
+import { isolate } from '../../helpers/values/format.js'
+import { useDevice } from '../../stores/device.js'
+
+const PAGE = 10
+
+defineProps({
+  rows: {
+    type: /** @type {import('vue').PropType<import('../../helpers/report/report.js').Row[]>} */ (
+      Array
+    ),
+    required: true,
+  },
+})
+
+const device = useDevice()
+const shown = shallowRef(PAGE)
+</script>
+
+<template>
+  <section aria-label="Missed levels">
+    <h2>Missed levels</h2>
+    <p v-if="rows.length === 0" class="small">No level of a completed cycle is marked Missed.</p>
+    <ul class="ruled">
+      <li v-for="{ asset, level, decision } in rows.slice(0, shown)" :key="decision.id">
+        <p class="row">
+          <b>{{ isolate(asset.symbol) }}</b>
+          <span class="small">{{ device.format.day(decision.recordedAt) }}</span>
+        </p>
+        <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
+        <p v-if="decision.note" class="small note" dir="auto">{{ decision.note }}</p>
+      </li>
+    </ul>
+    <button v-if="shown < rows.length" type="button" class="link" @click="shown += PAGE">
+      Show older levels
+    </button>
+  </section>
+</template>
+
+<style scoped>
+h2 {
+  margin-bottom: 8px;
+}
+
+b {
+  font-weight: 600;
+}
+
+.note {
+  white-space: pre-wrap;
+}
+</style>

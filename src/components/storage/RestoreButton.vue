@@ -1,0 +1,44 @@
+<script setup>
+import { IonButton } from '@ionic/vue'
+import { shallowRef } from 'vue'
+import { useBackup } from '../../stores/backup.js'
+import { useAction } from '../composables/useAction.js'
+import { openSheet } from '../ui/sheets.js'
+import RestoreSheet from './RestoreSheet.vue'
+import { useProgress } from './useProgress.js'
+
+const backup = useBackup()
+const { error, run } = useAction('Not restored')
+const { text: progress, report } = useProgress('Checking')
+const restored = shallowRef('')
+
+/** @param {Event} event */
+function restore(event) {
+  const input = /** @type {HTMLInputElement} */ (event.target)
+  const file = input.files?.[0]
+  if (!file) return
+  run(async () => {
+    restored.value = ''
+    progress.value = 'Reading the file…'
+    const read = await backup.read(file, report).finally(() => {
+      progress.value = ''
+      // Or choosing the same file again would not count as a change.
+      input.value = ''
+    })
+    const symbols = await openSheet(RestoreSheet, { title: 'Restore backup', backup: read })
+    if (symbols) restored.value = `Restored ${symbols.join(', ')}.`
+  })
+}
+</script>
+
+<template>
+  <!-- It takes any file, because mail apps and phones change a backup's name and type. -->
+  <input ref="picker" type="file" hidden @change="restore" />
+  <IonButton fill="outline" @click="/** @type {HTMLElement} */ ($refs.picker).click()"
+    >Restore backup</IonButton
+  >
+  <p v-if="error" class="fault whole" role="alert">{{ error }}</p>
+  <p v-else-if="progress || restored" class="small whole" role="status">
+    {{ progress || restored }}
+  </p>
+</template>

@@ -1,0 +1,84 @@
+import { distance, isReached, kindOf } from '../journal/level.js'
+import { scoreOf, tallyDecisions } from '../journal/score.js'
+import { formatNumber, formatPrice, isolate } from '../values/format.js'
+
+/** @import { Kind, PlannedLevel } from '../journal/level.js' */
+/** @import { Asset, Cycle, Level } from '../journal/schema.js' */
+
+/** @type {Record<Kind, string>} */
+export const KIND_NAMES = { buy: 'Buy', sell: 'Sell', stop: 'Stop', breakout: 'Breakout' }
+
+/** @type {Record<Kind, string>} */
+export const KIND_LABELS = {
+  buy: 'Buy at or below',
+  sell: 'Sell at or above',
+  stop: 'Stop: sell at or below',
+  breakout: 'Breakout: buy at or above',
+}
+
+export const OUTCOME_LABELS = {
+  followed: 'Followed',
+  missed: 'Missed',
+  did_not_apply: 'Did not apply',
+}
+
+/** @type {Record<Level['status'] | Cycle['state'], string>} */
+export const STATUS_LABELS = {
+  pending: 'Pending',
+  away: 'Reached while away',
+  attention: 'Needs attention',
+  ...OUTCOME_LABELS,
+  draft: 'Draft',
+  armed: 'Armed',
+  completed: 'Completed',
+  replaced: 'Replaced',
+}
+
+/** @param {Pick<Asset, 'name' | 'symbol'>} coin */
+export const formatCoin = ({ name, symbol }) => `${isolate(name)} (${isolate(symbol)})`
+
+/** @type {(level: PlannedLevel, currency: string) => string} */
+export const formatLevel = (level, currency) =>
+  `${KIND_LABELS[kindOf(level)]} ${formatPrice(level.price, currency)}`
+
+/** @type {(level: PlannedLevel, currency: string) => string} */
+export const formatBriefly = (level, currency) =>
+  `${KIND_NAMES[kindOf(level)]} ${formatPrice(level.price, currency)}`
+
+/** @param {Big} percent */
+function formatSize(percent) {
+  const size = percent.abs().round(1)
+  return `${size.eq(0) ? `under ${formatNumber(0.1)}` : formatNumber(size.toFixed())}%`
+}
+
+/**
+ * How far a level is from the price while planning, as in "7.6% below".
+ * @type {(levelPrice: string, price: string) => string}
+ */
+export function formatDistance(levelPrice, price) {
+  const gap = distance(levelPrice, price)
+  return gap.eq(0) ? 'at the price' : `${formatSize(gap)} ${gap.lt(0) ? 'below' : 'above'}`
+}
+
+/**
+ * A level's distance as its cycle tells it: "7.6% to go" once armed, and none once reached.
+ * @type {(level: Level, state: Cycle['state'], price: string) => string}
+ */
+export function formatWayToGo(level, state, price) {
+  if (state === 'draft') return formatDistance(level.price, price)
+  if (level.status !== 'pending' || isReached(level, price)) return ''
+  return `${formatSize(distance(level.price, price))} to go`
+}
+
+/** @param {import('../journal/score.js').Tally} tally */
+export const formatTally = ({ followed, decided }) =>
+  `${formatNumber(followed)} of ${formatNumber(decided)} followed`
+
+/**
+ * What a cycle's decisions score once it is completed.
+ * @param {Cycle} cycle
+ */
+export function formatScore({ decisions }) {
+  const tally = tallyDecisions(decisions)
+  return tally.decided > 0 ? `Score ${scoreOf(tally)}% · ${formatTally(tally)}` : 'Nothing to score'
+}

@@ -1,0 +1,12 @@
+// All that the first screen does not need. It is one file in the build, fetched once that screen
+// is painted, so that nothing opens late and an open tab outlives a new build.
+
+export { default as RestoreButton } from './components/storage/RestoreButton.vue'
+export { default as AddAssetView } from './views/AddAssetView.vue'
+export { default as AssetDetailView } from './views/AssetDetailView.vue'
+export { default as ExportView } from './views/ExportView.vue'
+export { default as HelpView } from './views/HelpView.vue'
+export { default as HistoryView } from './views/HistoryView.vue'
+export { default as IntroductionView } from './views/IntroductionView.vue'
+export { default as PlanEditorView } from './views/PlanEditorView.vue'
+export { default as ReviewView } from './views/ReviewView.vue'

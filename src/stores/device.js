@@ -1,0 +1,40 @@
+import { useDocumentVisibility, useIntervalFn, useOnline } from '@vueuse/core'
+import { defineStore } from 'pinia'
+import { shallowRef, watch } from 'vue'
+import { onForegroundChange } from '../helpers/edge/device.js'
+import { formatNearDay, formatNearTime, formatTime } from '../helpers/values/formatTime.js'
+
+/** The device's clock, time zone and connection, and whether the app is in front. */
+export const useDevice = defineStore('device', () => {
+  const visibility = useDocumentVisibility()
+  const foreground = shallowRef(visibility.value === 'visible')
+  const now = shallowRef(0)
+  const zone = shallowRef(0)
+  const online = shallowRef(true)
+
+  /** Android's connection events are unreliable, and a zone has none, so both go with the clock. */
+  function tick() {
+    now.value = Date.now()
+    zone.value = new Date().getTimezoneOffset()
+    online.value = navigator.onLine
+  }
+  const clock = useIntervalFn(tick, 1000, { immediateCallback: true })
+
+  watch(useOnline(), tick)
+  watch(visibility, (state) => (foreground.value = state === 'visible'))
+  onForegroundChange((value) => (foreground.value = value))
+  watch(foreground, (open) => (open ? clock.resume() : clock.pause()), { flush: 'sync' })
+
+  /**
+   * A screen that formats a time through this is drawn again when the zone changes.
+   * @type {(format: (time: string | number, now: number) => string) => (time: string | number) => string}
+   */
+  const inZone = (format) => (time) => (zone.value, format(time, Date.now()))
+  const format = {
+    time: inZone(formatTime),
+    nearTime: inZone(formatNearTime),
+    day: inZone(formatNearDay),
+  }
+
+  return { foreground, now, zone, online, tick, format }
+})

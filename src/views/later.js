@@ -1,7 +1,0 @@
-export { default as AddAssetView } from './AddAssetView.vue'
-export { default as AssetDetailView } from './AssetDetailView.vue'
-export { default as ExportView } from './ExportView.vue'
-export { default as HelpView } from './HelpView.vue'
-export { default as HistoryView } from './HistoryView.vue'
-export { default as IntroductionView } from './IntroductionView.vue'
-export { default as PlanEditorView } from './PlanEditorView.vue'

@@ -1,0 +1,79 @@
+import { searchCoins } from '../src/helpers/market/coins.js'
+import { DAY, HOUR, MINUTE } from '../src/helpers/values/time.js'
+
+/** The built-in coins, and some made-up ones that only a search finds. */
+export const COINS = [
+  ...searchCoins('').map((coin, index) => ({ ...coin, rank: index + 1 })),
+  { symbol: 'USDC.E', name: 'Bridged USDC', coinId: 'bridged-usdc-[old]', rank: 412 },
+  { symbol: 'BTC', name: 'Batcat', coinId: 'batcat', rank: null },
+  { symbol: 'MOON', name: 'Moonlit Notebook', coinId: 'moonlit-notebook', rank: 2150 },
+]
+
+/** Points every five minutes for the last day, hourly up to 90 days, and daily beyond. */
+function points(symbol, from, to, standIn) {
+  const isLastDay = to - from <= DAY && standIn.time() - from <= DAY
+  const step = isLastDay ? 5 * MINUTE : to - from <= 90 * DAY ? HOUR : DAY
+  const end = Math.min(to, standIn.time())
+  const found = []
+  for (let time = Math.ceil(from / step) * step; time <= end; time += step) {
+    found.push([time, Number(standIn.path(symbol, time))])
+  }
+  const spikes = standIn.spikes.filter(
+    (one) => one.symbol === symbol && one.time >= from && one.time <= end,
+  )
+  return [...found, ...spikes.map(({ time, price }) => [time, Number(price)])]
+}
+
+/** Answers one of CoinGecko's addresses from the stand-in's price path. */
+export function coinGecko({ pathname, searchParams: query }, standIn) {
+  const now = standIn.time()
+  const ok = (body) => ({ status: 200, body })
+  const priced = (ids) =>
+    standIn.coins.filter(({ coinId, symbol }) => ids.includes(coinId) && symbol in standIn.prices)
+  const asked = priced(query.get('ids')?.split(',') ?? [])
+
+  if (pathname.endsWith('/simple/price')) {
+    const currencies = query.get('vs_currencies').split(',')
+    const quote = (symbol) => ({
+      ...Object.fromEntries(currencies.map((code) => [code, Number(standIn.path(symbol, now))])),
+      last_updated_at: Math.floor(now / 1000),
+    })
+    return ok(Object.fromEntries(asked.map(({ coinId, symbol }) => [coinId, quote(symbol)])))
+  }
+
+  if (pathname.endsWith('/coins/markets')) {
+    return ok(
+      asked.map(({ coinId: id, symbol }) => {
+        const prices = points(symbol, now - DAY, now, standIn).map(([, price]) => price)
+        const [low_24h, high_24h] = [Math.min(...prices), Math.max(...prices)].map((price) =>
+          Number(price.toPrecision(4)),
+        )
+        return { id, low_24h, high_24h, last_updated: new Date(now).toISOString() }
+      }),
+    )
+  }
+
+  if (pathname.endsWith('/search')) {
+    const text = query.get('query').toLowerCase()
+    const found = standIn.coins.filter(({ symbol, name }) =>
+      `${symbol} ${name}`.toLowerCase().includes(text),
+    )
+    return ok({
+      coins: found.map(({ coinId: id, name, symbol, rank }) => ({
+        id,
+        name,
+        symbol,
+        market_cap_rank: rank,
+      })),
+    })
+  }
+
+  const [coin] = priced([decodeURIComponent(pathname.match(/coins\/(.+)\/market_chart/)?.[1])])
+  if (!coin) return { status: 404, body: { error: 'coin not found' } }
+  const [from, to] = query.has('days')
+    ? [now - query.get('days') * DAY, now]
+    : [query.get('from') * 1000, query.get('to') * 1000]
+  if (now - from > 365 * DAY)
+    return { status: 401, body: { error: { status: { error_code: 10012 } } } }
+  return ok({ prices: points(coin.symbol, from, to, standIn) })
+}

@@ -1,0 +1,110 @@
+import { searchCoins } from '../../src/helpers/market/coins.js'
+import { expect, SOURCES, test } from '../support/app.js'
+import { armed, buy, NOW, sell } from '../support/builders.js'
+
+const HOUR = 3_600_000
+const SYMBOLS = searchCoins('')
+  .slice(0, 10)
+  .map(({ symbol }) => symbol)
+const cards = (app) => app.screen.locator('a.leaf')
+const tops = async (app) =>
+  Promise.all(SYMBOLS.map(async (symbol) => (await app.card(symbol).boundingBox()).y))
+
+function ten(app) {
+  for (const symbol of SYMBOLS) app.standIn.prices[symbol] = '20'
+  return SYMBOLS.map((symbol, sortOrder) => armed([buy('19'), buy('18')], { symbol, sortOrder }))
+}
+const dip = (app) => Object.assign(app.standIn.prices, { [SYMBOLS[6]]: '18.6', [SYMBOLS[8]]: '17' })
+
+test('five calm cards fit between the status bar and the buttons', async ({ app, page }) => {
+  const cdp = await page.context().newCDPSession(page)
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } })
+  await app.launch(ten(app))
+  await expect(app.chip).toHaveText('Live')
+  await expect(cards(app).nth(4)).toBeInViewport({ ratio: 1 })
+})
+
+test('on opening, the assets that need an answer come first, under their count', async ({
+  app,
+}) => {
+  const records = ten(app)
+  dip(app)
+  await app.launch(records)
+  await expect(app.screen.getByText('3 levels need an answer')).toBeInViewport()
+  await expect(cards(app).first()).toContainText(
+    /^TRX.*Buy at or below \$18 · 3.2% to go.*Needs attention: Buy at or below \$19/s,
+  )
+  await expect(cards(app).nth(1)).toContainText(/^LINK.*Needs attention: Buy \$19 · Buy \$18/s)
+})
+
+test('a flag that lands while the list is in use moves no card until asked', async ({
+  app,
+  clock,
+  page,
+}) => {
+  await app.launch(ten(app))
+  await expect(app.chip).toHaveText('Live')
+  const before = await tops(app)
+  dip(app)
+  await clock.pass(60)
+  await expect(app.card('LINK')).toContainText('Needs attention')
+  expect(await tops(app)).toEqual(before)
+  await page.getByRole('button', { name: /^3 levels need an answer/ }).click()
+  await expect(cards(app).first()).toContainText('TRX')
+})
+
+test('nine flags take a quarter of the screen at most', async ({ app }) => {
+  await app.launch([armed(Array.from({ length: 9 }, (_, index) => buy(`${52 + index}000`)))])
+  await expect(app.card('BTC')).toContainText(/\$60,000.*\$52,000/)
+  expect((await app.card('BTC').boundingBox()).height).toBeLessThan(844 / 4)
+})
+
+test('Asset Detail opens with a flagged buy in view under twelve sells', async ({ app }) => {
+  const sells = Array.from({ length: 12 }, (_, index) => sell(`${60 + index}000`))
+  await app.launch([armed([...sells, buy('52000')])])
+  await expect(app.card('BTC')).toContainText('Needs attention')
+  await app.open('BTC')
+  await expect(app.button('Record decision', app.rung('$52,000'))).toBeInViewport({ ratio: 1 })
+})
+
+test.describe('a level reached while away', () => {
+  const record = () => armed([buy('49000'), sell('90000')], { at: NOW - 8 * HOUR })
+  test.beforeEach(({ app }) =>
+    app.standIn.spikes.push({ symbol: 'BTC', time: NOW - 3 * HOUR, price: 48900 }),
+  )
+
+  test('shows on every screen, is spoken, and holds up Finish cycle', async ({ app, page }) => {
+    await app.launch([record()])
+    await expect(app.card('BTC')).toContainText('Reached while away: Buy at or below $49,000')
+    await expect(page.getByRole('log')).toContainText('BTC reached a level while away')
+    await app.open('BTC')
+    await expect(app.rung('$49,000')).toContainText(/Reached while away.*\$48,900.00 on CoinGecko/s)
+    await expect(app.screen).toContainText(/Checked to \S/)
+    await expect(page.getByRole('img', { name: /Reached: Buy \$49,000/ })).toBeVisible()
+    await expect(page.getByRole('figure')).toContainText(
+      /from \$48,900.00 to \$51,000.00. Too far off to draw: 1 level/,
+    )
+    await app.tap('Finish cycle')
+    await expect(app.button('Finish and score')).toBeDisabled()
+    await app.confirm('Close')
+    await app.tap('History')
+    await expect(app.rung('Buy $49,000')).toContainText('Reached while away')
+  })
+
+  test('is not looked for with Alpha Vantage, and the app says so', async ({ app, page }) => {
+    await app.launch([record()], SOURCES['Alpha Vantage'])
+    await expect(page.getByText('Time away is not checked')).toBeVisible()
+    await app.open('BTC')
+    await app.tap('Finish cycle')
+    await expect(app.sheet).toContainText('not checked with Alpha Vantage')
+    await expect(page.getByRole('figure')).toHaveCount(0)
+  })
+})
+
+test('offline, the ladder’s price is the last one', async ({ app, context, page }) => {
+  await app.launch([armed([buy('1')])], { path: '/asset/BTC' })
+  await expect(app.rung('Current price')).toBeVisible()
+  await page.waitForLoadState('networkidle')
+  await context.setOffline(true)
+  await expect(app.rung('Last price')).toBeVisible()
+})

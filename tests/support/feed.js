@@ -1,0 +1,56 @@
+import { beforeEach, vi } from 'vitest'
+import { launch } from './stores.js'
+import { planVersion } from '../../src/helpers/journal/cycle.js'
+import { useAway } from '../../src/stores/away.js'
+import { useFeed } from '../../src/stores/feed.js'
+import { usePlanning } from '../../src/stores/planning.js'
+import { createStandIn } from '../../stand-in/standIn.js'
+import { armed, buy, NOW, settings } from './builders.js'
+import { byKey } from './database.js'
+
+/** Connects the stores to the stand-in, with no socket. `onReply` sees what it answers. */
+export const net = { standIn: null, requests: [], onReply() {} }
+
+beforeEach(() => {
+  Object.assign(net, { standIn: createStandIn(), requests: [], onReply() {} })
+  net.standIn.prices = { BTC: '51000', ETH: '3000', SOL: '150' }
+  vi.stubGlobal('fetch', (url, { signal }) => {
+    const query = new URL(url).searchParams
+    net.requests.push({ url, at: (Date.now() - NOW) / 1000, coin: query.get('from_currency') })
+    return new Promise((resolve, reject) => {
+      signal.onabort = reject
+      const writeHead = (status) => (response.status = status)
+      function end(body) {
+        net.onReply(url, body)
+        resolve({ status: response.status, json: async () => JSON.parse(body) })
+      }
+      const response = { writeHead, end }
+      net.standIn.handle({ url, socket: { destroy: reject } }, response)
+    })
+  })
+})
+
+export const pass = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000)
+
+/** Launches on these records, or on what is stored if they are null, and starts the feed. */
+export async function start(source, records = [armed([buy('50000')])]) {
+  const keys = { coinGecko: '', alphaVantage: 'AVKEY' }
+  const app = await launch(
+    records ? { settings: settings({ source, keys }), ...byKey(records) } : {},
+  )
+  const [feed, planning] = [useFeed(app.pinia), usePlanning(app.pinia)]
+  const asset = (symbol = 'BTC') => app.journal.find(symbol).asset
+  const cycle = (symbol = 'BTC') => app.journal.find(symbol).cycle
+  const level = (symbol) => cycle(symbol).levels[0].status
+  const price = (symbol) => feed.priceOf(asset(symbol))
+  const arm = (levels) => planning.armPlan(asset(), { version: planVersion(cycle()), levels })
+  return { ...app, feed, planning, asset, cycle, level, price, arm }
+}
+
+/** As `start` with CoinGecko, and checks the time away too. */
+export async function startWithHistory(records, source = 'coinGecko') {
+  const app = await start(source, records)
+  const away = useAway(app.pinia)
+  const checked = (symbol = 'BTC') => away.statusOf(app.journal.find(symbol))
+  return { ...app, away, checked }
+}

@@ -1,0 +1,137 @@
+import { describe, expect, test } from 'vitest'
+import { applyQuote } from '../../src/helpers/journal/asset.js'
+import {
+  copyPlan,
+  distanceError,
+  enteredLevel,
+  levelEntry,
+  likelierKind,
+  nextEntry,
+  withDistance,
+  withKind,
+} from '../../src/helpers/journal/planEntry.js'
+import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/report/card.js'
+import { planWarnings } from '../../src/helpers/report/warnings.js'
+import { typedNumber } from '../../src/helpers/values/entry.js'
+import { armed, breakout, buy, draft, NOW, quote, sell, stop } from '../support/builders.js'
+
+const byDistance = (kind, text) =>
+  withDistance({ ...levelEntry(), kind }, typedNumber(text, 'percent', '%'), '92000')
+
+describe('entry by distance from 92000', () => {
+  test.each([
+    ['stop', '5', '87400'],
+    ['buy', '-5 %', '87400'],
+    ['sell', '7,5', '98900'],
+    ['breakout', '+150%', '230000'],
+  ])('a %s at %s is %s', (kind, text, price) =>
+    expect(enteredLevel(byDistance(kind, text)).price).toBe(price),
+  )
+
+  test.each([
+    ['sell', '-5', /lies above the price/],
+    ['stop', '+5', /lies below the price/],
+    ['buy', '100', /less than 100%/],
+    ['buy', '0', /more than 0/],
+  ])('a %s at %s is refused, and has no price', (kind, text, cause) => {
+    const entry = byDistance(kind, text)
+    expect([entry.price.value, distanceError(entry)]).toEqual([null, expect.stringMatching(cause)])
+  })
+
+  test('follows a change of kind, unless the price has lapsed', () => {
+    expect(withKind(byDistance('buy', '5'), 'sell', '92000').price.value).toBe('96600')
+    expect(withKind(byDistance('buy', '5'), 'sell', null)).toMatchObject({
+      by: 'price',
+      price: { value: '87400' },
+    })
+  })
+})
+
+test('a new level repeats the last one’s kind, amount and way of entry', () => {
+  const last = withDistance(
+    levelEntry(stop('1', { amount: '2', note: 'Mine' })),
+    typedNumber('5', 'percent', '%'),
+    '9',
+  )
+  expect(nextEntry(last)).toMatchObject({
+    kind: 'stop',
+    by: 'distance',
+    amount: { value: '2' },
+    price: { text: '' },
+    distance: { text: '' },
+    note: { text: '' },
+  })
+})
+
+test.each([
+  [sell('90'), 'stop'],
+  [buy('110'), 'breakout'],
+  [sell('110'), undefined],
+  [stop('110'), undefined],
+])('at 100, %o is offered %s', (level, kind) =>
+  expect(likelierKind(levelEntry(level), '100')).toBe(kind),
+)
+
+test('Copy plan keeps kinds and offsets, and drops amounts', () => {
+  const { cycle } = armed([stop('87400', { amount: '1', note: 'Mine' }), breakout('101200')], {
+    anchor: '92000',
+  })
+  expect(copyPlan(cycle, '3000')).toEqual([stop('2850'), breakout('3300')])
+  expect(copyPlan({ ...cycle, anchorPrice: null }, '3000')).toEqual([])
+})
+
+describe('Arm’s warnings at 100, holding 1', () => {
+  const warnings = (...levels) => planWarnings(levels, draft([], { holdings: '1' }).asset, '100')
+
+  test('are none for a swing trade', () => {
+    expect(
+      warnings(
+        buy('95', { amount: '1' }),
+        stop('90', { amount: '2' }),
+        sell('120', { amount: '2' }),
+      ),
+    ).toEqual([])
+  })
+
+  test('name each cause once', () => {
+    expect(
+      warnings(
+        sell('99', { amount: '0.6' }),
+        sell('1000', { amount: '0.5' }),
+        buy('80'),
+        buy('80'),
+        buy('80'),
+      ),
+    ).toEqual([
+      'Already reached: Sell at or above $99.',
+      '10 times or more off the price: Sell at or above $1,000.',
+      'Two levels are the same: Buy at or below $80.',
+      'Sells total 1.1 BTC, but you hold and plan to buy 1 BTC.',
+    ])
+  })
+})
+
+describe('a card', () => {
+  const flagged = applyQuote(armed([buy('19'), buy('18')]), quote('18.6'), NOW, 300)
+
+  test('shows the next level that is not reached, and a badge for the one that is', () => {
+    expect(cardSummary(flagged, '18.6')).toBe('Buy at or below $18 · 3.2% to go')
+    expect(badgesOf(flagged.cycle.levels, 'USD')).toEqual([
+      { status: 'attention', text: 'Buy at or below $19' },
+    ])
+  })
+
+  test('says "below" while planning and "to go" once armed', () => {
+    expect(cardSummary(draft([buy('85000')]), '92000')).toMatch(/ · 7.6% below$/)
+    expect(cardSummary(armed([buy('85000')]), '92000')).toMatch(/ · 7.6% to go$/)
+  })
+
+  test('that needs an answer comes first, and the others keep their order', () => {
+    const [eth, sol] = ['ETH', 'SOL'].map((symbol) => armed([buy('1')], { symbol }))
+    expect(answersFirst([sol, eth, flagged], new Set([flagged.cycle.levels[0].id]))).toEqual([
+      flagged,
+      sol,
+      eth,
+    ])
+  })
+})
