@@ -82,7 +82,7 @@ test('a request that hangs is given up after 10 s', async ({ app, clock }) => {
   await expect(app.chip).toHaveText('Retrying')
 })
 
-test('a hidden page does not poll, and warms up when it returns', async ({ app, clock, page }) => {
+test('a hidden page does not poll, and warms up when it returns', async ({ app, clock }) => {
   await app.launch([draft()])
   await expect(app.chip).toHaveText('Live')
   await app.show('hidden')

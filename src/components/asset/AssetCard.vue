@@ -7,7 +7,7 @@ import { isolate } from '../../helpers/values/format.js'
 import { useFeed } from '../../stores/feed.js'
 import { assetPath } from '../composables/assetPath.js'
 import StatusTag from '../cycle/StatusTag.vue'
-import PriceLine from '../feed/PriceLine.vue'
+import PriceFigure from '../feed/PriceFigure.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { AssetRecord } from '../../helpers/journal/schema.js' */
@@ -20,7 +20,8 @@ const props = defineProps({
 
 const feed = useFeed()
 const asset = computed(() => props.record.asset)
-const summary = computed(() => cardSummary(props.record, feed.priceOf(asset.value)?.quote?.price))
+const price = computed(() => feed.priceOf(asset.value))
+const summary = computed(() => cardSummary(props.record, price.value?.quote?.price))
 const reached = computed(() => highestFirst(props.record.cycle.levels.filter(needsAnswer)))
 
 /** @param {boolean} isPlaced */
@@ -35,17 +36,18 @@ const news = computed(() => badges(false))
 
 <template>
   <RouterLink :to="assetPath(asset.symbol)" class="leaf" :class="{ flagged: reached.length }">
-    <div class="top">
-      <div class="coin">
-        <h3>
-          <bdi>{{ asset.symbol }}</bdi>
-          <span v-if="asset.name !== asset.symbol" class="small">{{
-            ` ${isolate(asset.name)}`
-          }}</span>
-        </h3>
-        <StatusTag :status="record.cycle.state" />
-      </div>
-      <PriceLine :asset />
+    <div class="row">
+      <h3>
+        <bdi>{{ asset.symbol }}</bdi>
+        <span v-if="asset.name !== asset.symbol" class="small">{{
+          ` ${isolate(asset.name)}`
+        }}</span>
+      </h3>
+      <PriceFigure :price />
+    </div>
+    <div class="row">
+      <StatusTag :status="record.cycle.state" class="state" />
+      <p class="small origin">{{ price?.origin }}</p>
     </div>
     <StatusTag
       v-if="news.length > 0"
@@ -75,24 +77,12 @@ const news = computed(() => badges(false))
   --margin-line: var(--amber-line);
 }
 
-.top {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
+.row {
   gap: 0 8px;
 }
 
-.coin {
-  flex: 1 1 4.5rem;
-  min-width: 0;
-
-  .tag {
-    display: flex;
-    font-size: 0.8125rem;
-  }
-}
-
 h3 {
+  flex: 1 1 3rem;
   overflow: hidden;
   line-height: 1.65;
   text-overflow: ellipsis;
@@ -104,13 +94,12 @@ h3 {
   }
 }
 
-.price-line {
-  margin-inline-start: auto;
-  text-align: end;
+.tag.state {
+  font-size: 0.8125rem;
 }
 
-.price-line :deep(.absent) {
-  font-size: 0.875rem;
+.origin {
+  font-size: 0.75rem;
 }
 
 .summary,
