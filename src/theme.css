@@ -203,6 +203,7 @@ ion-modal::part(content) {
 
 /* Side by side while both fit. */
 .pair {
+  --room: 8rem;
   display: flex;
   flex-wrap: wrap;
   gap: 4px 12px;

@@ -1,12 +1,13 @@
 import { defineStore } from 'pinia'
-import { computed, shallowRef, watch } from 'vue'
+import { shallowRef, watch } from 'vue'
 import { ask, chart, coinGecko, dayRanges } from '../helpers/edge/coinGecko.js'
 import { logUnexpected } from '../helpers/edge/faults.js'
 import { changeCycle } from '../helpers/journal/asset.js'
 import {
   afterHistory,
   afterNoHistory,
-  awayStatus,
+  awayState,
+  awayText,
   joinSeries,
   newCheck,
   nextRequest,
@@ -117,17 +118,20 @@ export const useAway = defineStore('away', () => {
   watch([() => device.now, () => feed.state, shownId, busy], work)
 
   /** @param {AssetRecord} record */
-  const statusOf = (record) =>
-    awayStatus(
-      {
-        cycle: record.cycle,
-        check: subjectOf(record)?.check,
-        hasHistory: feed.isCoinGecko,
-        warming: feed.state.status === 'warming',
-        asking: feed.isWatching,
-      },
-      device.now,
-    )
+  const factsOf = (record) => ({
+    cycle: record.cycle,
+    check: feed.priceOf(record.asset)?.freshPrice ? subjectOf(record)?.check : undefined,
+    hasHistory: feed.isCoinGecko,
+    warming: feed.state.status === 'warming',
+    asking: feed.isWatching,
+  })
 
-  return { shownId, series: computed(() => series.value), statusOf }
+  return {
+    shownId,
+    series,
+    /** @param {AssetRecord} record */
+    stateOf: (record) => awayState(factsOf(record)),
+    /** @param {AssetRecord} record */
+    textOf: (record) => awayText(factsOf(record), device.now),
+  }
 })

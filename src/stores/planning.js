@@ -30,7 +30,7 @@ export const usePlanning = defineStore('planning', () => {
     const waitMs = Math.max(budget.waitMs('visible'), feed.isCoinGecko ? feed.backoffMs : 0)
     if (waitMs > 0) {
       throw new Refusal(
-        `CoinGecko takes few requests a minute. Try again in ${Math.ceil(waitMs / 1000)} s.`,
+        `CoinGecko cannot be asked again yet. Try again in ${Math.ceil(waitMs / 1000)} s.`,
       )
     }
     budget.spend('visible')

@@ -4,6 +4,7 @@ import { useIntersectionObserver } from '@vueuse/core'
 import { computed, shallowRef, useTemplateRef } from 'vue'
 import MissingAsset from '../components/asset/MissingAsset.vue'
 import { assetPath } from '../components/composables/assetPath.js'
+import { useGradual } from '../components/composables/useGradual.js'
 import CycleEntry from '../components/cycle/CycleEntry.vue'
 import AppPage from '../components/ui/AppPage.vue'
 import { newestCycles } from '../helpers/journal/past.js'
@@ -18,6 +19,8 @@ const record = computed(() => journal.find(props.symbol))
 const shown = shallowRef(PAGE)
 const cycles = computed(() => (record.value ? newestCycles(record.value, shown.value) : []))
 
+const drawn = useGradual(() => cycles.value, 2)
+
 const showOlder = () => (shown.value += PAGE)
 useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting && showOlder())
 </script>
@@ -26,8 +29,13 @@ useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting &&
   <AppPage :title="`${symbol} history`" :back="assetPath(symbol)">
     <IonContent v-if="record">
       <div class="stack" tabindex="0">
-        <CycleEntry v-for="cycle in cycles" :key="cycle.id" :asset="record.asset" :cycle />
-        <IonButton v-if="shown <= record.past.cycles" ref="more" fill="clear" @click="showOlder">
+        <CycleEntry v-for="cycle in drawn" :key="cycle.id" :asset="record.asset" :cycle />
+        <IonButton
+          v-if="drawn.length === shown && shown <= record.past.cycles"
+          ref="more"
+          fill="clear"
+          @click="showOlder"
+        >
           Show older cycles
         </IonButton>
       </div>

@@ -83,7 +83,7 @@ watch(
   gap: 24px;
 }
 
-section {
+section:last-of-type {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 20rem;
 }

@@ -51,6 +51,9 @@ export async function start(source, records = [armed([buy('50000')])]) {
 export async function startWithHistory(records, source = 'coinGecko') {
   const app = await start(source, records)
   const away = useAway(app.pinia)
-  const checked = (symbol = 'BTC') => away.statusOf(app.journal.find(symbol))
+  const checked = (symbol = 'BTC') => ({
+    state: away.stateOf(app.journal.find(symbol)),
+    text: away.textOf(app.journal.find(symbol)),
+  })
   return { ...app, away, checked }
 }

@@ -50,6 +50,7 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     expect(read('1200000000.12345678', HOLDINGS).value).toBe('1200000000.12345678')
     expect(read('0', HOLDINGS).value).toBe('0')
     expect(read('0.5 btc', HOLDINGS).value).toBe('0.5')
+    expect(read('42', { ...HOLDINGS, unit: '4' }).value).toBe('42')
   })
 
   test('reads three decimals after the device’s own mark', () => {

@@ -6,14 +6,14 @@ import { badgesOf, cardSummary } from '../../helpers/report/card.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useFeed } from '../../stores/feed.js'
 import { assetPath } from '../composables/assetPath.js'
+import { RECORD } from '../composables/props.js'
 import StatusTag from '../cycle/StatusTag.vue'
 import PriceFigure from '../feed/PriceFigure.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { AssetRecord } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({
-  record: { type: /** @type {PropType<AssetRecord>} */ (Object), required: true },
+  record: RECORD,
   /** The ids of the reached levels that the list has made room for. */
   placed: { type: /** @type {PropType<Set<string>>} */ (Set), required: true },
 })

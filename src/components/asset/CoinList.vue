@@ -30,7 +30,7 @@ function remark({ coinId, rank }) {
 </template>
 
 <style scoped>
-li {
+li:nth-child(n + 16) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 48px;
 }

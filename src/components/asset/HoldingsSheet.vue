@@ -3,14 +3,15 @@ import { useTimeout } from '@vueuse/core'
 import { holdingsAfter } from '../../helpers/journal/asset.js'
 import { formatCoins, formatNumber } from '../../helpers/values/format.js'
 import { useJournal } from '../../stores/journal.js'
+import { ASSET } from '../composables/props.js'
 import AppNotice from '../ui/AppNotice.vue'
 import AppSheet from '../ui/AppSheet.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { Asset, Level } from '../../helpers/journal/schema.js' */
+/** @import { Level } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
+  asset: ASSET,
   side: { type: /** @type {PropType<Level['side']>} */ (String), required: true },
   amount: { type: String, required: true },
 })

@@ -3,17 +3,13 @@ import { IonButton } from '@ionic/vue'
 import { computed } from 'vue'
 import { useRouter } from 'vue-router'
 import { assetPath } from '../composables/assetPath.js'
+import { CYCLE } from '../composables/props.js'
 import ActionBar from '../ui/ActionBar.vue'
 import { finishCycle, newCycle } from './flows.js'
 
 const props = defineProps({
   symbol: { type: String, required: true },
-  cycle: {
-    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Cycle>} */ (
-      Object
-    ),
-    required: true,
-  },
+  cycle: CYCLE,
 })
 
 const router = useRouter()

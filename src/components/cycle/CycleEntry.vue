@@ -2,26 +2,23 @@
 import { computed, shallowReactive } from 'vue'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/score.js'
-import { formatBriefly } from '../../helpers/report/labels.js'
+import { formatBriefly, formatEarlier } from '../../helpers/report/labels.js'
 import { useDevice } from '../../stores/device.js'
+import { ASSET, CYCLE } from '../composables/props.js'
+import { useGradual } from '../composables/useGradual.js'
 import AppIcon from '../ui/AppIcon.vue'
 import CycleSummary from './CycleSummary.vue'
 import DecisionButton from './DecisionButton.vue'
 import LevelFacts from './LevelFacts.vue'
 import StatusTag from './StatusTag.vue'
 
-/** @import { PropType } from 'vue' */
-/** @import { Asset, Cycle } from '../../helpers/journal/schema.js' */
-
-const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
-  cycle: { type: /** @type {PropType<Cycle>} */ (Object), required: true },
-})
+const props = defineProps({ asset: ASSET, cycle: CYCLE })
 
 const device = useDevice()
 /** The ids of the levels whose detail shows. */
 const open = shallowReactive(new Set())
 
+const levels = useGradual(() => highestFirst(props.cycle.levels), 8)
 const dates = computed(() => {
   const { createdAt, armedAt, closedAt } = props.cycle
   return Object.entries({ Started: createdAt, armed: armedAt, closed: closedAt })
@@ -35,7 +32,7 @@ const dates = computed(() => {
     <CycleSummary :cycle />
     <p class="small">{{ dates }}</p>
     <ul v-if="cycle.levels.length > 0">
-      <li v-for="level in highestFirst(cycle.levels)" :key="level.id">
+      <li v-for="level in levels" :key="level.id">
         <button
           type="button"
           class="row"
@@ -46,10 +43,7 @@ const dates = computed(() => {
             ><AppIcon :name="kindOf(level)" />
             <span>{{ formatBriefly(level, asset.quoteCurrency) }}</span></span
           >
-          <StatusTag
-            :status="level.status"
-            :detail="level.corrections.length > 0 ? 'corrected' : ''"
-          />
+          <StatusTag :status="level.status" :detail="formatEarlier(level)" />
         </button>
         <div v-if="open.has(level.id)" class="detail">
           <LevelFacts :asset :level :decision="decisionOn(cycle.decisions, level)" />
@@ -61,7 +55,7 @@ const dates = computed(() => {
 </template>
 
 <style scoped>
-article {
+article:nth-child(n + 3) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 18rem;
 }
@@ -80,8 +74,24 @@ li {
   padding-block: 4px;
 }
 
+.row::after {
+  content: '';
+  width: 7px;
+  height: 7px;
+  margin: -4px 2px 0 0;
+  border: solid var(--edge);
+  border-width: 0 1.5px 1.5px 0;
+  rotate: 45deg;
+}
+
+[aria-expanded='true']::after {
+  margin-top: 4px;
+  rotate: 225deg;
+}
+
 .name {
   display: flex;
+  flex: auto;
   align-items: center;
   gap: 6px;
   font-weight: 500;

@@ -1,16 +1,10 @@
 <script setup>
 import { computed } from 'vue'
 import { formatScore } from '../../helpers/report/labels.js'
+import { CYCLE } from '../composables/props.js'
 import StatusTag from './StatusTag.vue'
 
-const props = defineProps({
-  cycle: {
-    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Cycle>} */ (
-      Object
-    ),
-    required: true,
-  },
-})
+const props = defineProps({ cycle: CYCLE })
 
 const progress = computed(() => {
   const { state, levels, decisions } = props.cycle

@@ -2,16 +2,10 @@
 import { computed } from 'vue'
 import { decisionOn } from '../../helpers/journal/score.js'
 import { formatLevel } from '../../helpers/report/labels.js'
+import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
 import { correctDecision, recordDecision } from './flows.js'
 
-/** @import { PropType } from 'vue' */
-/** @import { Asset, Cycle, Level } from '../../helpers/journal/schema.js' */
-
-const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
-  cycle: { type: /** @type {PropType<Cycle>} */ (Object), required: true },
-  level: { type: /** @type {PropType<Level>} */ (Object), required: true },
-})
+const props = defineProps({ asset: ASSET, cycle: CYCLE, level: LEVEL })
 
 const decided = computed(() => decisionOn(props.cycle.decisions, props.level))
 </script>

@@ -2,13 +2,14 @@
 import { computed } from 'vue'
 import { levelFacts } from '../../helpers/report/levelFacts.js'
 import { useDevice } from '../../stores/device.js'
+import { ASSET, LEVEL } from '../composables/props.js'
 
 /** @import { PropType } from 'vue' */
-/** @import { Asset, Decision, Level } from '../../helpers/journal/schema.js' */
+/** @import { Decision } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
-  level: { type: /** @type {PropType<Level>} */ (Object), required: true },
+  asset: ASSET,
+  level: LEVEL,
   decision: { type: /** @type {PropType<Decision>} */ (Object), default: undefined },
 })
 

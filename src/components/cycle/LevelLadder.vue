@@ -4,17 +4,15 @@ import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/score.js'
 import { formatWayToGo } from '../../helpers/report/labels.js'
 import { useFeed } from '../../stores/feed.js'
+import { ASSET, CYCLE } from '../composables/props.js'
+import { useGradual } from '../composables/useGradual.js'
 import DecisionButton from './DecisionButton.vue'
 import LevelFacts from './LevelFacts.vue'
 import LevelRow from './LevelRow.vue'
 
-/** @import { PropType } from 'vue' */
-/** @import { Asset, Cycle, Level } from '../../helpers/journal/schema.js' */
+/** @import { Level } from '../../helpers/journal/schema.js' */
 
-const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
-  cycle: { type: /** @type {PropType<Cycle>} */ (Object), required: true },
-})
+const props = defineProps({ asset: ASSET, cycle: CYCLE })
 
 const feed = useFeed()
 const ladder = useTemplateRef('ladder')
@@ -31,6 +29,12 @@ const rungs = computed(() => {
   return highestFirst(price ? [...all, { price }] : all)
 })
 
+const drawn = useGradual(
+  () => rungs.value,
+  4,
+  Math.max(4, rungs.value.findIndex(({ level }) => level && needsAnswer(level)) + 2),
+)
+
 onMounted(async () => {
   const reached = ladder.value?.querySelector('.reached')
   await reached?.closest('ion-content')?.getScrollElement()
@@ -41,7 +45,7 @@ onMounted(async () => {
 <template>
   <ol ref="ladder" aria-label="Levels">
     <li
-      v-for="{ level, distance } in rungs"
+      v-for="{ level, distance } in drawn"
       :key="level?.id ?? 0"
       :class="level ? (needsAnswer(level) ? 'reached' : level.status) : 'market'"
     >

@@ -3,16 +3,12 @@ import { computed } from 'vue'
 import { kindOf } from '../../helpers/journal/level.js'
 import { KIND_LABELS } from '../../helpers/report/labels.js'
 import { formatPrice } from '../../helpers/values/format.js'
+import { LEVEL } from '../composables/props.js'
 import AppIcon from '../ui/AppIcon.vue'
 import StatusTag from './StatusTag.vue'
 
 const props = defineProps({
-  level: {
-    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Level>} */ (
-      Object
-    ),
-    required: true,
-  },
+  level: LEVEL,
   currency: { type: String, required: true },
   distance: { type: String, default: '' },
 })

@@ -2,18 +2,12 @@
 import { computed } from 'vue'
 import { isWatched } from '../../helpers/market/away.js'
 import { useAway } from '../../stores/away.js'
+import { RECORD } from '../composables/props.js'
 
-const props = defineProps({
-  record: {
-    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').AssetRecord>} */ (
-      Object
-    ),
-    required: true,
-  },
-})
+const props = defineProps({ record: RECORD })
 
 const away = useAway()
-const text = computed(() => isWatched(props.record.cycle) && away.statusOf(props.record).text)
+const text = computed(() => isWatched(props.record.cycle) && away.textOf(props.record))
 </script>
 
 <template>

@@ -2,15 +2,11 @@
 import { computed } from 'vue'
 import { useDevice } from '../../stores/device.js'
 import { useFeed } from '../../stores/feed.js'
+import { ASSET } from '../composables/props.js'
 import PriceFigure from './PriceFigure.vue'
 
 const props = defineProps({
-  asset: {
-    type: /** @type {import('vue').PropType<import('../../helpers/journal/schema.js').Asset>} */ (
-      Object
-    ),
-    required: true,
-  },
+  asset: ASSET,
   timestamp: Boolean,
 })
 

@@ -9,12 +9,11 @@ import { formatCount, formatMarketPrice } from '../../helpers/values/format.js'
 import { useAway } from '../../stores/away.js'
 import { useDevice } from '../../stores/device.js'
 import { useFeed } from '../../stores/feed.js'
+import { RECORD } from '../composables/props.js'
 
-/** @import { AssetRecord, Level } from '../../helpers/journal/schema.js' */
+/** @import { Level } from '../../helpers/journal/schema.js' */
 
-const props = defineProps({
-  record: { type: /** @type {import('vue').PropType<AssetRecord>} */ (Object), required: true },
-})
+const props = defineProps({ record: RECORD })
 
 const away = useAway()
 const device = useDevice()

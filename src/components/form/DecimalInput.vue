@@ -42,7 +42,6 @@ function choose(reading) {
 
 <template>
   <FormField
-    class="decimal"
     :label="`${label} (${unit})`"
     :hint="hint || echoOf(entry, kind, unit) || ' '"
     :error
@@ -83,13 +82,9 @@ function choose(reading) {
 </template>
 
 <style scoped>
-.decimal {
-  container-type: inline-size;
-}
-
 /* A long figure shrinks to stay in sight. A digit is 0.64 em in the widest system font. */
 input {
-  font-size: clamp(11px, (100cqw - 22px) / var(--length) / 0.64, 1rem);
+  font-size: clamp(11px, min(var(--room, 100vw), 100vw - 60px) / var(--length) / 0.64, 1rem);
 }
 
 .readings {

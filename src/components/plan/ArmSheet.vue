@@ -7,15 +7,15 @@ import { planWarnings } from '../../helpers/report/warnings.js'
 import { formatCoins } from '../../helpers/values/format.js'
 import { useFeed } from '../../stores/feed.js'
 import { usePlanning } from '../../stores/planning.js'
+import { ASSET } from '../composables/props.js'
 import AppNotice from '../ui/AppNotice.vue'
 import AppSheet from '../ui/AppSheet.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
-/** @import { Asset } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({
-  asset: { type: /** @type {PropType<Asset>} */ (Object), required: true },
+  asset: ASSET,
   plan: { type: /** @type {PropType<Plan>} */ (Object), required: true },
 })
 

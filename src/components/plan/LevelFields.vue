@@ -147,7 +147,10 @@ async function addNote() {
   gap: 4px;
   padding-block: 10px 4px;
   border-bottom: 1px solid var(--rule);
-  /* Levels out of view are not styled again each time a sheet or screen moves. */
+}
+
+/* Levels out of view are not styled again each time a sheet or screen moves. */
+.level:nth-child(n + 6) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 9rem;
 }
@@ -173,6 +176,7 @@ async function addNote() {
 }
 
 .fields > * {
+  --room: 5.8rem;
   flex: 1 1 6.75rem;
 
   &:nth-child(2) {
@@ -182,11 +186,13 @@ async function addNote() {
 
 /* A coin this cheap has long prices and long amounts. */
 .wide > :first-child {
+  --room: 9rem;
   flex-basis: 10rem;
 }
 
 .wide > :last-child,
 .fields > .refused {
+  --room: 100vw;
   flex-basis: 100%;
 }
 

@@ -1,12 +1,15 @@
 <script setup>
 import { IonButton, IonContent } from '@ionic/vue'
+import { until } from '@vueuse/core'
 import { computed, nextTick, useTemplateRef } from 'vue'
 import { MAX_LEVELS } from '../../helpers/journal/schema.js'
 import { sellsWithNothingHeld } from '../../helpers/report/warnings.js'
 import { useFeed } from '../../stores/feed.js'
 import { useJournal } from '../../stores/journal.js'
 import { usePlanning } from '../../stores/planning.js'
+import { RECORD } from '../composables/props.js'
 import { useAction } from '../composables/useAction.js'
+import { useGradual } from '../composables/useGradual.js'
 import { useLeaveGuard } from '../composables/useLeaveGuard.js'
 import StatusTag from '../cycle/StatusTag.vue'
 import PriceLine from '../feed/PriceLine.vue'
@@ -20,11 +23,8 @@ import LevelFields from './LevelFields.vue'
 import { usePlanEntries } from './usePlanEntries.js'
 
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
-/** @import { AssetRecord } from '../../helpers/journal/schema.js' */
 
-const props = defineProps({
-  record: { type: /** @type {import('vue').PropType<AssetRecord>} */ (Object), required: true },
-})
+const props = defineProps({ record: RECORD })
 const emit = defineEmits(['done'])
 
 const feed = useFeed()
@@ -35,6 +35,7 @@ const price = computed(() => feed.priceOf(asset.value))
 const { rows, locked, dirty, store, discard, fill, add, edit, remove } = usePlanEntries(
   () => props.record.cycle,
 )
+const drawn = useGradual(() => rows.value, 2)
 const form = useTemplateRef('form')
 const fieldsAreValid = useFieldCheck()
 const { error, run } = useAction()
@@ -48,6 +49,7 @@ const canCopy = computed(() =>
 
 async function addLevel() {
   const { by } = add()
+  await until(() => drawn.value.length === rows.value.length).toBe(true)
   await nextTick()
   const added = [...(form.value?.querySelectorAll('[role="group"]') ?? [])].at(-1)
   const name = by === 'distance' && price.value?.freshPrice ? 'percent' : 'price'
@@ -100,7 +102,7 @@ const armPlan = () =>
     </div>
     <div ref="form">
       <LevelFields
-        v-for="(row, index) in rows"
+        v-for="(row, index) in drawn"
         :key="row.key"
         :entry="row"
         :number="index + 1"

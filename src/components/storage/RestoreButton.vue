@@ -32,8 +32,14 @@ function restore(event) {
 </script>
 
 <template>
-  <!-- It takes any file, because mail apps and phones change a backup's name and type. -->
-  <input ref="picker" type="file" hidden @change="restore" />
+  <!-- Mail apps change a backup's name and type. With no list at all, iOS would offer its camera. -->
+  <input
+    ref="picker"
+    type="file"
+    accept=".json,.txt,application/json,text/plain,application/octet-stream"
+    hidden
+    @change="restore"
+  />
   <IonButton fill="outline" @click="/** @type {HTMLElement} */ ($refs.picker).click()"
     >Restore backup</IonButton
   >

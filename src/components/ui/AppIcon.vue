@@ -1,9 +1,9 @@
 <script setup>
-import { ICONS } from './icons.js'
+import { drawIcon as vIcon } from './icons.js'
 
 defineProps({
   name: {
-    type: /** @type {import('vue').PropType<keyof typeof ICONS>} */ (String),
+    type: /** @type {import('vue').PropType<import('./icons.js').IconName>} */ (String),
     required: true,
   },
 })
@@ -11,8 +11,7 @@ defineProps({
 
 <template>
   <!-- Inline, because each ion-icon is a web component that takes milliseconds to start. -->
-  <!-- eslint-disable-next-line vue/no-v-html -->
-  <span class="icon" aria-hidden="true" v-html="ICONS[name]" />
+  <span v-icon="name" class="icon" aria-hidden="true" />
 </template>
 
 <style>

@@ -31,9 +31,10 @@ import stale from 'ionicons/svg/time-outline.svg?raw'
 import trash from 'ionicons/svg/trash-outline.svg?raw'
 import breakout from 'ionicons/svg/trending-up.svg?raw'
 import warning from 'ionicons/svg/warning-outline.svg?raw'
+import { cached } from '../../helpers/values/format.js'
 
 /** A kind of level, a status and a state each have the icon of their name. */
-export const ICONS = {
+const ICONS = {
   add,
   arrowBack,
   chevronBack,
@@ -68,4 +69,16 @@ export const ICONS = {
   stale,
   live,
   none: missed,
+}
+
+/** @typedef {keyof typeof ICONS} IconName */
+
+// Copying a parsed icon is several times as fast as parsing it again.
+const parsed = cached((name) =>
+  document.createRange().createContextualFragment(ICONS[/** @type {IconName} */ (name)]),
+)
+
+/** @type {import('vue').FunctionDirective<HTMLElement, IconName>} */
+export function drawIcon(element, { value, oldValue }) {
+  if (value !== oldValue) element.replaceChildren(parsed(value).cloneNode(true))
 }

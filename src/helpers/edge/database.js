@@ -8,7 +8,9 @@ const STORE = '_ionickv'
 const ATTEMPTS = 3
 
 /** @type {Promise<IDBPDatabase> | null} */
-let connection = null
+let connection = open()
+// A failure here comes again with the first read, which reports it.
+connection.catch(() => {})
 
 async function open() {
   const database = await openDB('crypto-journal', undefined, {

@@ -167,25 +167,29 @@ export function joinSeries(held, { from, to }, points) {
 }
 
 /**
- * What to say of an armed cycle's time away.
- * @param {{ cycle: Cycle, check?: Check, hasHistory: boolean, warming: boolean, asking: boolean }} facts
+ * @typedef {{ cycle: Cycle, check?: Check, hasHistory: boolean, warming: boolean, asking: boolean }} Facts
  *   There is a check only while the asset has a fresh price.
- * @param {number} now
- * @returns {{ state: 'checked' | 'checking' | 'unchecked', text: string }}
  */
-export function awayStatus({ cycle, check, hasHistory, warming, asking }, now) {
-  if (!hasHistory)
-    return { state: 'unchecked', text: 'Time away is not checked with Alpha Vantage.' }
-  const reach = `Checked to ${formatNearTime(checkedTo(cycle), now)}`
-  /** @param {string} why */
-  const unchecked = (why) =>
-    /** @type {const} */ ({
-      state: 'unchecked',
-      text: `${reach}. The time since is not checked: ${why}.`,
-    })
 
-  if (check && !isDue({ cycle, check })) return { state: 'checked', text: reach }
-  if (check?.failures) return unchecked('CoinGecko has sent no history for it yet')
-  if (warming || (check && asking)) return { state: 'checking', text: 'Checking…' }
-  return unchecked('the feed is not live')
+/**
+ * How an armed cycle's time away stands.
+ * @type {(facts: Facts) => 'checked' | 'checking' | 'unchecked'}
+ */
+export function awayState({ cycle, check, hasHistory, warming, asking }) {
+  if (!hasHistory) return 'unchecked'
+  if (!check) return warming ? 'checking' : 'unchecked'
+  if (!isDue({ cycle, check })) return 'checked'
+  return asking && check.failures === 0 ? 'checking' : 'unchecked'
+}
+
+/** @type {(facts: Facts, now: number) => string} */
+export function awayText(facts, now) {
+  if (!facts.hasHistory) return 'Time away is not checked with Alpha Vantage.'
+  const state = awayState(facts)
+  if (state === 'checking') return 'Checking…'
+  const reach = `Checked to ${formatNearTime(checkedTo(facts.cycle), now)}`
+  const why = facts.check?.failures
+    ? 'CoinGecko has sent no history for it yet'
+    : 'the feed is not live'
+  return state === 'checked' ? reach : `${reach}. The time since is not checked: ${why}.`
 }

@@ -82,3 +82,12 @@ export function formatScore({ decisions }) {
   const tally = tallyDecisions(decisions)
   return tally.decided > 0 ? `Score ${scoreOf(tally)}% · ${formatTally(tally)}` : 'Nothing to score'
 }
+
+/**
+ * A level's last answer before this one, if it was another.
+ * @param {Level} level
+ */
+export function formatEarlier({ status, corrections }) {
+  const earlier = corrections.findLast(({ outcome }) => outcome !== status)
+  return earlier ? `was ${OUTCOME_LABELS[earlier.outcome]}` : ''
+}

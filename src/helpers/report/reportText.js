@@ -7,6 +7,8 @@ import { levelFacts } from './levelFacts.js'
 /** @import { Range, Row } from './report.js' */
 /** @import { Asset, Cycle } from '../journal/schema.js' */
 
+const INDENT = '\n'.padEnd(16)
+
 /**
  * The report for reading: each asset, its cycles, and their decisions.
  * @type {(rows: Row[], range: Range, now: number) => string}
@@ -55,8 +57,8 @@ function decisionBlock(row) {
   const { asset, level, decision } = row
   let block = `  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`
   for (const { label, text, typed } of levelFacts(row, { time: readable, day: localDay })) {
-    const lines = typed ? text.split('\n').map(isolate) : text.split('\n')
-    block += `\n    ${label.padEnd(11)}${lines.join('\n'.padEnd(16))}`
+    const shown = typed ? text.replace(/.+/g, isolate) : text
+    block += `\n    ${label.padEnd(11)}${shown.replaceAll('\n', INDENT)}`
   }
   return block
 }

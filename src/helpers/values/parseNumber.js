@@ -76,7 +76,9 @@ function asciiDigit(digit) {
 
 /** @type {(text: string, unit: string) => string} */
 function withoutUnit(text, unit) {
-  for (const sign of [unit, ...(CURRENCY_SIGNS[unit] ?? [])]) {
+  // A ticker can be a number itself, and must not be cut from the one that is typed.
+  const code = /^[\d., ]+$/.test(unit) ? [] : [unit]
+  for (const sign of [...code, ...(CURRENCY_SIGNS[unit] ?? [])]) {
     const isSign = (/** @type {string} */ part) => part.toUpperCase() === sign.toUpperCase()
     if (isSign(text.slice(0, sign.length))) text = text.slice(sign.length).trim()
     else if (isSign(text.slice(-sign.length))) text = text.slice(0, -sign.length).trim()

@@ -1,0 +1,19 @@
+import { computed, shallowRef, watch } from 'vue'
+import { afterScreenPaint } from '../ui/afterPaint.js'
+
+/**
+ * A list of several screenfuls that cannot be paged. It is drawn a screenful at a time, so that
+ * its top shows at once. One more item always has room, and shows without delay.
+ * @template T
+ * @param {() => T[]} list
+ * @param {number} screenful
+ */
+export function useGradual(list, screenful, first = screenful) {
+  const limit = shallowRef(first)
+  watch(
+    () => limit.value <= list().length && limit.value,
+    (drawn) => drawn && afterScreenPaint().then(() => (limit.value = drawn + screenful)),
+    { immediate: true },
+  )
+  return computed(() => list().slice(0, limit.value))
+}

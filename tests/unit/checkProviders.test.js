@@ -1,0 +1,41 @@
+import { execFile } from 'node:child_process'
+import { afterEach, beforeEach, expect, test } from 'vitest'
+import { startStandIn } from '../support/servers.js'
+
+let standIn
+beforeEach(async () => {
+  standIn = await startStandIn()
+  Object.assign(standIn, { limited: true, prices: { BTC: '51000', ETH: '3000' } })
+})
+afterEach(() => standIn.close())
+
+const check = (env = {}) =>
+  new Promise((resolve) =>
+    execFile(
+      process.execPath,
+      ['scripts/check-providers.js', '--origin', standIn.url],
+      { env },
+      (error, output) => resolve({ code: error?.code ?? 0, output }),
+    ),
+  )
+
+test('the stand-in agrees on every address, within the keyless limit', async () => {
+  const paths = []
+  standIn.mode = ({ pathname }) => paths.push(pathname) && 'ok'
+  const { code, output } = await check()
+  expect([code, standIn.refused, new Set(paths).size, paths.length]).toEqual([0, 0, 5, 5])
+  expect(output).toMatch(/agrees +CORS admits capacitor:[^]*Alpha Vantage was not asked/)
+})
+
+test('a difference is named and fails the check, and no key is printed', async () => {
+  standIn.time = () => Date.now() - 600_000
+  const refusal = { status: 200, body: { Information: 'Key SECRET1 has 25 requests per day' } }
+  standIn.mode = ({ pathname }) =>
+    ({ '/query': refusal, '/api/v3/search': 'drop' })[pathname] ?? 'ok'
+  const { code, output } = await check({ ALPHA_VANTAGE_KEY: 'SECRET1' })
+  expect(code).toBe(1)
+  expect(output).toMatch(
+    /DIFFERS +the prices are under five[^]*DIFFERS +it answers[^]*"dailyLimit"/,
+  )
+  expect(output).not.toContain('SECRET1')
+})
