@@ -3,7 +3,7 @@ import Papa from 'papaparse'
 import { expect, test } from '../support/app.js'
 import { fakeBridge } from '../support/bridge.js'
 
-// The app itself wrote this fixture. It never changes: every later release must open it.
+// The app itself wrote the fixtures. They never change: every later release must open them.
 const format1 = JSON.parse(readFileSync('tests/fixtures/format-1.json', 'utf8'))
 
 test.beforeEach(({ standIn }) => (standIn.mode = 'hang'))
@@ -46,3 +46,41 @@ test('format 1 copies on a phone restore an empty database', async ({ app, page 
   await expect(page.getByText('1 of 2 followed')).toBeVisible()
   await expect(app.card('PEPE')).toContainText('Draft')
 })
+
+const format2 = JSON.parse(readFileSync('tests/fixtures/format-2.json', 'utf8'))
+
+for (const [way, open] of Object.entries({
+  journal: (app) => app.launch([], { raw: format2 }),
+  async backup(app) {
+    await app.launch()
+    await app.chooseBackup(readFileSync('tests/fixtures/format-2-backup.json', 'utf8'))
+    await app.confirm('Restore')
+  },
+})) {
+  test(`a format 2 ${way} opens whole`, async ({ app, page }) => {
+    await open(app)
+    await expect(page.getByRole('img', { name: 'Discipline: 50%' })).toBeVisible()
+    await app.open('USDC.E')
+    await expect(app.field('Holdings')).toHaveValue('1200000000.12345678')
+    await app.back('Journal')
+    await app.open('BTC')
+    await expect(app.rung('Stop')).toContainText(/Pending.*Taken back .* was Followed/s)
+    await expect(app.rung('Buy at or below')).toContainText(/Needs attention.*\$77,000.00/s)
+    await app.back('Journal')
+
+    await app.tap('Export')
+    expect(Papa.parse(await app.download(), { header: true }).data).toMatchObject([
+      {
+        cycle_score: '50',
+        level_note: 'First "third", größer',
+        flagged_price: '84990.123456',
+        executed_price: '84995.5',
+        decision_note: "'=as planned\nsecond line 🙂",
+      },
+      { outcome: 'missed', away_price: '100500.25', earlier_outcomes: 'followed' },
+      { outcome: 'did_not_apply', level_side: 'sell', level_trigger: 'at_or_below' },
+      { outcome: 'did_not_apply', level_side: 'buy', level_trigger: 'at_or_above' },
+      { cycle_number: '2', cycle_state: 'replaced', outcome: 'missed' },
+    ])
+  })
+}
