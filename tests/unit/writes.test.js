@@ -42,3 +42,14 @@ test('an unexpected error is logged without its text, and not blamed on the devi
   expect(log.mock.calls.join()).not.toMatch(/secret|key\.js/)
   log.mockRestore()
 })
+
+test('Store again also finds the lost records that no write has come upon', async () => {
+  const { journal, disk } = await launch({
+    [KEY]: armed([buy('1')]),
+    'asset-ETH': armed([buy('1')], { symbol: 'ETH' }),
+  })
+  disk.values.clear()
+  await expect(journal.setHoldings(journal.find('BTC').asset, '1')).rejects.toThrow(/Store again/)
+  await journal.storeAgain()
+  expect([...disk.values.keys()]).toEqual([KEY, 'asset-ETH'])
+})

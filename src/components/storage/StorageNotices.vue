@@ -33,7 +33,9 @@ const dismissed = shallowRef()
       <button type="button" class="link" @click="reload">Reload</button>
     </AppNotice>
     <AppNotice v-else-if="lost.length > 0" fault>
-      <p>Storage has lost what the app still holds, until it is closed: {{ lost.join(', ') }}.</p>
+      <p>
+        This device’s storage lost {{ lost.join(', ') }}. The app holds a copy until it is closed.
+      </p>
       <p v-if="error" class="fault">{{ error }}</p>
       <button type="button" class="link" @click="storeAgain">Store again</button>
     </AppNotice>

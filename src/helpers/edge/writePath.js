@@ -169,10 +169,18 @@ export function createWritePath(prefix, decode, publish) {
       await commit(key, record, Math.max(record.revision, Math.max(...outranked) + 1))
     })
 
+  /** Notices records that have vanished, at the cost of listing the keys. */
+  const check = () =>
+    locked(async () => {
+      const keys = await noteReach(database.keys())
+      for (const key of Object.keys(stored.slots)) if (!keys.includes(key)) await read(key)
+    })
+
   return {
     load,
     write,
     replace,
+    check,
 
     /**
      * The copy goes first, so that it can never bring the record back.
@@ -193,14 +201,8 @@ export function createWritePath(prefix, decode, publish) {
         slot?.damage?.hasCopy ? decode(await copies.get(key)).record : undefined,
       ),
 
-    /** Notices records that have vanished, at the cost of listing the keys. */
-    check: () =>
-      locked(async () => {
-        const keys = await noteReach(database.keys())
-        for (const key of Object.keys(stored.slots)) if (!keys.includes(key)) await read(key)
-      }),
-
     async storeAgain() {
+      await check()
       for (const [key, { lost }] of Object.entries(stored.slots)) {
         if (lost) await replace(key, (slot) => (slot?.lost ? slot.record : undefined))
       }

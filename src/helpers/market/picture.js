@@ -31,10 +31,10 @@ export function layOutPicture(history, levels) {
   const points = thin(history)
   const prices = points.map(([, price]) => price)
   const [low, high] = [Math.min(...prices), Math.max(...prices)]
-  const room = Math.max(high - low, high * 0.01)
+  const room = Math.max((high - low) * 1.5, high * 0.03)
   const near = levels.filter(({ price }) => +price >= low - room && +price <= high + room)
-  const top = Math.max(high, ...near.map(({ price }) => +price)) + room * 0.12
-  const bottom = Math.min(low, ...near.map(({ price }) => +price)) - room * 0.12
+  const top = Math.max(high, ...near.map(({ price }) => +price)) + room * 0.08
+  const bottom = Math.min(low, ...near.map(({ price }) => +price)) - room * 0.08
   const [start, end] = [points[0][0], points[points.length - 1][0]]
   const x = (/** @type {number} */ time) => (100 * (time - start)) / (end - start || 1)
   const y = (/** @type {number} */ price) => (100 * (top - price)) / (top - bottom)
