@@ -10,10 +10,10 @@ export const COINS = [
 ]
 
 /** Points every five minutes for the last day, hourly up to 90 days, and daily beyond. */
-function points(symbol, from, to, standIn) {
-  const isLastDay = to - from <= DAY && standIn.time() - from <= DAY
+function points(symbol, from, to, now, standIn) {
+  const isLastDay = now - from <= DAY
   const step = isLastDay ? 5 * MINUTE : to - from <= 90 * DAY ? HOUR : DAY
-  const end = Math.min(to, standIn.time())
+  const end = Math.min(to, now)
   const found = []
   for (let time = Math.ceil(from / step) * step; time <= end; time += step) {
     found.push([time, Number(standIn.path(symbol, time))])
@@ -44,7 +44,7 @@ export function coinGecko({ pathname, searchParams: query }, standIn) {
   if (pathname.endsWith('/coins/markets')) {
     return ok(
       asked.map(({ coinId: id, symbol }) => {
-        const prices = points(symbol, now - DAY, now, standIn).map(([, price]) => price)
+        const prices = points(symbol, now - DAY, now, now, standIn).map(([, price]) => price)
         const [low_24h, high_24h] = [Math.min(...prices), Math.max(...prices)].map((price) =>
           Number(price.toPrecision(4)),
         )
@@ -75,5 +75,5 @@ export function coinGecko({ pathname, searchParams: query }, standIn) {
     : [query.get('from') * 1000, query.get('to') * 1000]
   if (now - from > 365 * DAY)
     return { status: 401, body: { error: { status: { error_code: 10012 } } } }
-  return ok({ prices: points(coin.symbol, from, to, standIn) })
+  return ok({ prices: points(coin.symbol, from, to, now, standIn) })
 }

@@ -16,9 +16,9 @@ export const useBudget = defineStore('budget', () => {
   })
 
   /** @param {Priority} priority */
-  function waitMs(priority) {
+  function waitMs(priority, now = Date.now()) {
     const hasKey = settings.current.keys.coinGecko !== ''
-    return budgetWait(sent.value, { priority, hasKey }, Date.now())
+    return budgetWait(sent.value, { priority, hasKey }, now)
   }
 
   /**

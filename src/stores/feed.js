@@ -150,9 +150,8 @@ export const useFeed = defineStore('feed', () => {
   const backoffMs = computed(() => backoffLeft(polling.value, device.now))
   const nextTrySec = computed(() => {
     if (!['warming', 'retrying'].includes(state.value.status)) return 0
-    return Math.ceil(
-      Math.max(backoffMs.value, device.now && isCoinGecko.value ? budget.waitMs('live') : 0) / 1000,
-    )
+    const budgetMs = isCoinGecko.value ? budget.waitMs('live', device.now) : 0
+    return Math.ceil(Math.max(backoffMs.value, budgetMs) / 1000)
   })
 
   return {
