@@ -57,6 +57,7 @@ async function remove() {
               <CycleSummary :cycle="record.cycle"><AwayLine :record /></CycleSummary>
               <LevelLadder
                 v-if="record.cycle.levels.length > 0"
+                :key="record.cycle.armedAt ?? record.cycle.id"
                 :asset="record.asset"
                 :cycle="record.cycle"
               />
