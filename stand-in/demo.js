@@ -25,9 +25,16 @@ standIn.prices = Object.fromEntries(
   standIn.coins.map(({ symbol }) => [symbol, centres[symbol] ?? 10]),
 )
 
-/** Each price swings 3% around its centre every six minutes, until one is typed. */
+const startedAt = Date.now()
+const wave = (time, minutes) => Math.sin(((time - startedAt) / 60_000 / minutes) * 2 * Math.PI)
+
+/**
+ * Each price swings 3% around its centre every six minutes, until one is typed. Before the demo
+ * started it moved slowly, which five-minute points can draw.
+ */
 standIn.path = (symbol, time) => {
-  const swing = 1 + 0.03 * Math.sin((time / 360_000) * 2 * Math.PI)
+  const slow = 0.022 * wave(time, 1100) + 0.008 * wave(time, 170)
+  const swing = 1 + (time < startedAt ? slow : 0.03 * wave(time, 6))
   // A dated reply still carries the price that was typed last.
   const until = time + (Date.now() - standIn.time()) + 1000
   const fixed = typed.findLast((one) => one.symbol === symbol && one.time <= until)

@@ -93,6 +93,10 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
   }
 }
 
+span {
+  font-size: 0.92em;
+}
+
 svg {
   position: absolute;
   rotate: -90deg;
