@@ -13,6 +13,7 @@ import {
   nextRequest,
 } from '../helpers/market/away.js'
 import { applyDayRange, applyPoints, cleanPoints } from '../helpers/market/points.js'
+import { isLimit } from '../helpers/market/quote.js'
 import { useBudget } from './budget.js'
 import { useDevice } from './device.js'
 import { useFeed } from './feed.js'
@@ -102,7 +103,7 @@ export const useAway = defineStore('away', () => {
 
     busy.value = true
     const reply = await fetchFindings(request)
-    if ('failure' in reply && reply.failure.endsWith('Limit')) {
+    if ('failure' in reply && isLimit(reply.failure)) {
       if (feed.isCoinGecko) feed.fail(reply.failure)
     } else {
       for (const [index, subject] of request.subjects.entries()) {

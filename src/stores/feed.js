@@ -11,6 +11,7 @@ import {
   NEW_POLLING,
   newSession,
 } from '../helpers/market/polling.js'
+import { isLimit } from '../helpers/market/quote.js'
 import { keepIfSame } from '../helpers/values/same.js'
 import { MINUTE, timeLeft } from '../helpers/values/time.js'
 import { useBudget } from './budget.js'
@@ -92,7 +93,7 @@ export const useFeed = defineStore('feed', () => {
 
   /** @type {(cause: Failure, asked?: Asset[]) => void} */
   function fail(cause, asked = []) {
-    const leastWaitMs = cause.endsWith('Limit') ? source.value.rateLimitMs : 0
+    const leastWaitMs = isLimit(cause) ? source.value.rateLimitMs : 0
     polling.value = afterFailure(polling.value, { cause, asked, leastWaitMs }, Date.now())
   }
 

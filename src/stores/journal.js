@@ -39,6 +39,7 @@ export const useJournal = defineStore('journal', () => {
     slots.value.flatMap(({ symbol, damage }) => (damage ? { symbol, ...damage } : [])),
   )
   const lost = computed(() => slots.value.flatMap(({ symbol, lost }) => (lost ? symbol : [])))
+  const isPartlyRead = computed(() => damaged.value.length > 0 || stored.value.state === 'failed')
   const tally = computed(() => pool(records.value.map(tallyRecord)))
 
   /** @type {(symbol: string) => AssetRecord | undefined} */
@@ -98,6 +99,7 @@ export const useJournal = defineStore('journal', () => {
     records,
     damaged,
     lost,
+    isPartlyRead,
     tally,
     find,
     clashOf,

@@ -13,7 +13,7 @@ const journal = useJournal()
   <AppPage title="Export" back="/">
     <IonContent>
       <div class="stack">
-        <AppNotice v-if="journal.damaged.length > 0 || journal.stored.state === 'failed'" fault>
+        <AppNotice v-if="journal.isPartlyRead" fault>
           <p>
             {{ journal.damaged.map(({ symbol }) => symbol).join(', ') || 'Part of your journal' }}
             cannot be read, and is left out of reports and backups.

@@ -33,7 +33,7 @@ watch(
     <IonContent>
       <div class="stack page" tabindex="0">
         <DisciplineRing label="Discipline" v-bind="journal.tally" />
-        <AppNotice v-if="journal.damaged.length > 0 || journal.stored.state === 'failed'" fault>
+        <AppNotice v-if="journal.isPartlyRead" fault>
           Part of your journal cannot be read, and is not counted.
         </AppNotice>
         <p v-if="journal.tally.decided === 0" class="leaf">

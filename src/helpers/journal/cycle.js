@@ -1,5 +1,5 @@
 import { HOUR } from '../values/time.js'
-import { createLevels, isReached, plannedLevel, recentre } from './level.js'
+import { createLevels, isReached, isUnflagged, plannedLevel, recentre } from './level.js'
 import { Refusal } from './refusal.js'
 import { MAX_LEVELS } from './schema.js'
 import { settle } from './score.js'
@@ -73,8 +73,7 @@ export function arm(cycle, now) {
  */
 export function judge(cycle, { price, source, providerTime }, now) {
   /** @param {Level} level */
-  const flags = (level) =>
-    cycle.state === 'armed' && ['pending', 'away'].includes(level.status) && isReached(level, price)
+  const flags = (level) => cycle.state === 'armed' && isUnflagged(level) && isReached(level, price)
   const mayAnchor = !cycle.armedAt || Math.abs(now - Date.parse(cycle.armedAt)) <= HOUR
   const anchorPrice = cycle.anchorPrice ?? (mayAnchor ? price : null)
   if (anchorPrice === cycle.anchorPrice && !cycle.levels.some(flags)) return cycle

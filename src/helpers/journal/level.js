@@ -80,3 +80,9 @@ export const recentre = (level, anchorPrice, price) => ({
   ...plannedLevel(level),
   price: boundPrice(Decimal(price).times(level.price).div(anchorPrice)),
 })
+
+/**
+ * A level that a price can still mark: it has no decision, and no live flag.
+ * @param {Level} level
+ */
+export const isUnflagged = ({ status }) => status === 'pending' || status === 'away'

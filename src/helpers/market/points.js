@@ -1,4 +1,4 @@
-import { isPending, isReached } from '../journal/level.js'
+import { isPending, isReached, isUnflagged } from '../journal/level.js'
 import { settle } from '../journal/score.js'
 import { Decimal } from '../values/decimal.js'
 import { DAY, MINUTE } from '../values/time.js'
@@ -67,7 +67,7 @@ export function applyPoints(cycle, { points, source, from, settles }, now) {
   const armedAt = Date.parse(cycle.armedAt ?? '')
   const counted = points.filter(([time]) => time >= armedAt)
   const levels = cycle.levels.map((level) => {
-    const first = ['pending', 'away'].includes(level.status) && firstReaching(level, counted)
+    const first = isUnflagged(level) && firstReaching(level, counted)
     const price = first && readPrice(first[1])
     if (!first || !price) return level
     const providerTime = new Date(first[0]).toISOString()

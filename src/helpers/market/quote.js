@@ -62,3 +62,6 @@ export const arrivedFresh = (quote, staleAfterSec) =>
  */
 export const isFresh = (quote, now, staleAfterSec) =>
   arrivedFresh(quote, staleAfterSec) && isNear(quote, now, staleAfterSec)
+
+/** @param {Failure} failure */
+export const isLimit = (failure) => failure.endsWith('Limit')
