@@ -76,7 +76,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
 
       test('6. offline shows the cached price', async ({ app, clock, context }) => {
         // Emulated airplane mode would cut off the app's own files too.
-        await app.page.waitForLoadState('networkidle')
+        await app.loaded()
         await context.setOffline(true)
         await expect(app.chip).toHaveText('Offline')
         await clock.pass(185)
@@ -111,8 +111,7 @@ test('8. a replaced cycle gets no credit', async ({ app, page }) => {
   await app.tap('New cycle')
   await expect(app.sheet).toContainText('gets no credit')
   await expect(app.sheet).toContainText('$85,000 → $89,943.05')
-  await app.confirm('Start new cycle')
-  await app.at('BTC plan')
+  await app.startCycle()
   await expect(app.field('Price', app.level(1))).toHaveValue('89943.05')
   await app.back('BTC')
   await app.tap('History')

@@ -54,12 +54,15 @@ async function tour(app, levels, check) {
   await visit('Introduction', () => page.goto('/'))
   for (const slide of [2, 3, 4]) await visit(`Slide ${slide}`, () => app.tap('Next'))
   await visit('Empty Dashboard', () => app.tap('Get started'))
-  await visit('Dashboard', () =>
-    app.launch([pepe(levels), sol()], {
+  await visit('Dashboard', async () => {
+    await app.launch([pepe(levels), sol()], {
       raw: { 'asset-ETH': 'corrupt' },
       keys: { coinGecko: 'CG-key', alphaVantage: '' },
-    }),
-  )
+    })
+    // The cards take no tap just after a reached level has moved them.
+    await expect(app.screen).toContainText(/Time away is checked|Show first/)
+    await app.card('SOL').click({ trial: true })
+  })
   await visit('Review', () => app.tap('Review'))
   await app.back('Journal')
   await visit('Reached levels', () => app.open('SOL'))
@@ -206,7 +209,7 @@ for (const [reducedMotion, moves] of [
     await app.decide('$0.000008951', 'Followed', { Amount: '1' })
     await app.confirm('Update holdings')
     await app.tap('New cycle')
-    await app.confirm('Start new cycle')
+    await app.startCycle('PEPE')
     await app.arm('PEPE')
     await app.back('Journal')
     expect(await page.evaluate(() => window.moved)).toBe(moves)

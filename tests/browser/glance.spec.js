@@ -104,7 +104,7 @@ test.describe('a level reached while away', () => {
 test('offline, the ladder’s price is the last one', async ({ app, context, page }) => {
   await app.launch([armed([buy('1')])], { path: '/asset/BTC' })
   await expect(app.rung('Current price')).toBeVisible()
-  await page.waitForLoadState('networkidle')
+  await app.loaded()
   await context.setOffline(true)
   await expect(app.rung('Last price')).toBeVisible()
 })

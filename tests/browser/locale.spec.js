@@ -59,7 +59,7 @@ test.describe('on a device that travels', () => {
 test('a translated page still follows the feed', async ({ app, clock, context, page }) => {
   await app.launch([armed([buy('50000')])])
   await expect(page.getByText('Time away is checked')).toBeVisible()
-  await page.waitForLoadState('networkidle')
+  await app.loaded()
   const translate = () =>
     page.evaluate(() => {
       const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)

@@ -169,7 +169,7 @@ test('with no price, planning still works and levels are copied with a notice', 
   await expect(app.screen.getByRole('img')).toHaveText('0%')
   await app.tap('New cycle')
   await expect(app.sheet).toContainText('copied unchanged, because there is no fresh price.')
-  await app.confirm('Start new cycle')
+  await app.startCycle()
   await expect(app.field('Price')).toHaveValue('50000')
 })
 
@@ -181,7 +181,7 @@ test('a new cycle’s preview follows the feed, and is saved as it shows', async
   app.standIn.prices.BTC = '60000'
   await clock.pass(60)
   await expect(app.sheet).toContainText(/from \$50,000.00 to \$60,000.00.*\$54,000/s)
-  await app.confirm('Start new cycle')
+  await app.startCycle()
   expect((await app.record()).cycle).toMatchObject({
     anchorPrice: '60000',
     levels: [{ price: '54000' }],

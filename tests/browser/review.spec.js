@@ -125,7 +125,7 @@ test('an open tab keeps every screen and report after its files are gone', async
 }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' })
   await app.launch([decidedOn('2027-03-05T12:00Z', 'kept')])
-  await page.waitForLoadState('networkidle')
+  await app.loaded()
   await page.route('**/assets/*', (route) => route.fulfill({ status: 404 }))
   await app.open('BTC')
   await app.back('Journal')

@@ -63,8 +63,7 @@ test('a ladder with unreached levels is led through its answers to 75', async ({
   }
   await app.confirm('Finish and score')
   await expect(app.sheet).toContainText('Cycle 1: Score 75% · 3 of 4 followed')
-  await app.confirm('Start new cycle')
-  await app.at('BTC plan')
+  await app.startCycle()
 })
 
 test('a level flagged while the Finish sheet is open needs its answer', async ({ app, clock }) => {
@@ -105,7 +104,7 @@ test('History shows every level, and corrects an earlier cycle', async ({ app, p
   await app.launch([decided(arming(first), ['followed', 'followed'])], DETAIL)
   await expect(app.rung('$52,000')).toContainText('Needs attention')
   await app.tap('New cycle')
-  await app.confirm('Start new cycle')
+  await app.startCycle()
   await app.back('BTC')
   await app.tap('History')
   const cycle = (number) => page.getByRole('article', { name: `Cycle ${number}` })

@@ -44,6 +44,13 @@ export function drive(page) {
       await expect(page.getByRole('heading', { level: 1 })).toBeVisible()
     },
 
+    /** Waits for the files that the app fetches after its first paint. */
+    async loaded() {
+      const later = async () => (await page.requests()).findLast((one) => /later-/.test(one.url()))
+      await expect.poll(later).toBeTruthy()
+      await page.evaluate(async (url) => void (await import(url)), (await later()).url())
+    },
+
     async finishIntro() {
       for (let slide = 1; slide < 4; slide++) await app.tap('Next')
       await app.tap('Get started')
@@ -89,6 +96,11 @@ export function drive(page) {
       await app.tap('Arm')
       await app.confirm('Arm plan')
       await app.at(symbol)
+    },
+
+    async startCycle(symbol = 'BTC') {
+      await app.confirm('Start new cycle')
+      await app.at(`${symbol} plan`)
     },
 
     async fillDecision(price, outcome, fields = {}) {
