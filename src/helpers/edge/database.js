@@ -59,7 +59,10 @@ const driver = {
 }
 
 const storage = new Storage({ driverOrder: [driver._driver] })
-const opened = storage.defineDriver(driver).then(() => storage.create())
+// The library takes a stack trace here. With the script's top level in it, V8 parses that again.
+const opened = Promise.resolve(driver)
+  .then((own) => storage.defineDriver(own))
+  .then(() => storage.create())
 
 export const keys = async () => (await opened).keys()
 
