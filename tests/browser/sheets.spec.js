@@ -20,6 +20,8 @@ test('a slow save shows as busy, and holds the sheet open', async ({ app, page }
     navigator.locks.request('asset-', () => new Promise((resolve) => (window.release = resolve)))
   })
   await app.tap('Save decision')
+  // At once, before the busy state shows.
+  await app.button('Close').dispatchEvent('click')
   await expect(app.sheet.getByRole('status')).toHaveText('Saving…')
   await expect(app.button('Close')).toBeDisabled()
   await page.keyboard.press('Escape')

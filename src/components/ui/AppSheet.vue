@@ -1,11 +1,14 @@
 <script setup>
 import { IonButton } from '@ionic/vue'
+import { refDebounced } from '@vueuse/core'
 import { computed, useTemplateRef, watchSyncEffect } from 'vue'
 import { useAction } from '../composables/useAction.js'
 import { useUnloadGuard } from '../composables/useUnloadGuard.js'
 import { useFieldCheck } from '../form/useFieldCheck.js'
 import ActionBar from './ActionBar.vue'
 import AppIcon from './AppIcon.vue'
+
+const SLOW_MS = 200
 
 const props = defineProps({
   title: { type: String, default: '' },
@@ -29,7 +32,11 @@ const emit = defineEmits(['close', 'state'])
 const form = useTemplateRef('form')
 const fieldsAreValid = useFieldCheck()
 const { error, busy, run } = useAction(props.failure)
+/** Most saves end sooner than the eye could follow a busy state, which would only flicker. */
+const isSlow = refDebounced(busy, SLOW_MS)
+const looksBusy = computed(() => isSlow.value && busy.value)
 const held = computed(() => busy.value || props.waiting)
+const looksHeld = computed(() => looksBusy.value || props.waiting)
 let done = false
 
 watchSyncEffect(() => emit('state', { dirty: props.dirty, held: held.value }))
@@ -53,14 +60,14 @@ async function act() {
 </script>
 
 <template>
-  <div class="sheet" :aria-busy="busy">
+  <div class="sheet" :aria-busy="looksBusy">
     <div class="head">
       <h2>{{ title }}</h2>
       <button
         type="button"
         class="link glyph"
         aria-label="Close"
-        :disabled="held"
+        :disabled="looksHeld"
         @click="emit('close')"
       >
         <AppIcon name="close" />
@@ -70,12 +77,12 @@ async function act() {
       <p v-if="message">{{ message }}</p>
       <slot :finish />
     </form>
-    <ActionBar v-if="action" :error :status="busy ? progress : ''">
-      <IonButton v-if="cancel" fill="outline" :disabled="held" @click="emit('close')">
+    <ActionBar v-if="action" :error :status="looksBusy ? progress : ''">
+      <IonButton v-if="cancel" fill="outline" :disabled="looksHeld" @click="emit('close')">
         <span>{{ cancel }}</span>
       </IonButton>
-      <slot name="other" :finish :held />
-      <IonButton :class="{ destructive }" :disabled="disabled || held" @click="act">
+      <slot name="other" :finish :held="looksHeld" />
+      <IonButton :class="{ destructive }" :disabled="disabled || looksHeld" @click="act">
         <span>{{ action }}</span>
       </IonButton>
     </ActionBar>
