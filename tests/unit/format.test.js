@@ -22,6 +22,9 @@ test.each([
   ['85000', '92000', /^7.6% below$/],
   ['101200', '92000', /^10% above$/],
   ['92001', '92000', /^under 0.1% above$/],
+  ['92000.001', '92000', /^under 0.1% above$/],
+  ['98.75', '100', /^1.3% below$/],
+  ['98.750001', '100', /^1.2% below$/],
   ['92000', '92000.0', /^at the price$/],
 ])('the distance of %s from %s', (level, price, words) => {
   expect(formatDistance(level, price)).toMatch(words)

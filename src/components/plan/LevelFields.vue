@@ -43,7 +43,7 @@ const distance = computed(() => {
   const { entry, marketPrice } = props
   if (entry.by === 'distance') return { ...entry.distance, error: distanceError(entry) }
   const percent = entry.price.value && marketPrice && distanceOf(entry.price.value, marketPrice)
-  return numberEntry(percent ? percent.abs().round(1).toFixed() : null)
+  return numberEntry(percent ? percent.toFixed() : null)
 })
 const distanceHint = computed(() => {
   if (isMeasured.value) return formatDistance(props.entry.price.value ?? '', props.marketPrice)

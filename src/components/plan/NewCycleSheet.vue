@@ -21,7 +21,8 @@ const { asset } = props.opened
 const record = useLatest(props.opened)
 const cycle = computed(() => record.value.cycle)
 const unanswered = computed(() => cycle.value.levels.filter(needsAnswer).length)
-const proposal = computed(() => proposeCycle(cycle.value, feed.priceOf(asset)?.freshPrice ?? null))
+const freshPrice = computed(() => feed.priceOf(asset)?.freshPrice ?? null)
+const proposal = computed(() => proposeCycle(cycle.value, freshPrice.value))
 
 const moves = computed(() =>
   highestFirst(

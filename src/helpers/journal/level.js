@@ -1,4 +1,4 @@
-import { boundPrice, Decimal } from '../values/decimal.js'
+import { boundPrice, Decimal, Percent } from '../values/decimal.js'
 
 /** @import { Level } from './schema.js' */
 
@@ -54,11 +54,11 @@ export const isReached = (level, price) =>
   level.trigger === 'below' ? Decimal(price).lte(level.price) : Decimal(price).gte(level.price)
 
 /**
- * How far a level is above the price, in %. Below is negative.
+ * How far a level is from the price, in % with one decimal.
  * @type {(levelPrice: string, price: string) => Big}
  */
 export const distance = (levelPrice, price) =>
-  Decimal(levelPrice).minus(price).times(100).div(price)
+  Percent(levelPrice).minus(price).abs().times(100).div(price).round(1, Percent.roundHalfUp)
 
 /**
  * The nearest level that is not yet reached.

@@ -96,7 +96,7 @@ function nextChart(subject, now) {
 /** @param {Subject} subject */
 function nearness({ cycle, price }) {
   const level = nearestLevel(cycle.levels, price)
-  return level ? distance(level.price, price).abs().toNumber() : Infinity
+  return level ? distance(level.price, price).toNumber() : Infinity
 }
 
 /**

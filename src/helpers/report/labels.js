@@ -1,5 +1,6 @@
 import { distance, isReached, kindOf } from '../journal/level.js'
 import { scoreOf, tallyDecisions } from '../journal/score.js'
+import { Decimal } from '../values/decimal.js'
 import { formatNumber, formatPrice, isolate } from '../values/format.js'
 
 /** @import { Kind, PlannedLevel } from '../journal/level.js' */
@@ -45,10 +46,10 @@ export const formatLevel = (level, currency) =>
 export const formatBriefly = (level, currency) =>
   `${KIND_NAMES[kindOf(level)]} ${formatPrice(level.price, currency)}`
 
-/** @param {Big} percent */
-function formatSize(percent) {
-  const size = percent.abs().round(1)
-  return `${size.eq(0) ? `under ${formatNumber(0.1)}` : formatNumber(size.toFixed())}%`
+/** @type {(levelPrice: string, price: string) => string} */
+function formatGap(levelPrice, price) {
+  const percent = distance(levelPrice, price)
+  return `${percent.eq(0) ? `under ${formatNumber(0.1)}` : formatNumber(percent.toFixed())}%`
 }
 
 /**
@@ -56,8 +57,8 @@ function formatSize(percent) {
  * @type {(levelPrice: string, price: string) => string}
  */
 export function formatDistance(levelPrice, price) {
-  const gap = distance(levelPrice, price)
-  return gap.eq(0) ? 'at the price' : `${formatSize(gap)} ${gap.lt(0) ? 'below' : 'above'}`
+  const side = Decimal(levelPrice).cmp(price)
+  return side ? `${formatGap(levelPrice, price)} ${side < 0 ? 'below' : 'above'}` : 'at the price'
 }
 
 /**
@@ -67,7 +68,7 @@ export function formatDistance(levelPrice, price) {
 export function formatWayToGo(level, state, price) {
   if (state === 'draft') return formatDistance(level.price, price)
   if (level.status !== 'pending' || isReached(level, price)) return ''
-  return `${formatSize(distance(level.price, price))} to go`
+  return `${formatGap(level.price, price)} to go`
 }
 
 /** @param {import('../journal/score.js').Tally} tally */

@@ -9,6 +9,9 @@ export const Decimal = Big()
 // Enough places to divide the smallest price by the largest and keep six digits.
 Decimal.DP = 40
 
+/** For a distance in %. Two cut-off places round to one as exactly as 40 do, and far sooner. */
+export const Percent = Object.assign(Big(), { DP: 2, RM: Big.roundDown })
+
 export const MIN_PRICE = Decimal(10).pow(-PRICE_DECIMALS)
 export const MAX_PRICE = Decimal(10).pow(MAX_WHOLE_DIGITS).minus(1)
 
