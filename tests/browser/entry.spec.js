@@ -78,6 +78,19 @@ test('no error flashes and no field moves while a number is typed', async ({ app
   await expect(amount).toHaveAccessibleDescription('0.025 BTC')
 })
 
+test('a field keeps its focus while a price is stored', async ({ app }) => {
+  let answer
+  const held = new Promise((resolve) => (answer = resolve))
+  app.standIn.mode = () => held
+  await app.launch([draft([buy('1')])], EDITOR)
+  await app.tap('Note')
+  await expect(app.field('Note')).toBeFocused()
+  answer('ok')
+  await expect.poll(async () => (await app.record()).quote?.price).toBe('51000')
+  await app.page.keyboard.type('Still here')
+  await expect(app.field('Note')).toHaveValue('Still here')
+})
+
 test('a price with lowered zeros is pasted from a page', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   await app.launch([draft()], EDITOR)

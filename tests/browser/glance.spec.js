@@ -101,7 +101,7 @@ test.describe('a level reached while away', () => {
   })
 })
 
-test('offline, the ladder’s price is the last one', async ({ app, context, page }) => {
+test('offline, the ladder’s price is the last one', async ({ app, context }) => {
   await app.launch([armed([buy('1')])], { path: '/asset/BTC' })
   await expect(app.rung('Current price')).toBeVisible()
   await app.loaded()

@@ -41,6 +41,8 @@ export function usePlanEntries(cycle) {
   watch(
     [() => planVersion(cycle()), () => cycle().state !== 'draft', storing],
     ([latest, isLocked]) => {
+      // Filling makes new fields, which would take the focus from an unchanged plan.
+      if (latest === version && isLocked === locked.value) return
       if (storing.value || (version && dirty.value && !isLocked)) return
       fill(cycle().levels)
       saved.value = asTyped(rows.value)
