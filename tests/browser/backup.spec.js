@@ -2,8 +2,9 @@ import { writeBackup } from '../../src/helpers/report/backup.js'
 import { drive, expect, SOURCES, test } from '../support/app.js'
 import { fakeBridge } from '../support/bridge.js'
 import { armed, buy, decided, NOW, quote } from '../support/builders.js'
-import { wipeDatabase } from '../support/database.js'
+import { byKey, wipeDatabase } from '../support/database.js'
 import { makeJournal } from '../support/journals.js'
+import { startKillable } from '../support/killable.js'
 import { PHONE } from '../support/phone.js'
 import { routeProviders } from '../support/servers.js'
 
@@ -89,6 +90,48 @@ test('a disk that fills in mid-restore names what is done, and a second try fini
   await app.confirm('Restore')
   await expect(page.getByRole('status')).toHaveText('Restored ETH, XRP.')
   await expect(other.card('XRP')).toBeVisible()
+})
+
+test('a browser killed in mid-restore leaves each asset old or new, and a second try finishes', async ({
+  standIn,
+  baseURL,
+}) => {
+  const records = lived()
+  const own = armed([buy('1')], { symbol: 'ETH' })
+  async function chooseAll(app) {
+    await app.chooseBackup(backupOf(records))
+    await app.choose('Use backup')
+  }
+
+  const first = await startKillable(standIn, baseURL)
+  await first.launch([own], EXPORT)
+  await first.page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype
+    // Requests that never end keep the second asset's write from being committed.
+    const holdOpen = (store) => (store.count().onsuccess = () => holdOpen(store))
+    IDBObjectStore.prototype.put = function (value, key) {
+      const request = put.call(this, value, key)
+      if (key === 'asset-ETH') request.onsuccess = () => (window.isHeld = Boolean(holdOpen(this)))
+      return request
+    }
+  })
+  await chooseAll(first)
+  await first.tap('Restore')
+  await first.page.waitForFunction(() => window.isHeld)
+  await first.kill()
+
+  const second = await startKillable(standIn, baseURL)
+  await second.page.goto(`/#${EXPORT.path}`)
+  expect(await second.stored()).toEqual({
+    ...byKey([records[0], own]),
+    settings: expect.anything(),
+  })
+  await chooseAll(second)
+  await second.confirm('Restore')
+  expect(await second.stored()).toMatchObject(
+    byKey(records.map((record) => ({ ...record, revision: expect.any(Number) }))),
+  )
+  await second.quit()
 })
 
 test('an unreadable record is named as left out, and a backup replaces it', async ({

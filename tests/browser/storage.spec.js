@@ -1,9 +1,7 @@
-import { chromium } from '@playwright/test'
-import { launchOptions } from '../../scripts/browser.js'
 import { drive, expect, test } from '../support/app.js'
 import { armed, buy, draft, sell } from '../support/builders.js'
 import { wipeDatabase } from '../support/database.js'
-import { routeProviders } from '../support/servers.js'
+import { startKillable } from '../support/killable.js'
 
 const DETAIL = { path: '/asset/BTC' }
 
@@ -162,27 +160,17 @@ test('a decision survives the browser being killed right after it', async ({
   standIn,
   baseURL,
 }) => {
-  async function start() {
-    const profile = test.info().outputPath('profile')
-    const context = await chromium.launchPersistentContext(profile, { ...launchOptions(), baseURL })
-    await routeProviders(context, standIn)
-    return drive(await context.newPage())
-  }
-  const first = await start()
-  const session = await first.page.context().browser().newBrowserCDPSession()
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo')
+  const first = await startKillable(standIn, baseURL)
   await first.launch([armed([buy('50000')])], DETAIL)
   await first.fillDecision('$50,000', 'Followed', { Note: 'Last words' })
   await first.tap('Save decision')
   await first.rung('Last words').waitFor()
-  const closed = first.page.context().waitForEvent('close')
-  process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL')
-  await closed
+  await first.kill()
 
-  const second = await start()
+  const second = await startKillable(standIn, baseURL)
   await second.page.goto(`/#${DETAIL.path}`)
   await expect(second.rung('$50,000')).toContainText('Last words')
-  await second.page.context().close()
+  await second.quit()
 })
 
 test('a browser is asked for persistent storage once', async ({ app, page }) => {
