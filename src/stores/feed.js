@@ -1,5 +1,6 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef, watch } from 'vue'
+import { ask } from '../helpers/edge/coinGecko.js'
 import { logUnexpected } from '../helpers/edge/faults.js'
 import { SOURCES } from '../helpers/edge/sources.js'
 import { feedState, shownPrice } from '../helpers/market/feedStatus.js'
@@ -91,8 +92,8 @@ export const useFeed = defineStore('feed', () => {
     }
   }
 
-  /** @type {(cause: Failure, asked?: Asset[]) => void} */
-  function fail(cause, asked = []) {
+  /** @type {(cause: Failure, asked: Asset[]) => void} */
+  function fail(cause, asked) {
     const leastWaitMs = isLimit(cause) ? source.value.rateLimitMs : 0
     polling.value = afterFailure(polling.value, { cause, asked, leastWaitMs }, Date.now())
   }
@@ -160,8 +161,18 @@ export const useFeed = defineStore('feed', () => {
     isCoinGecko,
     backoffMs,
     nextTrySec,
-    fail,
     restart,
+
+    /**
+     * Asks for history or a search. Their failure leaves the live feed alone, unless it is a limit.
+     * @template T
+     * @param {import('../helpers/edge/coinGecko.js').Endpoint<T>} endpoint
+     */
+    async askCoinGecko(endpoint) {
+      const reply = await ask(endpoint, settings.current.keys.coinGecko)
+      if ('failure' in reply && isLimit(reply.failure) && isCoinGecko.value) fail(reply.failure, [])
+      return reply
+    },
 
     /** Live prices go first, and are judged before the history behind them. */
     isAsking: () => request !== null,

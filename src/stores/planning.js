@@ -1,5 +1,5 @@
 import { defineStore } from 'pinia'
-import { ask, search } from '../helpers/edge/coinGecko.js'
+import { search } from '../helpers/edge/coinGecko.js'
 import { logUnexpected } from '../helpers/edge/faults.js'
 import { arm, judge, savePlan } from '../helpers/journal/cycle.js'
 import { Refusal } from '../helpers/journal/refusal.js'
@@ -13,6 +13,13 @@ import { useSettings } from './settings.js'
 /** @import { Asset } from '../helpers/journal/schema.js' */
 
 const LONGEST_SEARCH = 100
+
+/** @param {import('../helpers/market/quote.js').Failure} failure */
+function searchFailure(failure) {
+  if (failure === 'key') return 'CoinGecko refused the request. Check its key.'
+  if (failure === 'failure') return 'CoinGecko gave no usable answer. Try again.'
+  return 'CoinGecko’s request limit was reached. Try again later.'
+}
 
 /** Finding a coin, adding it and planning it: the steps that need the market or the settings. */
 export const usePlanning = defineStore('planning', () => {
@@ -34,13 +41,9 @@ export const usePlanning = defineStore('planning', () => {
       )
     }
     budget.spend('visible')
-    const reply = await ask(search(text), settings.current.keys.coinGecko)
+    const reply = await feed.askCoinGecko(search(text))
     if ('found' in reply) return reply.found
-    if (reply.failure === 'key') throw new Refusal('CoinGecko refused the request. Check its key.')
-    if (reply.failure === 'failure')
-      throw new Refusal('CoinGecko gave no usable answer. Try again.')
-    if (feed.isCoinGecko) feed.fail(reply.failure)
-    throw new Refusal('CoinGecko’s request limit was reached. Try again later.')
+    throw new Refusal(searchFailure(reply.failure))
   }
 
   return {

@@ -1,6 +1,7 @@
 <script setup>
 import { computed } from 'vue'
 import { isWatched } from '../../helpers/market/away.js'
+import { awaySummary } from '../../helpers/market/awayStatus.js'
 import { answersFirst } from '../../helpers/report/card.js'
 import { formatCount } from '../../helpers/values/format.js'
 import { useAway } from '../../stores/away.js'
@@ -15,15 +16,9 @@ const journal = useJournal()
 const { count, placed, isArranged, justMoved, arrange } = useArrangement()
 
 const records = useGradual(() => answersFirst(journal.records, placed.value), 6)
-const awayText = computed(() => {
-  const states = journal.records
-    .filter(({ cycle }) => isWatched(cycle))
-    .map((record) => away.stateOf(record))
-  if (states.includes('checking')) return 'Checking time away…'
-  if (states.includes('unchecked'))
-    return `Time away is not ${states.includes('checked') ? 'all ' : ''}checked`
-  return states.length > 0 ? 'Time away is checked' : ''
-})
+const awayText = computed(() =>
+  awaySummary(journal.records.filter(({ cycle }) => isWatched(cycle)).map(away.stateOf)),
+)
 </script>
 
 <template>

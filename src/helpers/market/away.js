@@ -1,5 +1,4 @@
 import { distance, isPending, nearestLevel } from '../journal/level.js'
-import { formatNearTime } from '../values/formatTime.js'
 import { DAY, HOUR, MINUTE, timeLeft } from '../values/time.js'
 import { uncheckedFrom } from './points.js'
 import { backoffMs } from './polling.js'
@@ -48,10 +47,10 @@ export const newCheck = (since) => ({
 export const isWatched = ({ state, levels }) => state === 'armed' && levels.some(isPending)
 
 /** @param {Cycle} cycle */
-const checkedTo = (cycle) => Date.parse(cycle.checkedTo ?? '')
+export const checkedTo = (cycle) => Date.parse(cycle.checkedTo ?? '')
 
 /** @param {Pick<Subject, 'cycle' | 'check'>} subject */
-const isDue = ({ cycle, check }) => isWatched(cycle) && checkedTo(cycle) < check.dueTo
+export const isDue = ({ cycle, check }) => isWatched(cycle) && checkedTo(cycle) < check.dueTo
 
 /**
  * Where a cycle's picture begins: at arming, but at least a day ago.
@@ -164,32 +163,4 @@ export function joinSeries(held, { from, to }, points) {
   if (!held || held.from >= from || held.at < from) return { points, from, at: to }
   const older = held.points.filter(([time]) => time < from)
   return { points: [...older, ...points], from: held.from, at: to }
-}
-
-/**
- * @typedef {{ cycle: Cycle, check?: Check, hasHistory: boolean, warming: boolean, asking: boolean }} Facts
- *   There is a check only while the asset has a fresh price.
- */
-
-/**
- * How an armed cycle's time away stands.
- * @type {(facts: Facts) => 'checked' | 'checking' | 'unchecked'}
- */
-export function awayState({ cycle, check, hasHistory, warming, asking }) {
-  if (!hasHistory) return 'unchecked'
-  if (!check) return warming ? 'checking' : 'unchecked'
-  if (!isDue({ cycle, check })) return 'checked'
-  return asking && check.failures === 0 ? 'checking' : 'unchecked'
-}
-
-/** @type {(facts: Facts, now: number) => string} */
-export function awayText(facts, now) {
-  if (!facts.hasHistory) return 'Time away is not checked with Alpha Vantage.'
-  const state = awayState(facts)
-  if (state === 'checking') return 'Checking…'
-  const reach = `Checked to ${formatNearTime(checkedTo(facts.cycle), now)}`
-  const why = facts.check?.failures
-    ? 'CoinGecko has sent no history for it yet'
-    : 'the feed is not live'
-  return state === 'checked' ? reach : `${reach}. The time since is not checked: ${why}.`
 }
