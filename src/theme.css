@@ -108,6 +108,10 @@ h2 {
 
 h3 {
   font-size: 1rem;
+}
+
+h3,
+b {
   font-weight: 600;
 }
 

@@ -54,7 +54,6 @@ const awayText = computed(() =>
 
   b {
     font-size: 0.875rem;
-    font-weight: 600;
     color: var(--amber);
   }
 }

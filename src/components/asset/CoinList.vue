@@ -49,7 +49,6 @@ button {
 
 b {
   min-width: 4.25rem;
-  font-weight: 600;
 }
 
 .name {

@@ -25,9 +25,3 @@ const progress = computed(() => {
     <slot />
   </div>
 </template>
-
-<style scoped>
-b {
-  font-weight: 600;
-}
-</style>

@@ -44,10 +44,6 @@ h2 {
   margin-bottom: 8px;
 }
 
-b {
-  font-weight: 600;
-}
-
 .note {
   white-space: pre-wrap;
 }

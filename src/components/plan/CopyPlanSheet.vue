@@ -58,7 +58,6 @@ button {
 }
 
 b {
-  font-weight: 600;
   color: var(--accent);
 }
 </style>

@@ -1,9 +1,22 @@
-<script setup>
-import { drawIcon as vIcon } from './icons.js'
+<script>
+import { cached } from '../../helpers/values/format.js'
+import * as ICONS from './icons.js'
 
+// Copying a parsed icon is several times as fast as parsing it again.
+const parsed = cached((name) =>
+  document.createRange().createContextualFragment(ICONS[/** @type {keyof typeof ICONS} */ (name)]),
+)
+
+/** @type {import('vue').FunctionDirective<HTMLElement, string>} */
+function vIcon(element, { value, oldValue }) {
+  if (value !== oldValue) element.replaceChildren(parsed(value).cloneNode(true))
+}
+</script>
+
+<script setup>
 defineProps({
   name: {
-    type: /** @type {import('vue').PropType<import('./icons.js').IconName>} */ (String),
+    type: /** @type {import('vue').PropType<keyof typeof import('./icons.js')>} */ (String),
     required: true,
   },
 })

@@ -3,7 +3,7 @@ import AppIcon from './AppIcon.vue'
 
 defineProps({
   icon: {
-    type: /** @type {import('vue').PropType<import('./icons.js').IconName>} */ (String),
+    type: /** @type {import('vue').PropType<keyof typeof import('./icons.js')>} */ (String),
     required: true,
   },
   /** An outside address makes the row a link. */

@@ -45,7 +45,6 @@ li {
 
 b {
   min-width: 2.6em;
-  font-weight: 600;
   text-align: end;
 }
 </style>
