@@ -147,6 +147,15 @@ describe('on return', () => {
     ])
   })
 
+  test('of two levels that show the same distance, the nearer goes first', async () => {
+    Object.assign(net.standIn.prices, { BTC: '100', ETH: '100' })
+    const near = (symbol, price, sortOrder) =>
+      since(21 * DAY, [buy(price)], { symbol, sortOrder, anchor: '100' })
+    await startWithHistory([near('BTC', '98.97', 1), near('ETH', '99.03', 2)])
+    await pass(1)
+    expect(net.requests[1].url).toContain('/ethereum/market_chart/range')
+  })
+
   test('the asset on screen goes before the rest, with its picture', async () => {
     const { away, asset, checked } = await startWithHistory(ten(21 * DAY))
     await pass(1)

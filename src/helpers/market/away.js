@@ -1,4 +1,4 @@
-import { distance, isPending, nearestLevel } from '../journal/level.js'
+import { isPending, nearestLevel } from '../journal/level.js'
 import { DAY, HOUR, MINUTE, timeLeft } from '../values/time.js'
 import { uncheckedFrom } from './points.js'
 import { backoffMs } from './polling.js'
@@ -92,10 +92,13 @@ function nextChart(subject, now) {
   return span(subject, from, Math.min(from + HOURLY_MS - HOUR, now), now)
 }
 
-/** @param {Subject} subject */
+/**
+ * Only for ordering, so a float serves, and the shown distance is too coarse.
+ * @param {Subject} subject
+ */
 function nearness({ cycle, price }) {
   const level = nearestLevel(cycle.levels, price)
-  return level ? distance(level.price, price).toNumber() : Infinity
+  return level ? Math.abs(Number(level.price) / Number(price) - 1) : Infinity
 }
 
 /**
