@@ -1,6 +1,7 @@
 import { applyQuote } from '../../src/helpers/journal/asset.js'
 import { searchCoins } from '../../src/helpers/market/coins.js'
 import { roundPrice } from '../../src/helpers/values/decimal.js'
+import { DAY } from '../../src/helpers/values/time.js'
 import {
   arming,
   breakout,
@@ -15,7 +16,6 @@ import {
   withPlan,
 } from './builders.js'
 
-const DAY = 86_400_000
 const PRICES = { BTC: 92013.57, ETH: 3412.8, SOL: 187.254, DOGE: 0.0932321, SHIB: 0.0000089 }
 const NOTES = [null, null, 'First third only', 'Waited for the weekly close, as planned', null]
 

@@ -1,4 +1,4 @@
-import { distance, isReached, kindOf } from '../journal/level.js'
+import { distance, isPending, isReached, kindOf } from '../journal/level.js'
 import { scoreOf, tallyDecisions } from '../journal/score.js'
 import { Decimal } from '../values/decimal.js'
 import { formatNumber, formatPrice, isolate } from '../values/format.js'
@@ -67,7 +67,7 @@ export function formatDistance(levelPrice, price) {
  */
 export function formatWayToGo(level, state, price) {
   if (state === 'draft') return formatDistance(level.price, price)
-  if (level.status !== 'pending' || isReached(level, price)) return ''
+  if (!isPending(level) || isReached(level, price)) return ''
   return `${formatGap(level.price, price)} to go`
 }
 
