@@ -9,13 +9,13 @@ import {
   readRecord,
   requireBackupSize,
   writeBackup,
-} from '../helpers/report/backup.js'
+} from '../helpers/journal/stored/backup.js'
 import { localDay } from '../helpers/values/time.js'
 import { useJournal } from './journal.js'
 import { useSettings } from './settings.js'
 
 /** @import { AssetRecord } from '../helpers/journal/schema.js' */
-/** @import { Backup } from '../helpers/report/backup.js' */
+/** @import { Backup } from '../helpers/journal/stored/backup.js' */
 
 /** @typedef {(done: number, total: number) => Promise<unknown>} Progress */
 

@@ -4,11 +4,11 @@ import { deleteShared } from '../helpers/edge/sharing.js'
 import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
 import { changeCycle, createRecord, findTwin, startCycle } from '../helpers/journal/asset.js'
 import { correct, decide, finish } from '../helpers/journal/decisions.js'
-import { decodeAsset } from '../helpers/journal/decode.js'
+import { decodeAsset } from '../helpers/journal/stored/decode.js'
 import { changePast } from '../helpers/journal/past.js'
 import { Refusal } from '../helpers/journal/refusal.js'
 import { pool, tallyRecord } from '../helpers/journal/score.js'
-import { formatCoin } from '../helpers/report/labels.js'
+import { formatCoin } from '../helpers/journal/text/labels.js'
 
 /** @import { Stored } from '../helpers/edge/writePath.js' */
 /** @import { Proposal } from '../helpers/journal/cycle.js' */

@@ -2,7 +2,7 @@ import { defineStore } from 'pinia'
 import { computed, shallowRef } from 'vue'
 import { askToPersist } from '../helpers/edge/device.js'
 import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
-import { decodeSettings } from '../helpers/journal/decode.js'
+import { decodeSettings } from '../helpers/journal/stored/decode.js'
 import { FORMAT } from '../helpers/journal/schema.js'
 
 /** @import { Stored } from '../helpers/edge/writePath.js' */

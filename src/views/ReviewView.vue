@@ -6,8 +6,8 @@ import { afterPaint } from '../components/ui/afterPaint.js'
 import AppNotice from '../components/ui/AppNotice.vue'
 import AppPage from '../components/ui/AppPage.vue'
 import DisciplineRing from '../components/ui/DisciplineRing.vue'
-import ShareBars from '../components/ui/ShareBars.vue'
-import { KIND_NAMES } from '../helpers/report/labels.js'
+import ReviewBars from '../components/ui/ReviewBars.vue'
+import { KIND_NAMES } from '../helpers/journal/text/labels.js'
 import { review } from '../helpers/report/review.js'
 import { formatMonth } from '../helpers/values/formatTime.js'
 import { useDevice } from '../stores/device.js'
@@ -42,7 +42,7 @@ watch(
         </p>
         <p v-else-if="!counts" class="small" role="status">Counting…</p>
         <template v-else>
-          <ShareBars
+          <ReviewBars
             title="By month"
             :rows="
               counts.months
@@ -58,12 +58,12 @@ watch(
             >
               Show earlier months
             </button>
-          </ShareBars>
-          <ShareBars
+          </ReviewBars>
+          <ReviewBars
             title="By kind of level"
             :rows="counts.kinds.map((row) => ({ ...row, label: KIND_NAMES[row.kind] }))"
           />
-          <ShareBars
+          <ReviewBars
             title="By asset"
             :rows="counts.assets.map((row) => ({ ...row, label: row.symbol }))"
           />

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, test } from '../support/app.js'
-import { writeBackup } from '../../src/helpers/report/backup.js'
+import { writeBackup } from '../../src/helpers/journal/stored/backup.js'
 import {
   armed,
   arming,

@@ -1,4 +1,4 @@
-import { writeBackup } from '../../src/helpers/report/backup.js'
+import { writeBackup } from '../../src/helpers/journal/stored/backup.js'
 import { drive, expect, SOURCES, test } from '../support/app.js'
 import { fakeBridge } from '../support/bridge.js'
 import { armed, buy, decided, NOW, quote } from '../support/builders.js'

@@ -3,7 +3,7 @@ import { launch } from '../support/stores.js'
 import { applyQuote, changeCycle } from '../../src/helpers/journal/asset.js'
 import { correct, finish } from '../../src/helpers/journal/decisions.js'
 import { applyPoints } from '../../src/helpers/market/points.js'
-import { formatScore } from '../../src/helpers/report/labels.js'
+import { formatScore } from '../../src/helpers/journal/text/labels.js'
 import {
   allCycles,
   armed,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { launch, onPhone } from '../support/stores.js'
-import { decodeAsset, decodeSettings } from '../../src/helpers/journal/decode.js'
+import { decodeAsset, decodeSettings } from '../../src/helpers/journal/stored/decode.js'
 import { allCycles } from '../support/builders.js'
 
 // The app itself wrote this fixture. It never changes: every later release must open it.

@@ -10,8 +10,8 @@ import {
   withDistance,
   withKind,
 } from '../../src/helpers/journal/planEntry.js'
-import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/report/card.js'
-import { planWarnings } from '../../src/helpers/report/warnings.js'
+import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/journal/text/card.js'
+import { planWarnings } from '../../src/helpers/journal/text/warnings.js'
 import { typedNumber } from '../../src/helpers/values/entry.js'
 import { armed, breakout, buy, draft, NOW, quote, sell, stop } from '../support/builders.js'
 

@@ -10,7 +10,7 @@ import {
   urlOf,
 } from '../../src/helpers/edge/coinGecko.js'
 import { isFresh } from '../../src/helpers/market/quote.js'
-import { decodeAsset } from '../../src/helpers/journal/decode.js'
+import { decodeAsset } from '../../src/helpers/journal/stored/decode.js'
 import { draft, NOW, quote } from '../support/builders.js'
 
 const BTC = { symbol: 'BTC', coinId: 'bitcoin', quoteCurrency: 'USD' }

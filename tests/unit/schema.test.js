@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { applyQuote } from '../../src/helpers/journal/asset.js'
-import { decodeAsset, decodeSettings } from '../../src/helpers/journal/decode.js'
+import { decodeAsset, decodeSettings } from '../../src/helpers/journal/stored/decode.js'
 import { armed, buy, choice, decided, NOW, quote, settings } from '../support/builders.js'
 
 const isAssetRecord = (raw) => Boolean(decodeAsset(raw).record)

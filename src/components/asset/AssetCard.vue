@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import { RouterLink } from 'vue-router'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
-import { badgesOf, cardSummary } from '../../helpers/report/card.js'
+import { badgesOf, cardSummary } from '../../helpers/journal/text/card.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useFeed } from '../../stores/feed.js'
 import { assetPath } from '../composables/assetPath.js'

@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import { isWatched } from '../../helpers/market/away.js'
 import { awaySummary } from '../../helpers/market/awayStatus.js'
-import { answersFirst } from '../../helpers/report/card.js'
+import { answersFirst } from '../../helpers/journal/text/card.js'
 import { formatCount } from '../../helpers/values/format.js'
 import { useAway } from '../../stores/away.js'
 import { useJournal } from '../../stores/journal.js'

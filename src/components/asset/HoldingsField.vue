@@ -32,7 +32,7 @@ function showStored() {
 
 let saving = Promise.resolve()
 /** Saves in turn, so that a quick second edit is not dropped while the first is written. */
-function settle() {
+function saveInTurn() {
   if (!entry.value.value) showRefusal(null)
   const save = () => {
     sending = entry.value.value ?? ''
@@ -49,13 +49,13 @@ watch(
 // A phone may end the app without warning once it is out of sight.
 watch(
   () => device.foreground,
-  (open) => !open && settle(),
+  (open) => !open && saveInTurn(),
 )
-useLeaveGuard({ isDirty: () => dirty.value, save: settle, discard: showStored })
+useLeaveGuard({ isDirty: () => dirty.value, save: saveInTurn, discard: showStored })
 </script>
 
 <template>
-  <form class="stack tight" @submit.prevent="settle">
+  <form class="stack tight" @submit.prevent="saveInTurn">
     <DecimalInput
       v-model="entry"
       label="Holdings"
@@ -64,7 +64,7 @@ useLeaveGuard({ isDirty: () => dirty.value, save: settle, discard: showStored })
       placeholder=""
       :hint
       required
-      @settle="settle"
+      @change="saveInTurn"
     />
     <template v-if="error">
       <p class="fault" role="alert">{{ error }}</p>

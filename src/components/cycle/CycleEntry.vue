@@ -2,7 +2,7 @@
 import { computed, shallowReactive } from 'vue'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/score.js'
-import { formatBriefly, formatEarlier } from '../../helpers/report/labels.js'
+import { formatBriefly, formatEarlier } from '../../helpers/journal/text/labels.js'
 import { useDevice } from '../../stores/device.js'
 import { ASSET, CYCLE } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'

@@ -1,6 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { formatScore } from '../../helpers/report/labels.js'
+import { formatScore } from '../../helpers/journal/text/labels.js'
 import { CYCLE } from '../composables/props.js'
 import StatusTag from './StatusTag.vue'
 

@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
 import { decisionOn } from '../../helpers/journal/score.js'
-import { formatLevel } from '../../helpers/report/labels.js'
+import { formatLevel } from '../../helpers/journal/text/labels.js'
 import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
 import { correctDecision, recordDecision } from './flows.js'
 

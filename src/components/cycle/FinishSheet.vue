@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
 import { highestFirst, isPending, needsAnswer } from '../../helpers/journal/level.js'
-import { formatLevel, formatScore } from '../../helpers/report/labels.js'
+import { formatLevel, formatScore } from '../../helpers/journal/text/labels.js'
 import { formatCount } from '../../helpers/values/format.js'
 import { useAway } from '../../stores/away.js'
 import { useJournal } from '../../stores/journal.js'

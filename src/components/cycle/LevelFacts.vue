@@ -1,6 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { levelFacts } from '../../helpers/report/levelFacts.js'
+import { levelFacts } from '../../helpers/journal/text/levelFacts.js'
 import { useDevice } from '../../stores/device.js'
 import { ASSET, LEVEL } from '../composables/props.js'
 

@@ -2,7 +2,7 @@
 import { computed, onMounted, useTemplateRef } from 'vue'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/score.js'
-import { formatWayToGo } from '../../helpers/report/labels.js'
+import { formatWayToGo } from '../../helpers/journal/text/labels.js'
 import { useFeed } from '../../stores/feed.js'
 import { ASSET, CYCLE } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'

@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
 import { kindOf } from '../../helpers/journal/level.js'
-import { KIND_LABELS } from '../../helpers/report/labels.js'
+import { KIND_LABELS } from '../../helpers/journal/text/labels.js'
 import { formatPrice } from '../../helpers/values/format.js'
 import { LEVEL } from '../composables/props.js'
 import AppIcon from '../ui/AppIcon.vue'

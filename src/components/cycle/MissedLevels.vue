@@ -1,6 +1,6 @@
 <script setup>
 import { shallowRef } from 'vue'
-import { formatLevel } from '../../helpers/report/labels.js'
+import { formatLevel } from '../../helpers/journal/text/labels.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useDevice } from '../../stores/device.js'
 

@@ -1,5 +1,5 @@
 <script setup>
-import { STATUS_LABELS } from '../../helpers/report/labels.js'
+import { STATUS_LABELS } from '../../helpers/journal/text/labels.js'
 import AppIcon from '../ui/AppIcon.vue'
 
 defineProps({

@@ -27,7 +27,7 @@ const props = defineProps({
   required: Boolean,
   readonly: Boolean,
 })
-const emit = defineEmits(['settle'])
+const emit = defineEmits(['change'])
 
 const error = computed(
   () => entry.value.error ?? (props.required && !entry.value.value ? 'Enter a number.' : ''),
@@ -36,7 +36,7 @@ const error = computed(
 /** @param {string} reading */
 function choose(reading) {
   entry.value = numberEntry(reading)
-  emit('settle')
+  emit('change')
 }
 </script>
 
@@ -45,7 +45,7 @@ function choose(reading) {
     :label="`${label} (${unit})`"
     :hint="hint || echoOf(entry, kind, unit) || ' '"
     :error
-    :doubt="entry.error && 'Check this'"
+    :short-error="entry.error && 'Check this'"
   >
     <template #default="{ control }">
       <!-- A number input would turn a typed "0,5" into "05". -->
@@ -62,7 +62,7 @@ function choose(reading) {
         :style="{ '--length': entry.text.length || 1 }"
         @input="entry = typedNumber(typedText($event), kind, unit)"
         @paste="readonly || pasteNumber($event)"
-        @change="emit('settle')"
+        @change="emit('change')"
       />
     </template>
     <template #remedy>

@@ -10,7 +10,7 @@ const props = defineProps({
   hint: { type: String, default: '' },
   error: { type: String, default: '' },
   /** A word of the error that fits the hint's line, shown once the field is left. */
-  doubt: { type: String, default: '' },
+  shortError: { type: String, default: '' },
 })
 
 const id = useId()
@@ -18,7 +18,7 @@ const id = useId()
 const refusal = shallowRef('')
 const typing = shallowRef(false)
 const isRefused = computed(() => !typing.value && refusal.value !== '' && props.error !== '')
-const isDoubted = computed(() => !typing.value && props.doubt !== '')
+const showsShortError = computed(() => !typing.value && props.shortError !== '')
 
 watch([typing, () => props.error], () => typing.value || props.error || (refusal.value = ''))
 watch(useChecks(), () => {
@@ -51,8 +51,8 @@ const control = computed(() => ({
       <slot name="remedy" />
     </template>
     <div v-else-if="hint || (typing && refusal)" class="about">
-      <p :id="`${id}-about`" :class="isDoubted ? 'fault' : 'small'">
-        {{ isDoubted ? doubt : hint }}
+      <p :id="`${id}-about`" :class="showsShortError ? 'fault' : 'small'">
+        {{ showsShortError ? shortError : hint }}
       </p>
       <p v-if="typing && refusal" class="fault room">{{ refusal }}</p>
     </div>

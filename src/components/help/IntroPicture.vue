@@ -1,6 +1,6 @@
 <script setup>
 import { createLevels, KINDS } from '../../helpers/journal/level.js'
-import { OUTCOME_LABELS } from '../../helpers/report/labels.js'
+import { OUTCOME_LABELS } from '../../helpers/journal/text/labels.js'
 import LevelRow from '../cycle/LevelRow.vue'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
 import DisciplineRing from '../ui/DisciplineRing.vue'

@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
 import { copyPlan } from '../../helpers/journal/planEntry.js'
-import { formatDistance, KIND_NAMES } from '../../helpers/report/labels.js'
+import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { useFeed } from '../../stores/feed.js'
 import { useJournal } from '../../stores/journal.js'
 import { ASSET } from '../composables/props.js'

@@ -9,7 +9,7 @@ import {
   withKind,
   withPrice,
 } from '../../helpers/journal/planEntry.js'
-import { formatDistance, KIND_NAMES } from '../../helpers/report/labels.js'
+import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { numberEntry } from '../../helpers/values/entry.js'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
 import DecimalInput from '../form/DecimalInput.vue'

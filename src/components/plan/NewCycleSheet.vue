@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import { proposeCycle } from '../../helpers/journal/cycle.js'
 import { highestFirst, kindOf, needsAnswer } from '../../helpers/journal/level.js'
-import { formatScore, KIND_LABELS } from '../../helpers/report/labels.js'
+import { formatScore, KIND_LABELS } from '../../helpers/journal/text/labels.js'
 import { formatCount, formatMarketPrice, formatPrice } from '../../helpers/values/format.js'
 import { useFeed } from '../../stores/feed.js'
 import { useJournal } from '../../stores/journal.js'

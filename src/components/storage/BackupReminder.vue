@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
 import { isBrowser } from '../../helpers/edge/device.js'
-import { backupIsDue } from '../../helpers/report/reminder.js'
+import { backupIsDue } from '../../helpers/journal/stored/reminder.js'
 import { useJournal } from '../../stores/journal.js'
 import { useSettings } from '../../stores/settings.js'
 import { useAction } from '../composables/useAction.js'

@@ -1,7 +1,7 @@
 <script setup>
 import { computed, reactive, shallowRef } from 'vue'
 import { countDecisions } from '../../helpers/journal/past.js'
-import { formatCoin } from '../../helpers/report/labels.js'
+import { formatCoin } from '../../helpers/journal/text/labels.js'
 import { formatCount } from '../../helpers/values/format.js'
 import { useBackup } from '../../stores/backup.js'
 import { useDevice } from '../../stores/device.js'
@@ -10,7 +10,7 @@ import AppSheet from '../ui/AppSheet.vue'
 import { useProgress } from './useProgress.js'
 
 /** @import { AssetRecord } from '../../helpers/journal/schema.js' */
-/** @import { Backup } from '../../helpers/report/backup.js' */
+/** @import { Backup } from '../../helpers/journal/stored/backup.js' */
 
 const SIDES = { own: 'Keep mine', backup: 'Use backup' }
 const REMARKS = {

@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
 import { scoreOf } from '../../helpers/journal/score.js'
-import { formatTally } from '../../helpers/report/labels.js'
+import { formatTally } from '../../helpers/journal/text/labels.js'
 
 const props = defineProps({
   label: { type: String, required: true },

@@ -1,13 +1,13 @@
 import * as copies from './copies.js'
 import * as database from './database.js'
 
-/** @import { Decoded } from '../journal/decode.js' */
+/** @import { Decoded } from '../journal/stored/decode.js' */
 
 /** @typedef {{ newer: boolean, hasCopy: boolean }} Damage */
 
 /**
  * What a key holds: a record, or something that this version cannot read. A `migrated` record is
- * still stored in an older format. A `lost` one is held in memory, and no longer stored.
+ * still stored in an older format. A `lost` one is still in memory, and no longer stored.
  * @template T
  * @typedef {{ record: T, migrated?: boolean, lost?: boolean, damage?: undefined }
  *   | { record?: undefined, migrated?: undefined, lost?: undefined, damage: Damage }} Slot
@@ -45,13 +45,13 @@ export async function readSlot(key, decode, expected) {
 }
 
 /**
- * Keeps the record that the app holds when storage has lost it or has an older one.
+ * Keeps the record that the app shows when storage has lost it or has an older one.
  * @template {{ revision: number }} T
  * @param {Slot<T> | null} slot
- * @param {T | undefined} held
+ * @param {T | undefined} shown
  * @returns {Slot<T> | null}
  */
-export function keepHeld(slot, held) {
-  const isBehind = held && !slot?.damage?.newer && (slot?.record?.revision ?? -1) < held.revision
-  return isBehind ? { record: held, lost: true } : slot
+export function keepIfLost(slot, shown) {
+  const isBehind = shown && !slot?.damage?.newer && (slot?.record?.revision ?? -1) < shown.revision
+  return isBehind ? { record: shown, lost: true } : slot
 }

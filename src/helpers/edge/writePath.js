@@ -2,9 +2,9 @@ import { Refusal } from '../journal/refusal.js'
 import * as copies from './copies.js'
 import * as database from './database.js'
 import { DeviceFault, logUnexpected } from './faults.js'
-import { keepHeld, readSlot } from './recovery.js'
+import { keepIfLost, readSlot } from './recovery.js'
 
-/** @import { Decoded } from '../journal/decode.js' */
+/** @import { Decoded } from '../journal/stored/decode.js' */
 /** @import { Slot } from './recovery.js' */
 
 /**
@@ -49,7 +49,7 @@ export function createWritePath(prefix, decode, publish) {
   }
 
   /** @type {<R>(reading: Promise<R>) => Promise<R>} */
-  async function noteReach(reading) {
+  async function trackReachability(reading) {
     const unreachable = await reading.then(
       () => false,
       (cause) => cause instanceof DeviceFault,
@@ -60,9 +60,9 @@ export function createWritePath(prefix, decode, publish) {
 
   /** @type {(key: string, copyRevision?: number) => Promise<Slot<T> | null>} */
   async function reread(key, copyRevision = 0) {
-    const held = stored.slots[key]?.record
-    const expected = Math.max(copyRevision, held?.revision ?? 0)
-    return keepHeld(await noteReach(readSlot(key, decode, expected)), held)
+    const shown = stored.slots[key]?.record
+    const expected = Math.max(copyRevision, shown?.revision ?? 0)
+    return keepIfLost(await trackReachability(readSlot(key, decode, expected)), shown)
   }
 
   /**
@@ -112,13 +112,13 @@ export function createWritePath(prefix, decode, publish) {
 
   /**
    * Reads every record. One that fails does not keep the others from opening.
-   * @returns {Promise<void>} Settles once they show, while the lock is still held to catch up.
+   * @returns {Promise<void>} Settles once they show, while the lock is still shown to catch up.
    */
   const load = () =>
     new Promise((shown) =>
       locked(async () => {
         const listing = copies.revisions().catch(() => null)
-        const [keys, revisions] = await Promise.all([noteReach(database.keys()), listing])
+        const [keys, revisions] = await Promise.all([trackReachability(database.keys()), listing])
         const own = new Set(
           [...keys, ...(revisions?.keys() ?? [])].filter((key) => key.startsWith(prefix)),
         )
@@ -172,7 +172,7 @@ export function createWritePath(prefix, decode, publish) {
   /** Notices records that have vanished, at the cost of listing the keys. */
   const check = () =>
     locked(async () => {
-      const keys = await noteReach(database.keys())
+      const keys = await trackReachability(database.keys())
       for (const key of Object.keys(stored.slots)) if (!keys.includes(key)) await read(key)
     })
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { checksum } from '../values/checksum.js'
-import { packCycle, unpackCycle } from './packing.js'
+import { packCycle, unpackCycle } from './stored/packing.js'
 import { cycle as cycleSchema } from './schema.js'
 import { pool, tallyCycle } from './score.js'
 

@@ -1,8 +1,8 @@
 import { tallyDecisions } from '../journal/score.js'
 import { formatCount, isolate } from '../values/format.js'
 import { localDay, localTime } from '../values/time.js'
-import { formatCoin, formatLevel, STATUS_LABELS } from './labels.js'
-import { levelFacts } from './levelFacts.js'
+import { formatCoin, formatLevel, STATUS_LABELS } from '../journal/text/labels.js'
+import { levelFacts } from '../journal/text/levelFacts.js'
 
 /** @import { Range, Row } from './report.js' */
 /** @import { Asset, Cycle } from '../journal/schema.js' */

@@ -1,7 +1,7 @@
-import { formatCoins, formatMarketPrice, formatPrice } from '../values/format.js'
+import { formatCoins, formatMarketPrice, formatPrice } from '../../values/format.js'
 import { OUTCOME_LABELS } from './labels.js'
 
-/** @import { Asset, Decision, Flag, Level } from '../journal/schema.js' */
+/** @import { Asset, Decision, Flag, Level } from '../schema.js' */
 
 /** @typedef {{ label: string, text: string, typed: boolean }} Fact `typed` is the user's own text. */
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { ASSET_MIGRATIONS, SETTINGS_MIGRATIONS } from './migrations.js'
-import { assetRecord, FORMAT, settings } from './schema.js'
+import { assetRecord, FORMAT, settings } from '../schema.js'
 
 /**
  * @template T

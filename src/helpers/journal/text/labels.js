@@ -1,10 +1,10 @@
-import { distance, isPending, isReached, kindOf } from '../journal/level.js'
-import { scoreOf, tallyDecisions } from '../journal/score.js'
-import { Decimal } from '../values/decimal.js'
-import { formatNumber, formatPrice, isolate } from '../values/format.js'
+import { distance, isPending, isReached, kindOf } from '../level.js'
+import { scoreOf, tallyDecisions } from '../score.js'
+import { Decimal } from '../../values/decimal.js'
+import { formatNumber, formatPrice, isolate } from '../../values/format.js'
 
-/** @import { Kind, PlannedLevel } from '../journal/level.js' */
-/** @import { Asset, Cycle, Level } from '../journal/schema.js' */
+/** @import { Kind, PlannedLevel } from '../level.js' */
+/** @import { Asset, Cycle, Level } from '../schema.js' */
 
 /** @type {Record<Kind, string>} */
 export const KIND_NAMES = { buy: 'Buy', sell: 'Sell', stop: 'Stop', breakout: 'Breakout' }
@@ -71,7 +71,7 @@ export function formatWayToGo(level, state, price) {
   return `${formatGap(level.price, price)} to go`
 }
 
-/** @param {import('../journal/score.js').Tally} tally */
+/** @param {import('../score.js').Tally} tally */
 export const formatTally = ({ followed, decided }) =>
   `${formatNumber(followed)} of ${formatNumber(decided)} followed`
 

@@ -1,7 +1,7 @@
-import { cyclesOf } from '../journal/past.js'
-import { DAY } from '../values/time.js'
+import { cyclesOf } from '../past.js'
+import { DAY } from '../../values/time.js'
 
-/** @import { AssetRecord, Settings } from '../journal/schema.js' */
+/** @import { AssetRecord, Settings } from '../schema.js' */
 
 /**
  * Whether a decision has gone 30 days with no backup, and was made since the last dismissal.

@@ -1,6 +1,6 @@
 <script setup>
 import { scoreOf } from '../../helpers/journal/score.js'
-import { formatTally } from '../../helpers/report/labels.js'
+import { formatTally } from '../../helpers/journal/text/labels.js'
 
 defineProps({
   title: { type: String, required: true },

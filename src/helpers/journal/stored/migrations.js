@@ -1,5 +1,5 @@
-import { findCoin } from '../market/coins.js'
-import { NO_PAST, withCycles } from './past.js'
+import { findCoin } from '../../market/coins.js'
+import { NO_PAST, withCycles } from '../past.js'
 
 /** @param {any} record */
 function assetTo2({ asset, cycles, ...record }) {

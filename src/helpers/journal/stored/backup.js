@@ -1,12 +1,12 @@
 import * as v from 'valibot'
-import { findTwin } from '../journal/asset.js'
-import { decodeAsset } from '../journal/decode.js'
-import { cyclesOf, NO_PAST, withCycles } from '../journal/past.js'
-import { Refusal } from '../journal/refusal.js'
-import { FORMAT, time } from '../journal/schema.js'
-import { checksum } from '../values/checksum.js'
+import { findTwin } from '../asset.js'
+import { decodeAsset } from './decode.js'
+import { cyclesOf, NO_PAST, withCycles } from '../past.js'
+import { Refusal } from '../refusal.js'
+import { FORMAT, time } from '../schema.js'
+import { checksum } from '../../values/checksum.js'
 
-/** @import { AssetRecord } from '../journal/schema.js' */
+/** @import { AssetRecord } from '../schema.js' */
 
 /** @typedef {{ createdAt: string, records: AssetRecord[] }} Backup */
 

@@ -1,6 +1,6 @@
-import { scoreOfCycle, statusOf } from './score.js'
+import { scoreOfCycle, statusOf } from '../score.js'
 
-/** @import { Cycle, Decision, Flag, Level } from './schema.js' */
+/** @import { Cycle, Decision, Flag, Level } from '../schema.js' */
 
 // A closed cycle as one line of JSON lists. Leaving out the field names, the ids and all that
 // can be derived more than halves what a launch reads. The order is part of the stored format.

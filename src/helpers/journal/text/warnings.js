@@ -1,10 +1,10 @@
-import { isReached, kindOf } from '../journal/level.js'
-import { Decimal, isTimesOff } from '../values/decimal.js'
-import { formatCoins } from '../values/format.js'
+import { isReached, kindOf } from '../level.js'
+import { Decimal, isTimesOff } from '../../values/decimal.js'
+import { formatCoins } from '../../values/format.js'
 import { formatLevel } from './labels.js'
 
-/** @import { Kind, PlannedLevel } from '../journal/level.js' */
-/** @import { Asset } from '../journal/schema.js' */
+/** @import { Kind, PlannedLevel } from '../level.js' */
+/** @import { Asset } from '../schema.js' */
 
 /** @type {(levels: PlannedLevel[], holdings: string) => boolean} */
 export const sellsWithNothingHeld = (levels, holdings) =>

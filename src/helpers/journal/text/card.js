@@ -1,8 +1,8 @@
-import { nearestLevel } from '../journal/level.js'
-import { formatCount } from '../values/format.js'
+import { nearestLevel } from '../level.js'
+import { formatCount } from '../../values/format.js'
 import { formatBriefly, formatLevel, formatWayToGo } from './labels.js'
 
-/** @import { AssetRecord, Level } from '../journal/schema.js' */
+/** @import { AssetRecord, Level } from '../schema.js' */
 
 /**
  * A card's line about its plan: the next level that is not reached, and how far it is.
