@@ -38,6 +38,8 @@ export default [
     },
   },
   { ignores: ['src/**'], languageOptions: { globals: globals.node } },
+  // These run in browsers that are too old for the app.
+  { files: ['public/*.js'], languageOptions: { ecmaVersion: 5, sourceType: 'script' } },
   layer(['src/*.{js,vue}'], outside),
   layer(['src/{views,components}/**'], views, outside),
   layer(['src/components/{ui,form,composables}/**'], views, outside, stores, subjects),

@@ -6,7 +6,8 @@
   <title>Crypto Trading Journal</title>
   <body style="margin: 64px 24px; font-family: sans-serif">
     <h1>The app could not start</h1>
-    <p>Your journal is untouched. Close the app and open it again.</p>
+    <p>Your journal is untouched. Do not clear the app’s data: that would delete it.</p>
+    <p>Close the app and open it again.</p>
     <p>On Android, update Android System WebView first: the app needs version 111 or later.</p>
   </body>
 </html>

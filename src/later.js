@@ -1,6 +1,9 @@
 // All that the first screen does not need. It is one file in the build, fetched once that screen
 // is painted, so that nothing opens late and an open tab outlives a new build.
 
+// Ionic would fetch these at the first change of screen, when a new build may have deleted them.
+export { iosTransitionAnimation, mdTransitionAnimation } from '@ionic/vue'
+
 export { default as RestoreButton } from './components/storage/RestoreButton.vue'
 export { default as AddAssetView } from './views/AddAssetView.vue'
 export { default as AssetDetailView } from './views/AssetDetailView.vue'

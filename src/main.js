@@ -12,6 +12,20 @@ import { useJournal } from './stores/journal.js'
 import { useSettings } from './stores/settings.js'
 import './theme.css'
 
+const page = document.documentElement.dataset
+
+/**
+ * Shows a message of index.html. The first cause stays, since later ones follow from it.
+ * @param {'loading' | 'starting'} fault
+ */
+const showFault = (fault) => (page.fault ??= fault)
+
+/** @param {unknown} cause */
+function failToStart(cause) {
+  showFault('starting')
+  logUnexpected(cause)
+}
+
 async function start() {
   const app = createApp(App)
     .use(createPinia())
@@ -19,7 +33,7 @@ async function start() {
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
       focusManagerPriority: ['heading', 'content'],
     })
-  app.config.errorHandler = logUnexpected
+  app.config.errorHandler = failToStart
 
   const router = createAppRouter(Promise.all([useSettings().load(), useJournal().load()]))
   app.use(router)
@@ -28,11 +42,15 @@ async function start() {
   await router.isReady()
   app.mount('#app')
   deleteShared()
-  await afterScreenPaint()
+  // A background tab paints nothing, and a new build may delete these files before it is shown.
+  if (!document.hidden) await afterScreenPaint()
   await import('./later.js')
+  app.config.errorHandler = logUnexpected
   installWorker()
 }
 
-// Without Web Locks no write is safe, and a browser gives them to secure pages alone.
-if (navigator.locks) start()
-else document.getElementById('insecure')?.removeAttribute('hidden')
+// Vite reports every import() that fails, the libraries' too. Only a reload tries one again.
+addEventListener('vite:preloadError', () => showFault('loading'))
+
+// public/guard.js has named a fault by now if this browser cannot keep a journal.
+if (!page.fault) start().catch(failToStart)

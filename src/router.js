@@ -26,7 +26,11 @@ export function createAppRouter(loaded) {
       later('/review', 'ReviewView'),
       later('/export', 'ExportView'),
       later('/help', 'HelpView'),
-      later('/introduction', 'IntroductionView'),
+      {
+        path: '/introduction',
+        // A first launch opens on it, and should not wait for the other screens.
+        component: async () => screen((await import('./views/IntroductionView.vue')).default),
+      },
       { path: '/:unknown(.*)', redirect: { path: '/' } },
     ],
   })

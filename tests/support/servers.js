@@ -4,7 +4,7 @@ import sirv from 'sirv'
 import { serveApp } from '../../bin/serveApp.js'
 import { createStandIn, PROVIDERS } from '../../stand-in/standIn.js'
 
-async function listen(listener) {
+export async function listen(listener) {
   const server = createServer(listener).listen(0, '127.0.0.1')
   await once(server, 'listening')
   const close = () => server.close().closeAllConnections()
@@ -15,6 +15,10 @@ export const serveBuild = (folder) => listen(serveApp(folder))
 
 /** A host that knows only files. */
 export const serveStatic = (folder) => listen(sirv(folder, { dev: true }))
+
+/** A host that answers for every missing file with the app's page, as many do. */
+export const serveWithFallback = (folder) =>
+  listen(sirv(folder, { dev: true, single: true, ignores: false }))
 
 export async function startStandIn() {
   const standIn = createStandIn()

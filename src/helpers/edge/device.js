@@ -30,7 +30,7 @@ export function onForegroundChange(listener) {
 
 /** Asks a browser not to evict the journal. Phones keep a second copy instead. */
 export function askToPersist() {
-  if (isBrowser()) navigator.storage.persist().catch(ignore)
+  if (isBrowser()) navigator.storage?.persist().catch(ignore)
 }
 
 /**
