@@ -5,6 +5,7 @@ import * as alphaVantage from '../src/helpers/edge/alphaVantage.js'
 import * as coinGecko from '../src/helpers/edge/coinGecko.js'
 import { findCoin } from '../src/helpers/market/coins.js'
 import { isFresh } from '../src/helpers/market/quote.js'
+import { halfUnit } from '../src/helpers/values/decimal.js'
 import { DAY, MINUTE } from '../src/helpers/values/time.js'
 
 const { origin } = parseArgs({ options: { origin: { type: 'string' } } }).values
@@ -30,6 +31,19 @@ const chartFacts = (days, stepMinutes) => (points) => {
   }
 }
 
+let range = null
+
+/** A range marks levels, so it must hold no more and no less than the chart does. */
+function agreesWithRange(points) {
+  const prices = points.filter(([time]) => time <= range?.end).map(([, price]) => price)
+  const isRounded = (edge, price) => edge && halfUnit(edge).gte(Math.abs(edge - price))
+  return (
+    prices.length > 0 &&
+    isRounded(range.low, Math.min(...prices)) &&
+    isRounded(range.high, Math.max(...prices))
+  )
+}
+
 const fromCoinGecko = (name, endpoint, facts) => ({
   name: `CoinGecko ${name}`,
   url: coinGecko.urlOf(endpoint, COINGECKO_KEY),
@@ -40,11 +54,17 @@ const fromCoinGecko = (name, endpoint, facts) => ({
 // Five requests, which is CoinGecko's keyless limit for a minute.
 const checks = [
   fromCoinGecko('prices', coinGecko.prices([BTC, ETH]), quoteFacts),
-  fromCoinGecko('day ranges', coinGecko.dayRanges([BTC]), ([range]) => ({
-    'the day has a low and a high': range !== null,
-    'they are under ten minutes old': range?.time > now - 10 * MINUTE,
+  fromCoinGecko('day ranges', coinGecko.dayRanges([BTC]), (ranges) => {
+    range = ranges[0]
+    return {
+      'the day has a low and a high': Boolean(range?.low && range.high),
+      'they are under ten minutes old': range?.end > now - 10 * MINUTE,
+    }
+  }),
+  fromCoinGecko('last day', coinGecko.chart(BTC, { kind: 'day' }), (points) => ({
+    ...chartFacts(1, 5)(points),
+    'the range’s low and high are this chart’s, rounded': agreesWithRange(points),
   })),
-  fromCoinGecko('last day', coinGecko.chart(BTC, { kind: 'day' }), chartFacts(1, 5)),
   fromCoinGecko(
     '30 days',
     coinGecko.chart(BTC, { kind: 'span', from: now - 30 * DAY, to: now }),

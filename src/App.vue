@@ -1,40 +1,46 @@
 <script setup>
 import { IonApp, IonRouterOutlet, isPlatform, useBackButton } from '@ionic/vue'
 import { usePreferredDark } from '@vueuse/core'
-import { watch } from 'vue'
-import { useRoute } from 'vue-router'
-import { stepBack } from './components/composables/useBackStep.js'
+import { watch, watchEffect } from 'vue'
+import { useRoute, useRouter } from 'vue-router'
+import { backIsTaken, mayLeave } from './components/composables/backStack.js'
+import { useKeptFocus } from './components/composables/useKeptFocus.js'
 import { useKeyboardRoom } from './components/composables/useKeyboardRoom.js'
-import { isHeld } from './components/composables/useLeaveGuard.js'
 import { useSingleTaps } from './components/composables/useSingleTaps.js'
 import AttentionLog from './components/cycle/AttentionLog.vue'
 import StorageNotices from './components/storage/StorageNotices.vue'
 import { claimBackButton, leaveApp, matchSystemBars } from './helpers/edge/device.js'
-import { useAway } from './stores/away.js'
+import { useDevice } from './stores/device.js'
 import { useFeed } from './stores/feed.js'
 
+const device = useDevice()
 const route = useRoute()
+const router = useRouter()
 
 // Prices are watched on every screen.
 useFeed()
-useAway()
+useKeptFocus()
 useSingleTaps()
 useKeyboardRoom()
 watch(usePreferredDark(), matchSystemBars, { immediate: true })
 
+watchEffect(() => (device.symbolOnScreen = route.params.symbol?.toString() ?? null))
+
 claimBackButton()
-// Between the sheets' priority (100) and the router's (0).
-useBackButton(1, (goBack) => {
-  if (stepBack()) return
-  if (route.path !== '/' && history.state.back) goBack()
+async function goBack() {
+  if (!(await mayLeave())) return
+  if (route.path !== '/' && history.state.back) router.back()
   else leaveApp()
-})
+}
+// Between the sheets' priority (100) and the router's (0). Ionic takes no Back while it awaits a
+// handler, and this one may be waiting for a sheet that Back should close.
+useBackButton(1, () => void goBack())
 </script>
 
 <template>
   <IonApp>
     <!-- Ionic's swipe back cannot stop to ask about unsaved edits, or to undo a step. -->
-    <IonRouterOutlet :swipe-gesture="isPlatform('ios') && !isHeld()" />
+    <IonRouterOutlet :swipe-gesture="isPlatform('ios') && !backIsTaken()" />
   </IonApp>
   <footer>
     <StorageNotices />

@@ -4,7 +4,15 @@
 // Ionic would fetch these at the first change of screen, when a new build may have deleted them.
 export { iosTransitionAnimation, mdTransitionAnimation } from '@ionic/vue'
 
+export { default as AwayLine } from './components/feed/AwayLine.vue'
+export { default as FeedSheet } from './components/feed/FeedSheet.vue'
+export { default as BackupReminder } from './components/storage/BackupReminder.vue'
+export { default as ReadFaults } from './components/storage/ReadFaults.vue'
 export { default as RestoreButton } from './components/storage/RestoreButton.vue'
+export { openSheet } from './components/ui/sheets.js'
+export { useAway } from './stores/away.js'
+export { usePicture } from './stores/picture.js'
+export { useStorageAudit } from './stores/storageAudit.js'
 export { default as AddAssetView } from './views/AddAssetView.vue'
 export { default as AssetDetailView } from './views/AssetDetailView.vue'
 export { default as ExportView } from './views/ExportView.vue'

@@ -44,7 +44,8 @@ async function start() {
   deleteShared()
   // A background tab paints nothing, and a new build may delete these files before it is shown.
   if (!document.hidden) await afterScreenPaint()
-  await import('./later.js')
+  const { useAway, usePicture, useStorageAudit } = await import('./later.js')
+  for (const startStore of [useAway, usePicture, useStorageAudit]) startStore()
   app.config.errorHandler = logUnexpected
   installWorker()
 }

@@ -74,10 +74,6 @@
   display: none !important;
 }
 
-#insecure {
-  margin: 64px 24px;
-}
-
 h1,
 h2,
 h3,
@@ -96,9 +92,11 @@ h2,
   font-weight: 600;
 }
 
-/* A long figure shrinks to stay on one line. */
+/* A long figure shrinks to stay on one line, and a little more for what stands `--beside` it. */
 .fitted {
-  font-size: clamp(11px, (100vw - 76px) / var(--length) / 0.56, var(--size));
+  --alone: calc((100vw - 76px) / var(--length) / 0.56);
+  --shared: calc((100vw - var(--beside, 76px)) / var(--length) / 0.56);
+  font-size: clamp(11px, max(var(--shared), min(1.25rem, var(--alone))), var(--size));
   white-space: nowrap;
 }
 
@@ -135,6 +133,17 @@ button {
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 1px;
+}
+
+[tabindex='-1']:focus-visible {
+  outline-offset: -2px;
+}
+
+/* A keyboard in landscape leaves room for the field alone. */
+@container app (height < 200px) {
+  #app :is(ion-header, ion-footer, .sheet > .head) {
+    display: none;
+  }
 }
 
 ion-content {
@@ -214,7 +223,6 @@ ion-modal::part(content) {
 
   > * {
     flex: 1 1 9rem;
-    min-width: 0;
   }
 }
 
@@ -243,6 +251,14 @@ ion-modal::part(content) {
 .small {
   font-size: 0.875rem;
   color: var(--faint-ink);
+}
+
+/* The start of a long note. */
+.opening {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .fault {

@@ -13,7 +13,7 @@ export const COINS = [
 function points(symbol, from, to, now, standIn) {
   const isLastDay = now - from <= DAY
   const step = isLastDay ? 5 * MINUTE : to - from <= 90 * DAY ? HOUR : DAY
-  const end = Math.min(to, now)
+  const end = Math.min(to, now - standIn.historyLagMs)
   const found = []
   for (let time = Math.ceil(from / step) * step; time <= end; time += step) {
     found.push([time, Number(standIn.path(symbol, time))])
@@ -21,7 +21,29 @@ function points(symbol, from, to, now, standIn) {
   const spikes = standIn.spikes.filter(
     (one) => one.symbol === symbol && one.time >= from && one.time <= end,
   )
-  return [...found, ...spikes.map(({ time, price }) => [time, Number(price)])]
+  const isServed = ([time]) => !standIn.holes.some((hole) => time > hole.from && time < hole.to)
+  return [...found, ...spikes.map(({ time, price }) => [time, Number(price)])].filter(isServed)
+}
+
+/** A range is rounded more coarsely than a chart, as in CoinGecko's recorded replies. */
+function roundEdge(price) {
+  if (price < 1e-6) return Number(price.toPrecision(6))
+  const places = [10_000, 1.1, 1, 0.05, 0].findIndex((least) => price >= least)
+  return Number(price.toFixed([0, 2, 3, 6, 8][places]))
+}
+
+/** The extremes of the last day's five-minute points. */
+function dayRange({ coinId: id, symbol }, now, standIn) {
+  const prices = points(symbol, now - DAY, now, now, standIn).map(([, price]) => price)
+  const end = now - standIn.historyLagMs
+  const edge = (pick) => (prices.length > 0 ? roundEdge(pick(...prices)) : null)
+  return {
+    id,
+    current_price: roundEdge(Number(standIn.path(symbol, end))),
+    low_24h: edge(Math.min),
+    high_24h: edge(Math.max),
+    last_updated: new Date(end).toISOString(),
+  }
 }
 
 /** Answers one of CoinGecko's addresses from the stand-in's price path. */
@@ -34,23 +56,16 @@ export function coinGecko({ pathname, searchParams: query }, standIn) {
 
   if (pathname.endsWith('/simple/price')) {
     const currencies = query.get('vs_currencies').split(',')
+    const time = now - standIn.quoteLagMs
     const quote = (symbol) => ({
-      ...Object.fromEntries(currencies.map((code) => [code, Number(standIn.path(symbol, now))])),
-      last_updated_at: Math.floor(now / 1000),
+      ...Object.fromEntries(currencies.map((code) => [code, Number(standIn.path(symbol, time))])),
+      last_updated_at: Math.floor(time / 1000),
     })
     return ok(Object.fromEntries(asked.map(({ coinId, symbol }) => [coinId, quote(symbol)])))
   }
 
   if (pathname.endsWith('/coins/markets')) {
-    return ok(
-      asked.map(({ coinId: id, symbol }) => {
-        const prices = points(symbol, now - DAY, now, now, standIn).map(([, price]) => price)
-        const [low_24h, high_24h] = [Math.min(...prices), Math.max(...prices)].map((price) =>
-          Number(price.toPrecision(4)),
-        )
-        return { id, low_24h, high_24h, last_updated: new Date(now).toISOString() }
-      }),
-    )
+    return ok(asked.map((coin) => dayRange(coin, now, standIn)))
   }
 
   if (pathname.endsWith('/search')) {

@@ -12,6 +12,8 @@ const TOO_MANY = { status: 429, body: { status: { error_code: 429 } } }
  * - `prices`: by symbol, the same in every currency. A missing symbol is unsupported.
  * - `path(symbol, time)`: the price at a time, live and in history. By default it is flat.
  * - `spikes`: `{ symbol, time, price }` points that only the history holds.
+ * - `holes`: `{ from, to }` spans that the history lacks.
+ * - `historyLagMs`, `quoteLagMs`: how far CoinGecko's history and its live prices trail the present.
  * - `coins`: what CoinGecko lists.
  * - `time()`: the provider's timestamp, in ms.
  * - `limited`: whether CoinGecko refuses a sixth keyless request in 60 s. `refused` counts those.
@@ -23,6 +25,9 @@ export function createStandIn() {
     prices: {},
     path: (symbol) => standIn.prices[symbol],
     spikes: [],
+    holes: [],
+    historyLagMs: 0,
+    quoteLagMs: 0,
     coins: COINS,
     time: () => Date.now(),
     limited: false,

@@ -1,6 +1,7 @@
-import { useLocalStorage } from '@vueuse/core'
+import { useStorage } from '@vueuse/core'
 import { defineStore } from 'pinia'
-import { budgetWait, recent } from '../helpers/market/budget.js'
+import { computed } from 'vue'
+import { budgetWait, readSent, recent, waitForAll } from '../helpers/market/budget.js'
 import { useSettings } from './settings.js'
 
 /** @import { Priority, Sent } from '../helpers/market/budget.js' */
@@ -8,18 +9,20 @@ import { useSettings } from './settings.js'
 /** The one budget of requests to CoinGecko: live prices, history and search. */
 export const useBudget = defineStore('budget', () => {
   const settings = useSettings()
-  // Kept outside memory, so that a relaunch or a second tab does not get a budget of its own.
-  const sent = useLocalStorage('coinGeckoRequests', /** @type {Sent[]} */ ([]), {
+  const hasKey = computed(() => settings.current.keys.coinGecko !== '')
+  // Kept in localStorage, so that a relaunch or a second tab does not get a budget of its own.
+  // Where that is blocked or holds junk, the count starts from nothing.
+  const sent = useStorage('coinGeckoRequests', /** @type {Sent[]} */ ([]), undefined, {
     flush: 'sync',
     shallow: true,
     writeDefaults: false,
+    serializer: { read: readSent, write: JSON.stringify },
+    onError() {},
   })
 
   /** @param {Priority} priority */
-  function waitMs(priority, now = Date.now()) {
-    const hasKey = settings.current.keys.coinGecko !== ''
-    return budgetWait(sent.value, { priority, hasKey }, now)
-  }
+  const waitMs = (priority, now = Date.now()) =>
+    budgetWait(sent.value, { priority, hasKey: hasKey.value }, now)
 
   /**
    * Returns whether a request may go now, and counts it if so.
@@ -31,5 +34,11 @@ export const useBudget = defineStore('budget', () => {
     return true
   }
 
-  return { waitMs, spend }
+  return {
+    hasKey,
+    waitMs,
+    spend,
+    /** @type {(count: number, now: number) => number} */
+    waitForAll: (count, now) => waitForAll(sent.value, { count, hasKey: hasKey.value }, now),
+  }
 })

@@ -4,13 +4,15 @@ import { shallowRef, watch } from 'vue'
 import { onForegroundChange } from '../helpers/edge/device.js'
 import { formatNearDay, formatNearTime, formatTime } from '../helpers/values/formatTime.js'
 
-/** The device's clock, time zone and connection, and whether the app is in front. */
+/** The device's clock, time zone and connection, and what is in front of the user. */
 export const useDevice = defineStore('device', () => {
   const visibility = useDocumentVisibility()
   const foreground = shallowRef(visibility.value === 'visible')
   const now = shallowRef(0)
   const zone = shallowRef(0)
   const online = shallowRef(true)
+  /** The asset whose screen is open. Its requests go before the others'. */
+  const symbolOnScreen = shallowRef(/** @type {string | null} */ (null))
 
   /** Android's connection events are unreliable, and a zone has none, so both go with the clock. */
   function tick() {
@@ -36,5 +38,5 @@ export const useDevice = defineStore('device', () => {
     day: inZone(formatNearDay),
   }
 
-  return { foreground, now, zone, online, tick, format }
+  return { foreground, now, zone, online, symbolOnScreen, tick, format }
 })

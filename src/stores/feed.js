@@ -1,18 +1,19 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef, watch } from 'vue'
 import { ask } from '../helpers/edge/coinGecko.js'
-import { logUnexpected } from '../helpers/edge/faults.js'
 import { SOURCES } from '../helpers/edge/sources.js'
-import { feedState, shownPrice } from '../helpers/market/feedStatus.js'
+import { feedState } from '../helpers/market/feedStatus.js'
 import {
   afterAnswers,
   afterFailure,
+  afterReconnecting,
   backoffLeft,
   dueAssets,
   NEW_POLLING,
   newSession,
 } from '../helpers/market/polling.js'
 import { isLimit } from '../helpers/market/quote.js'
+import { shownPrice } from '../helpers/market/shownPrice.js'
 import { keepIfSame } from '../helpers/values/same.js'
 import { MINUTE, timeLeft } from '../helpers/values/time.js'
 import { useBudget } from './budget.js'
@@ -22,8 +23,7 @@ import { usePrices } from './prices.js'
 import { useSettings } from './settings.js'
 
 /** @import { Asset, AssetRecord, Settings } from '../helpers/journal/schema.js' */
-/** @import { ShownPrice } from '../helpers/market/feedStatus.js' */
-/** @import { Answer, Failure } from '../helpers/market/quote.js' */
+/** @import { Failure, Reply } from '../helpers/market/quote.js' */
 
 const SAME_SESSION_MS = 30_000
 const CACHE_EVERY_MS = 15 * MINUTE
@@ -37,8 +37,7 @@ export const useFeed = defineStore('feed', () => {
   const settings = useSettings()
 
   const polling = shallowRef(NEW_POLLING)
-  /** @type {AbortController | null} */
-  let request = null
+  const request = shallowRef(/** @type {AbortController | null} */ (null))
   let askedAt = 0
 
   const source = computed(() => SOURCES[settings.current.source])
@@ -55,41 +54,45 @@ export const useFeed = defineStore('feed', () => {
 
   /** Sends the next request if one is due. The clock calls it, so no timer can be left behind. */
   async function poll() {
-    if (request || !active.value) return
+    if (request.value || !active.value) return
     const due = dueAssets(polling.value, assets.value, Date.now())
     if (due.length === 0 || (isCoinGecko.value && !budget.spend('live'))) return
-    const asked = source.value.onePairAtATime ? due.slice(0, 1) : assets.value
-    const { signal } = (request = new AbortController())
+    const { pairsPerRequest: most, fetchQuotes } = source.value
+    const asked = assets.value.length > most ? due.slice(0, most) : assets.value
+    const { signal } = (request.value = new AbortController())
     askedAt = Date.now()
 
-    const reply = await source.value.fetchQuotes(asked, key.value, signal)
+    const reply = await fetchQuotes(asked, key.value, signal)
     if (signal.aborted) return
     device.tick()
-    const isStored = 'answers' in reply && (await store(asked, reply.answers))
+    await takeReply(asked, reply)
     if (signal.aborted) return
-    request = null
-    if ('failure' in reply) return fail(reply.failure, asked)
-    if (!isStored) return fail('storage', asked)
-    const round = { assets: assets.value, asked, askedAt, answers: reply.answers }
-    polling.value = afterAnswers(polling.value, round, Date.now())
+    request.value = null
     prices.cache(CACHE_EVERY_MS)
   }
 
-  /** @type {(asked: Asset[], answers: Answer[]) => Promise<boolean>} */
-  async function store(asked, answers) {
-    const quotes = new Map()
-    answers.forEach(
-      (answer, index) => typeof answer === 'object' && quotes.set(asked[index].id, answer),
+  /** @type {(asked: Asset[], reply: Reply) => Promise<void>} */
+  async function takeReply(asked, reply) {
+    // A key or a limit stops the whole feed. Any other failure may be these assets' alone.
+    if ('failure' in reply && reply.failure !== 'failure') return fail(reply.failure, asked)
+    const answers =
+      'answers' in reply ? reply.answers : asked.map(() => /** @type {const} */ ('failed'))
+    const before = polling.value
+    const after = afterAnswers(
+      before,
+      { assets: assets.value, asked, askedAt, answers },
+      Date.now(),
     )
-    try {
-      await prices.take(quotes)
-      // Most polls write nothing, and so would not notice that the journal has gone.
-      await Promise.all([journal.check(), settings.check()])
-      return journal.lost.length === 0
-    } catch (cause) {
-      logUnexpected(cause)
-      return false
-    }
+    // Only a write shows that storage works again.
+    if (before.failure?.cause !== 'storage') polling.value = after
+
+    const quotes = new Map()
+    answers.forEach((one, index) => typeof one === 'object' && quotes.set(asked[index].id, one))
+    const sent = request.value
+    const isStored = await prices.take(quotes, !after.failure)
+    if (sent !== request.value) return
+    if (!isStored) polling.value = afterFailure(before, { cause: 'storage', asked }, Date.now())
+    else if (polling.value === before) polling.value = after
   }
 
   /** @type {(cause: Failure, asked: Asset[]) => void} */
@@ -100,8 +103,8 @@ export const useFeed = defineStore('feed', () => {
 
   /** Starts a new session, by default with no backoff. The budget is never reset. */
   function restart(from = NEW_POLLING) {
-    request?.abort()
-    request = null
+    request.value?.abort()
+    request.value = null
     prices.endSession()
     polling.value = { ...from }
   }
@@ -116,10 +119,14 @@ export const useFeed = defineStore('feed', () => {
   )
   watch([source, key], () => restart(), { flush: 'sync' })
   watch(
+    () => device.online,
+    (online) => online && (polling.value = afterReconnecting(polling.value)),
+  )
+  watch(
     () => journal.lost.length === 0,
     (isWhole) => isWhole && restart(),
   )
-  watch([() => device.now, active, assets, polling], poll, { immediate: true })
+  watch([() => device.now, active, assets, polling, request], poll, { immediate: true })
 
   /** @param {AssetRecord} record */
   const watchOf = (record) => ({
@@ -134,27 +141,27 @@ export const useFeed = defineStore('feed', () => {
   const state = computed(
     keepIfSame(() =>
       feedState(
-        { watched: journal.records.map(watchOf), polling: polling.value, ...facts() },
+        {
+          ...facts(),
+          watched: journal.records.map(watchOf),
+          polling: polling.value,
+          source: { ...source.value, hasKey: key.value !== '' },
+          isStorageLost: journal.lost.length > 0,
+        },
         device.now,
       ),
     ),
   )
-  const shown = computed(
-    keepIfSame(() =>
-      Object.fromEntries(
-        journal.records.map((record) => [
-          record.asset.id,
-          shownPrice({ record, ...watchOf(record), ...facts() }, device.now),
-        ]),
-      ),
-    ),
-  )
   const backoffMs = computed(() => backoffLeft(polling.value, device.now))
+  /** How long a request that is due has to wait, for a backoff or for the budget. */
   const nextTrySec = computed(() => {
-    if (!['warming', 'retrying'].includes(state.value.status)) return 0
+    const isDue = polling.value.failure || dueAssets(polling.value, assets.value, device.now).length
+    if (!isDue || !active.value || request.value) return 0
     const budgetMs = isCoinGecko.value ? budget.waitMs('live', device.now) : 0
     return Math.ceil(Math.max(backoffMs.value, budgetMs) / 1000)
   })
+  /** Whether a fresh price may flag a level. */
+  const isWatching = computed(() => active.value && !polling.value.failure)
 
   return {
     state,
@@ -174,18 +181,24 @@ export const useFeed = defineStore('feed', () => {
       return reply
     },
 
+    isWatching,
+    isAsking: computed(() => request.value !== null),
+
     /** Live prices go first, and are judged before the history behind them. */
-    isAsking: () => request !== null,
+    mayAskHistory: () => isCoinGecko.value && isWatching.value && !request.value,
 
-    /** @type {(asset: Asset) => ShownPrice | undefined} */
-    priceOf: (asset) => shown.value[asset.id],
-
-    /** Whether a fresh price may flag a level, and other requests may go. */
-    isWatching: computed(() => active.value && !polling.value.failure),
+    /** @param {Asset} asset */
+    priceOf({ symbol }) {
+      const record = journal.find(symbol)
+      const waitSec = nextTrySec.value
+      return record && shownPrice({ record, ...watchOf(record), ...facts(), waitSec }, device.now)
+    },
 
     /** CoinGecko's terms ask for credit wherever its prices show. */
     showsCoinGecko: computed(() =>
-      Object.values(shown.value).some(({ quote }) => quote?.source === SOURCES.coinGecko.name),
+      journal.records.some(
+        (record) => prices.trackOf(record).quote?.source === SOURCES.coinGecko.name,
+      ),
     ),
 
     /** @type {(id: Settings['source'], typedKey: string) => Promise<void>} */

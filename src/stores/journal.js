@@ -3,20 +3,21 @@ import { computed, shallowRef } from 'vue'
 import { deleteShared } from '../helpers/edge/sharing.js'
 import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
 import { changeCycle, createRecord, findTwin, startCycle } from '../helpers/journal/asset.js'
-import { correct, decide, finish } from '../helpers/journal/decisions.js'
+import { answerLevel, finish } from '../helpers/journal/decisions.js'
 import { decodeAsset } from '../helpers/journal/stored/decode.js'
-import { changePast } from '../helpers/journal/past.js'
 import { Refusal } from '../helpers/journal/refusal.js'
-import { pool, tallyRecord } from '../helpers/journal/score.js'
+import { MAX_ASSETS } from '../helpers/journal/schema.js'
+import { hasCompleted, pool, tallyRecord } from '../helpers/journal/score.js'
 import { formatCoin } from '../helpers/journal/text/labels.js'
 
 /** @import { Stored } from '../helpers/edge/writePath.js' */
 /** @import { Proposal } from '../helpers/journal/cycle.js' */
-/** @import { Choice } from '../helpers/journal/decisions.js' */
-/** @import { Asset, AssetRecord, Cycle, Level } from '../helpers/journal/schema.js' */
+/** @import { Answer } from '../helpers/journal/decisions.js' */
+/** @import { Asset, AssetRecord } from '../helpers/journal/schema.js' */
 /** @import { Coin } from '../helpers/market/coins.js' */
 
 /** @typedef {(record: AssetRecord, now: number) => AssetRecord} Rule */
+/** @typedef {[asset: Asset, rule: Rule]} Observation */
 
 const PREFIX = 'asset-'
 
@@ -40,7 +41,10 @@ export const useJournal = defineStore('journal', () => {
   )
   const lost = computed(() => slots.value.flatMap(({ symbol, lost }) => (lost ? symbol : [])))
   const isPartlyRead = computed(() => damaged.value.length > 0 || stored.value.state === 'failed')
-  const tally = computed(() => pool(records.value.map(tallyRecord)))
+  const tally = computed(() => ({
+    ...pool(records.value.map(tallyRecord)),
+    hasCompleted: records.value.some(hasCompleted),
+  }))
 
   /** @type {(symbol: string) => AssetRecord | undefined} */
   const find = (symbol) => stored.value.slots[PREFIX + symbol]?.record
@@ -54,9 +58,10 @@ export const useJournal = defineStore('journal', () => {
     if (twin && (twin.coinId !== coin.coinId || twin.symbol !== coin.symbol)) {
       return `Your journal already has ${formatCoin(twin)}. It holds one asset per coin and per ticker.`
     }
-    return PREFIX + coin.symbol in stored.value.slots
-      ? `${coin.symbol} is already in your journal.`
-      : ''
+    if (PREFIX + coin.symbol in stored.value.slots)
+      return `${coin.symbol} is already in your journal.`
+    const isFull = slots.value.length >= MAX_ASSETS
+    return isFull ? `A journal takes ${MAX_ASSETS} assets. Remove one to add another.` : ''
   }
 
   /** @param {Coin & Pick<Asset, 'quoteCurrency' | 'holdings'>} asset */
@@ -70,12 +75,16 @@ export const useJournal = defineStore('journal', () => {
     })
 
   /**
-   * Stores what the market did to an asset, unless it has been removed.
-   * @type {(asset: Asset, rule: Rule) => Promise<unknown>}
+   * Stores what was seen of some assets, unless they have been removed. Resolves with each one's
+   * record, with null if it is gone, or with undefined if it could not be stored.
+   * @param {Observation[]} observations
    */
-  const observe = ({ id, symbol }, rule) =>
-    path.write(PREFIX + symbol, (record) =>
-      record?.asset.id === id ? rule(record, Date.now()) : record,
+  const observe = (observations) =>
+    path.writeEach(
+      observations.map(([{ id, symbol }, rule]) => [
+        PREFIX + symbol,
+        (record) => (record?.asset.id === id ? rule(record, Date.now()) : record),
+      ]),
     )
 
   /**
@@ -90,10 +99,6 @@ export const useJournal = defineStore('journal', () => {
       return changed === record ? record : { ...changed, changedAt: new Date(now).toISOString() }
     })
 
-  /** @type {(asset: Asset, rule: (cycle: Cycle, now: number) => Cycle) => Promise<unknown>} */
-  const changeCurrent = (asset, rule) =>
-    change(asset, (record, now) => changeCycle(record, (cycle) => rule(cycle, now)))
-
   return {
     stored,
     records,
@@ -104,14 +109,17 @@ export const useJournal = defineStore('journal', () => {
     find,
     clashOf,
     load: path.load,
-    check: path.check,
+    audit: path.audit,
     storeAgain: path.storeAgain,
     addAsset,
     observe,
-    changeCurrent,
+    change,
 
     /** @param {string} symbol */
     removeAsset: (symbol) => path.remove(PREFIX + symbol).then(deleteShared),
+
+    /** @param {string} symbol */
+    readRaw: (symbol) => path.readRaw(PREFIX + symbol),
 
     /** @param {string} symbol */
     restoreCopy: (symbol) => path.restoreCopy(PREFIX + symbol),
@@ -123,25 +131,13 @@ export const useJournal = defineStore('journal', () => {
     setHoldings: (asset, holdings) =>
       change(asset, (record) => ({ ...record, asset: { ...record.asset, holdings } })),
 
-    /** @type {(asset: Asset, levelId: string, choice: Choice) => Promise<unknown>} */
-    recordDecision: (asset, levelId, choice) =>
-      changeCurrent(asset, (cycle, now) => decide(cycle, levelId, choice, now)),
-
-    /** @type {(asset: Asset, cycleNumber: number, level: Level, choice: Choice) => Promise<unknown>} */
-    correctDecision: (asset, cycleNumber, level, choice) =>
-      change(asset, (record, now) => {
-        const rule = (/** @type {Cycle} */ cycle) => correct(cycle, level, choice, now)
-        const isPast = cycleNumber < record.cycle.number
-        return isPast ? changePast(record, cycleNumber, rule) : changeCycle(record, rule)
-      }),
-
-    /** @type {(asset: Asset, level: Level) => Promise<unknown>} */
-    takeBack: (asset, level) =>
-      changeCurrent(asset, (cycle, now) => correct(cycle, level, null, now)),
+    /** @type {(asset: Asset, answer: Answer) => Promise<unknown>} */
+    answerLevel: (asset, answer) =>
+      change(asset, (record, now) => answerLevel(record, answer, now)),
 
     /** @type {(asset: Asset, cycleId: string) => Promise<unknown>} */
     finishCycle: (asset, cycleId) =>
-      changeCurrent(asset, (cycle, now) => finish(cycle, cycleId, now)),
+      change(asset, (record, now) => changeCycle(record, (cycle) => finish(cycle, cycleId, now))),
 
     /** @type {(asset: Asset, proposal: Proposal) => Promise<unknown>} */
     startCycle: (asset, proposal) =>

@@ -1,8 +1,10 @@
 import { defineStore } from 'pinia'
 import { search } from '../helpers/edge/coinGecko.js'
 import { logUnexpected } from '../helpers/edge/faults.js'
-import { arm, judge, savePlan } from '../helpers/journal/cycle.js'
+import { arm, savePlan } from '../helpers/journal/cycle.js'
+import { liveSighting, markLevels } from '../helpers/journal/marks.js'
 import { Refusal } from '../helpers/journal/refusal.js'
+import { searchTerm } from '../helpers/market/coins.js'
 import { useBudget } from './budget.js'
 import { useFeed } from './feed.js'
 import { useJournal } from './journal.js'
@@ -10,7 +12,7 @@ import { usePrices } from './prices.js'
 import { useSettings } from './settings.js'
 
 /** @import { Plan } from '../helpers/journal/cycle.js' */
-/** @import { Asset } from '../helpers/journal/schema.js' */
+/** @import { Asset, UnsavedPlan } from '../helpers/journal/schema.js' */
 
 const LONGEST_SEARCH = 100
 
@@ -37,11 +39,11 @@ export const usePlanning = defineStore('planning', () => {
     const waitMs = Math.max(budget.waitMs('visible'), feed.isCoinGecko ? feed.backoffMs : 0)
     if (waitMs > 0) {
       throw new Refusal(
-        `CoinGecko cannot be asked again yet. Try again in ${Math.ceil(waitMs / 1000)} s.`,
+        `CoinGecko limits how often it can be asked. Try again in ${Math.ceil(waitMs / 1000)} s.`,
       )
     }
     budget.spend('visible')
-    const reply = await feed.askCoinGecko(search(text))
+    const reply = await feed.askCoinGecko(search(searchTerm(text)))
     if ('found' in reply) return reply.found
     throw new Refusal(searchFailure(reply.failure))
   }
@@ -56,20 +58,35 @@ export const usePlanning = defineStore('planning', () => {
       settings.remember({ defaultQuote: asset.quoteCurrency }).catch(logUnexpected)
     },
 
+    /**
+     * Keeps the editor's typing, or forgets it, without saving the plan.
+     * @type {(asset: Asset, unsavedPlan: UnsavedPlan | null) => Promise<unknown>}
+     */
+    keepTyping: (asset, unsavedPlan) =>
+      journal.observe([
+        [
+          asset,
+          (record) => (unsavedPlan || record.unsavedPlan ? { ...record, unsavedPlan } : record),
+        ],
+      ]),
+
     // These read the price once the lock is held, since it can lapse while a write waits.
 
     /** @type {(asset: Asset, plan: Plan) => Promise<unknown>} */
     savePlan: (asset, plan) =>
-      journal.changeCurrent(asset, (cycle) =>
-        savePlan(cycle, plan, prices.freshOf(asset)?.price ?? null),
-      ),
+      journal.change(asset, (record, now) => {
+        const cycle = savePlan(record.cycle, plan, prices.freshOf(asset)?.price ?? null, now)
+        return { ...record, cycle, unsavedPlan: null }
+      }),
 
     /** @type {(asset: Asset, plan: Plan) => Promise<unknown>} */
     armPlan: (asset, plan) =>
-      journal.changeCurrent(asset, (cycle, now) => {
+      journal.change(asset, (record, now) => {
         const quote = prices.freshOf(asset)
-        const armed = arm(savePlan(cycle, plan, quote?.price ?? null), now)
-        return quote && feed.isWatching ? judge(armed, quote, now) : armed
+        const price = quote?.price ?? null
+        const cycle = arm(savePlan(record.cycle, plan, price, now), price, prices.providerNow(now))
+        const armed = { ...record, cycle, unsavedPlan: null }
+        return quote && feed.isWatching ? markLevels(armed, liveSighting(quote), now) : armed
       }),
   }
 })

@@ -21,6 +21,7 @@ const DEFAULTS = {
   keys: { coinGecko: '', alphaVantage: '' },
   lastBackupAt: null,
   reminderDismissedAt: null,
+  safariNoticeSeen: false,
 }
 
 export const useSettings = defineStore('settings', () => {
@@ -52,10 +53,10 @@ export const useSettings = defineStore('settings', () => {
     isKnown,
     needsIntro,
     load: path.load,
-    check: path.check,
+    audit: path.audit,
     storeAgain: path.storeAgain,
     finishIntro,
-    /** @param {Partial<Pick<Settings, 'defaultQuote' | 'lastBackupAt' | 'reminderDismissedAt'>>} facts */
+    /** @param {Partial<Pick<Settings, 'defaultQuote' | 'lastBackupAt' | 'reminderDismissedAt' | 'safariNoticeSeen'>>} facts */
     remember: (facts) => change(() => facts),
     /** @type {(source: Settings['source'], key: string) => Promise<unknown>} */
     setSource: (source, key) =>

@@ -47,13 +47,13 @@ function openStore() {
             <p>
               Prices need internet access. The provider that you choose sees your IP address, the
               coins asked for and your key. CoinGecko also sees which stretches of history are
-              checked, and the text of a search when you tap Search CoinGecko. No provider sees your
+              checked, and the text of each search that you send to it. No provider sees your
               holdings, levels or notes.
             </p>
             <p>
               Monitoring covers only supported sources and events, and only while the app is open.
-              Time away is checked from samples. A quiet panel does not mean that every market event
-              was checked.
+              Time away is checked from prices that are minutes or an hour apart. A quiet panel does
+              not mean that every market event was checked.
             </p>
             <p>
               The score measures keeping to your own rules, not profit. The app connects to no

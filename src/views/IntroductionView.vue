@@ -5,7 +5,7 @@ import ActionBar from '../components/ui/ActionBar.vue'
 import AppPage from '../components/ui/AppPage.vue'
 import IntroPicture from '../components/help/IntroPicture.vue'
 import { useAction } from '../components/composables/useAction.js'
-import { useBackStep } from '../components/composables/useBackStep.js'
+import { useBackHandler } from '../components/composables/backStack.js'
 import { useReturnTo } from '../components/composables/useReturnTo.js'
 import { useSettings } from '../stores/settings.js'
 
@@ -13,17 +13,17 @@ const SLIDES = [
   {
     step: 'plan',
     title: 'Plan before the market moves',
-    text: 'Pick an asset and write down your own buy and sell levels, stops and breakouts. It all stays on this device, with no account.',
+    text: 'Pick an asset and write down your own buy and sell levels, stops and breakouts. There is no account. Your journal is kept on this device, and in any backups that the device makes.',
   },
   {
     step: 'arm',
     title: 'Arm it when you are ready',
-    text: 'Arming locks your levels, and a fresh price that reaches one flags it. Prices are watched only while the app is open. When you return, it looks for levels reached while away.',
+    text: 'Arming locks your levels and starts watching them. Prices are watched only while the app is open. When you come back, it checks which levels were reached while you were away.',
   },
   {
     step: 'record',
     title: 'Record what you did at each level',
-    text: 'Mark a level as followed or missed, and finish the cycle when the rest did not apply. You trade elsewhere: the app has no wallet and places no orders.',
+    text: 'Say whether you followed or missed each level, and why. You trade elsewhere: the app has no wallet and places no orders.',
   },
   {
     step: 'review',
@@ -50,10 +50,7 @@ function move(slides) {
 
 const isReplay = !settings.needsIntro
 const leaving = shallowRef(false)
-useBackStep(
-  () => current.value > 0 && !leaving.value,
-  () => move(-1),
-)
+useBackHandler({ isActive: () => current.value > 0 && !leaving.value, handle: () => move(-1) })
 
 const finish = () =>
   run(async () => {

@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, test } from '../support/app.js'
-import { writeBackup } from '../../src/helpers/journal/stored/backup.js'
 import {
   armed,
   arming,
+  backupOf,
   breakout,
   buy,
   choice,
@@ -44,6 +44,7 @@ async function tour(app, levels, check) {
   }
   const sheet = async (name, open, close = 'Close') => {
     await visit(name, open)
+    await page.waitForTimeout(250)
     await app.confirm(close)
   }
   Object.assign(app.standIn.prices, { PEPE: '0.00000891234', SOL: '150' })
@@ -60,7 +61,7 @@ async function tour(app, levels, check) {
       keys: { coinGecko: 'CG-key', alphaVantage: '' },
     })
     // The cards take no tap just after a reached level has moved them.
-    await expect(app.screen).toContainText(/Time away is checked|Show first/)
+    await expect(app.screen).toContainText('Prices checked up to')
     await app.card('SOL').click({ trial: true })
   })
   await visit('Review', () => app.tap('Review'))
@@ -72,10 +73,9 @@ async function tour(app, levels, check) {
   await visit('Asset Detail', () => app.open('PEPE'))
   await sheet(
     'Record Decision',
-    () => app.fillDecision('$0.000008951', 'Followed', { Amount: '1200000000' }),
+    () => app.fillDecision('$0.000008951', 'Missed', { Amount: '1100000000' }),
     'Save decision',
   )
-  await sheet('Holdings prompt', () => {}, 'Update holdings')
   await sheet('Correct', () => app.tap('Correct'), 'Take back')
   await sheet('Remove asset', () => app.tap('Remove asset'))
   await visit('History', () => app.tap('History'))
@@ -90,6 +90,7 @@ async function tour(app, levels, check) {
   await app.back('PEPE')
   await sheet('New Cycle', () => app.tap('New cycle'), 'Start new cycle')
   await app.field('Price', app.level(1)).fill('85,000')
+  await app.choose('Stop', app.level(2))
   await visit('Plan Editor', () => app.tap('Arm'))
   await app.tap('85 USD')
   await sheet('Arm', () => app.tap('Arm'))
@@ -107,9 +108,7 @@ async function tour(app, levels, check) {
   await sheet('Copy plan', () => app.tap('Copy plan'))
   await app.back('Journal')
   await visit('Export', () => app.tap('Export'))
-  await sheet('Restore', () =>
-    app.chooseBackup(writeBackup([pepe(1), sol(), armed([buy('1')])], new Date().toISOString())),
-  )
+  await sheet('Restore', () => app.chooseBackup(backupOf([pepe(1), sol(), armed([buy('1')])])))
   await app.back('Journal')
   await app.tap('Help')
   await visit('Help', () => page.getByText('Feed status').click())
@@ -132,6 +131,14 @@ function layoutFaults() {
     if (!isClipped && (left < -1 || right > innerWidth + 1)) faults.push(`${name} sticks out`)
     if (element.matches('input') && element.scrollWidth > element.clientWidth + 1) {
       faults.push(`"${element.value}" is cut off`)
+    }
+    if (
+      element.matches('input, select, textarea') &&
+      element.type !== 'radio' &&
+      element.type !== 'checkbox' &&
+      parseFloat(getComputedStyle(element).fontSize) < 16
+    ) {
+      faults.push(`iOS would zoom in on ${name}`)
     }
     if (element.matches('.fitted:not(input)')) {
       const range = document.createRange()
@@ -207,7 +214,6 @@ for (const [reducedMotion, moves] of [
     await app.launch([pepe(2)])
     await app.open('PEPE')
     await app.decide('$0.000008951', 'Followed', { Amount: '1' })
-    await app.confirm('Update holdings')
     await app.tap('New cycle')
     await app.startCycle('PEPE')
     await app.arm('PEPE')

@@ -59,7 +59,7 @@ test('eight levels take two screens, with the price in view', async ({ app }) =>
 })
 
 test('no error flashes and no field moves while a number is typed', async ({ app, page }) => {
-  await app.launch([draft([buy('1'), buy('2')])], EDITOR)
+  await app.launch([draft([buy('49000'), buy('48000')])], EDITOR)
   await expect(app.screen).toContainText('$51,000.00')
   const amount = app.field('Amount', app.level(1))
   async function typeCalmly(text) {
@@ -82,7 +82,7 @@ test('a field keeps its focus while a price is stored', async ({ app }) => {
   let answer
   const held = new Promise((resolve) => (answer = resolve))
   app.standIn.mode = () => held
-  await app.launch([draft([buy('1')])], EDITOR)
+  await app.launch([draft([buy('49000')])], EDITOR)
   await app.tap('Note')
   await expect(app.field('Note')).toBeFocused()
   answer('ok')
@@ -162,4 +162,120 @@ test('an empty, failed or offline search says which it was', async ({ app, page,
   await search('moon', 'Not searched. CoinGecko gave no usable answer')
   await context.setOffline(true)
   await search('moons', 'Not searched. This device is offline')
+})
+
+test('Enter picks only an exact match, and otherwise searches CoinGecko for a pair’s coin', async ({
+  app,
+  page,
+}) => {
+  const search = (text) =>
+    page
+      .getByRole('searchbox')
+      .fill(text)
+      .then(() => page.keyboard.press('Enter'))
+  await app.launch([], { path: '/add' })
+  await search('AR')
+  await expect(page.getByRole('heading', { name: 'On CoinGecko' })).toBeInViewport()
+  await search('MOON/USDT')
+  await expect(page.getByRole('button', { name: /^MOON Moonlit/ })).toBeVisible()
+  await search('BTCUSDT.P')
+  await expect(page.getByRole('heading', { name: 'Bitcoin (BTC)' })).toBeVisible()
+})
+
+test('with Alpha Vantage, a coin that it cannot price says so before it is added', async ({
+  app,
+  page,
+}) => {
+  await app.launch([], { path: '/add', source: 'alphaVantage' })
+  await page.getByRole('searchbox').fill('moon')
+  await app.tap('Search CoinGecko')
+  await page.getByRole('button', { name: /^MOON / }).click()
+  await expect(app.screen).toContainText('Alpha Vantage has no prices for this coin')
+})
+
+test('a ticker that is on no keyboard can be copied to remove its asset', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await app.launch([draft([], { symbol: '币安人生', name: 'Life', coinId: 'life' })])
+  await app.open('币安人生')
+  await app.tap('Remove asset')
+  await app.tap('Copy symbol')
+  await expect(app.button('Copied')).toBeVisible()
+  await app.field('Symbol').focus()
+  await page.keyboard.press('ControlOrMeta+V')
+  await app.confirm('Remove')
+  await app.at('Journal')
+})
+
+test('an amount in money keeps its value through a new cycle', async ({ app, page, clock }) => {
+  app.standIn.prices.BTC = '55000'
+  await app.launch([draft()], EDITOR)
+  await app.addLevel('Buy', '50000', { amount: '250' })
+  await page.getByRole('button', { name: /^Amount unit/ }).click()
+  await expect(app.field('Amount')).toHaveAccessibleName('Amount (USD)')
+  await expect(app.field('Amount')).toHaveAccessibleDescription('$250 = 0.005 BTC')
+  await app.arm()
+  app.standIn.prices.BTC = '110000'
+  await clock.pass(60)
+  await app.tap('New cycle')
+  await expect(app.sheet).toContainText('$100,000')
+  await app.startCycle()
+  await expect(app.field('Amount')).toHaveAccessibleDescription('$250 = 0.0025 BTC')
+})
+
+test('an ambiguous amount that later levels repeat is asked about once', async ({ app, page }) => {
+  await app.launch([draft()], EDITOR)
+  await app.addLevel('Buy', '50000', { amount: '2,500' })
+  for (const price of ['49000', '48000']) {
+    await app.tap('Add level')
+    await app.field('Price').last().fill(price)
+    await page.waitForTimeout(400)
+  }
+  await app.tap('Arm')
+  await expect(page.getByRole('alert')).toHaveCount(1)
+  await app.tap('2500 BTC')
+  await app.arm()
+  expect((await app.record()).cycle.levels.map(({ amount }) => amount)).toEqual(
+    Array(3).fill('2500'),
+  )
+})
+
+test('a typed distance follows the price until it is armed, under the confirmation too', async ({
+  app,
+  clock,
+}) => {
+  app.standIn.prices.BTC = '2.5'
+  await app.launch([draft()], EDITOR)
+  await expect(app.screen).toContainText('$2.50')
+  await app.tap('Add level')
+  await app.field('Distance').fill('5')
+  await app.tap('Arm')
+  app.standIn.prices.BTC = '2.575'
+  await clock.pass(60)
+  await expect(app.sheet.getByRole('listitem')).toContainText(/\$2.44625.*5% below/)
+  await app.confirm('Arm plan')
+  expect((await app.record()).cycle).toMatchObject({
+    anchorPrice: '2.575',
+    levels: [{ price: '2.44625' }],
+  })
+})
+
+test('with the keyboard up in landscape, the focused field is in view', async ({ app, page }) => {
+  async function expectInView(field) {
+    await page.setViewportSize({ width: 800, height: 360 })
+    await field.click()
+    await page.setViewportSize({ width: 800, height: 130 })
+    await expect(field).toBeInViewport({ ratio: 0.99 })
+    await page.setViewportSize({ width: 800, height: 360 })
+  }
+  await app.launch([draft([buy('49000'), buy('48000')])], EDITOR)
+  await expectInView(app.field('Amount', app.level(2)))
+  await app.tap('Arm')
+  await app.read()
+  await app.confirm('Arm plan')
+  await app.fillDecision('$48,000', 'Missed')
+  await expectInView(app.field('Note'))
 })

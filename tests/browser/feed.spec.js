@@ -113,3 +113,10 @@ test('the content security policy admits only the app and its providers', async 
   await page.goto('about:blank')
   app.errors.length = 0
 })
+
+test('a refused key has a button for its remedy on the Dashboard', async ({ app }) => {
+  app.standIn.mode = { status: 401, body: {} }
+  await app.launch([armed([buy('50000')])], { keys: { coinGecko: 'CG-old', alphaVantage: '' } })
+  await app.tap('Change the key')
+  await expect(app.field('API key')).toHaveValue('CG-old')
+})

@@ -66,6 +66,10 @@ for (const [way, open] of Object.entries({
     await app.open('BTC')
     await expect(app.rung('Stop')).toContainText(/Pending.*Taken back .* was Followed/s)
     await expect(app.rung('Buy at or below')).toContainText(/Needs attention.*\$77,000.00/s)
+    await app.fillDecision('Stop', 'Followed', { Amount: '0.1' })
+    await expect(page.getByRole('switch', { name: 'Update holdings' })).not.toBeChecked()
+    await app.tap('Close')
+    await app.confirm('Discard')
     await app.back('Journal')
 
     await app.tap('Export')

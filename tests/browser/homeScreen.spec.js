@@ -74,7 +74,7 @@ test('under a sub-path it installs, and then opens with no network or server', a
   page,
   context,
 }) => {
-  const { url, close } = await visit(page, [renewed(decided(armed([buy('1')]), ['followed']))])
+  const { url, close } = await visit(page, [renewed(decided(armed([buy('49000')]), ['followed']))])
   await expect(app.chip).toHaveText('Live')
   const cdp = await context.newCDPSession(page)
   const { errors, data } = await cdp.send('Page.getAppManifest')

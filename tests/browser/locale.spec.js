@@ -34,7 +34,7 @@ test.describe('in Egyptian Arabic', () => {
 
   test('the holdings offer runs from the old figure to the new', async ({ app }) => {
     await app.launch([armed([buy('1')], { holdings: '0.1' })], DETAIL)
-    await app.decide('Buy at', 'Followed', { Amount: '0.2' })
+    await app.fillDecision('Buy at', 'Followed', { Amount: '0.2' })
     await expectOrder(app.sheet.getByText('→'), '٠٫١', '→', '٠٫٣', 'BTC')
   })
 })
@@ -50,6 +50,8 @@ test.describe('on a device that travels', () => {
       [decided(armed([buy('1')]), ['missed'], Date.parse('2027-01-02T20:30Z'))],
       DETAIL,
     )
+    await app.tap('History')
+    await page.getByRole('button', { name: /Missed/ }).click()
     await expect(app.rung('Recorded')).toContainText('Jan 2, 2027, 3:30:00 PM')
     await moveTo('Asia/Tokyo')
     await expect(app.rung('Recorded')).toContainText('Jan 3, 2027, 5:30:00 AM')
@@ -58,7 +60,7 @@ test.describe('on a device that travels', () => {
 
 test('a translated page still follows the feed', async ({ app, clock, context, page }) => {
   await app.launch([armed([buy('50000')])])
-  await expect(page.getByText('Time away is checked')).toBeVisible()
+  await expect(page.getByText('Prices checked up to')).toBeVisible()
   await app.loaded()
   const translate = () =>
     page.evaluate(() => {

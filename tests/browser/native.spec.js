@@ -87,6 +87,7 @@ test('Back closes a sheet, asks about edits, goes back, then leaves', async ({ a
   await expect(page.locator('ion-modal')).toHaveCount(0)
   await expect(page).toHaveURL(/plan$/)
   await back()
+  await app.read()
   await app.confirm('Discard')
   await app.at('BTC')
   await back()

@@ -1,4 +1,4 @@
-import { expect, SOURCES, test } from '../support/app.js'
+import { drive, expect, SOURCES, test } from '../support/app.js'
 import { armed, buy, draft, sell } from '../support/builders.js'
 
 const EDITOR = { path: '/asset/BTC/plan' }
@@ -60,7 +60,10 @@ test.describe('on a German device', () => {
   test.use({ locale: 'de-DE' })
 
   test('numbers show, prefill and parse in its way', async ({ app }) => {
-    await app.launch([draft([buy('2.125'), buy('0.00000089')], { quoteCurrency: 'EUR' })], EDITOR)
+    await app.launch(
+      [draft([buy('2.125'), buy('0.00000089')], { quoteCurrency: 'EUR', anchor: '51000' })],
+      EDITOR,
+    )
     await expect(app.field('Price', app.level(1))).toHaveValue('2,125')
     await app.addLevel('Buy', '3.450,50 €', { amount: '0,5' })
     await app.tap('Save plan')
@@ -88,7 +91,7 @@ test('a sell with no holdings needs a confirmed warning', async ({ app }) => {
 })
 
 test('Arm marks a reached level, and saves the screen in the same write', async ({ app }) => {
-  await app.launch([draft([buy('45000')], { holdings: '1', anchor: '1' })], {
+  await app.launch([draft([buy('45000')], { holdings: '1', anchor: '40000' })], {
     ...EDITOR,
     ...SOURCES['Alpha Vantage'],
   })
@@ -104,7 +107,7 @@ test('Arm marks a reached level, and saves the screen in the same write', async 
   ])
   await app.confirm('Arm plan')
   await expect(app.rung('$40,000')).toContainText('Needs attention')
-  expect(await app.record()).toMatchObject({ revision: 2, cycle: { anchorPrice: '1' } })
+  expect(await app.record()).toMatchObject({ revision: 2, cycle: { anchorPrice: '51000' } })
 })
 
 test('a plan takes 20 levels', async ({ app }) => {
@@ -186,4 +189,95 @@ test('a new cycle’s preview follows the feed, and is saved as it shows', async
     anchorPrice: '60000',
     levels: [{ price: '54000' }],
   })
+})
+
+test('Arm has one confirmation, whose warning offers Wait for entry', async ({
+  app,
+  clock,
+  page,
+}) => {
+  async function expectAt(price, ...statuses) {
+    app.standIn.prices.BTC = price
+    await clock.pass(60)
+    await expect(app.rung('Current price')).toContainText(price)
+    await expect(app.rung('at or')).toContainText(statuses)
+  }
+  app.standIn.prices.BTC = '150'
+  await app.launch([draft([buy('145'), sell('160')])], EDITOR)
+  await expect(page.getByRole('switch', { name: 'Wait for entry' })).not.toBeChecked()
+  await app.tap('Arm')
+  await expect(app.sheet.getByRole('alert')).toContainText('you hold no BTC')
+  await app.sheet.getByRole('switch', { name: 'Wait for entry' }).check()
+  await expect(app.sheet.getByRole('alert')).toHaveCount(0)
+  await app.confirm('Arm plan')
+  await app.at('BTC')
+  await expectAt('161', 'Waiting for entry', 'Pending')
+  await expectAt('144', 'Pending', 'Needs attention')
+  await expectAt('162', 'Needs attention', 'Needs attention')
+})
+
+test('New cycle can keep the prices', async ({ app }) => {
+  await app.launch([armed([sell('60000')], { anchor: '34000' })], { path: '/asset/BTC' })
+  await app.tap('New cycle')
+  await expect(app.sheet.getByRole('listitem')).toContainText('$60,000 → $90,000')
+  await app.choose('Keep prices')
+  await app.startCycle()
+  await expect(app.field('Price')).toHaveValue('60000')
+})
+
+for (const [opener, action, record, path] of [
+  ['Arm', 'Arm plan', draft([buy('450000')]), '/asset/BTC/plan'],
+  ['New cycle', 'Start new cycle', armed([buy('45000')]), '/asset/BTC'],
+]) {
+  test(`a second tap on ${opener} within 0.8 s leaves its sheet open`, async ({ app, page }) => {
+    await app.launch([record], { path })
+    await app.button(opener).click({ trial: true })
+    const { x, y } = await app.button(opener).boundingBox()
+    // Input carries its own time, so a busy machine does not stretch the interval.
+    const cdp = await page.context().newCDPSession(page)
+    async function tapAt(ms) {
+      const mouse = { x: x + 30, y: y + 20, button: 'left', clickCount: 1, timestamp: ms / 1000 }
+      for (const type of ['mousePressed', 'mouseReleased'])
+        await cdp.send('Input.dispatchMouseEvent', { type, ...mouse })
+    }
+    const first = Date.now()
+    await tapAt(first)
+    await expect(app.button(action)).toBeVisible()
+    await page.waitForTimeout(400)
+    await tapAt(first + 400)
+    await app.read()
+    await expect(app.button(action)).toBeVisible()
+    await tapAt(Date.now())
+    await expect(app.button(action)).toHaveCount(0)
+  })
+}
+
+test('typing survives the app being ended in the background, until it is discarded', async ({
+  app,
+  context,
+}) => {
+  await app.launch([draft()], EDITOR)
+  await app.addLevel('Buy', '50000', { amount: '2,500' })
+  await app.addLevel('Stop', '47000', { note: 'Firm' })
+  await app.show('hidden')
+  await expect.poll(async () => (await app.record()).unsavedPlan).not.toBeNull()
+  await app.page.close()
+
+  const next = drive(await context.newPage())
+  await next.page.goto('/')
+  await expect(next.card('BTC')).toContainText('edits that are not saved')
+  await next.open('BTC')
+  await next.tap('Edit plan')
+  await expect(next.field('Amount', next.level(1))).toHaveValue('2,500')
+  await expect(next.field('Note', next.level(2))).toHaveValue('Firm')
+  await next.tap('Back')
+  await next.confirm('Discard')
+  await expect.poll(async () => (await next.record()).unsavedPlan).toBeNull()
+})
+
+test('removing a level by keyboard leaves the focus in the plan', async ({ app, page }) => {
+  await app.launch([draft([buy('1'), buy('2')])], EDITOR)
+  await app.button('Remove level', app.level(1)).press('Enter')
+  await page.keyboard.press('Tab')
+  await expect(app.level(1).getByRole('radio', { name: 'Buy' })).toBeFocused()
 })

@@ -64,6 +64,8 @@ test('the CSV reads back as what was entered, and holds no key', async ({ app })
       away_price_time: '',
       earlier_outcomes: '',
       corrected_at: '',
+      missed_reason: '',
+      level_value: '',
     },
     expect.objectContaining({ level_note: "'-5% dip", executed_amount: '0.00000001' }),
   ])
@@ -149,4 +151,12 @@ test('Help states the limits, and copes with no store or share sheet', async ({ 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^Crypto Trading Journal/,
   )
+})
+
+test('a refusal at the fold is scrolled into view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 })
+  await app.launch([armed([buy('1')])], { path: '/export' })
+  await app.button('Export report').evaluate((button) => button.scrollIntoView({ block: 'end' }))
+  await app.tap('Export report')
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 })
 })

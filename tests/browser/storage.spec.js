@@ -77,7 +77,7 @@ test('a record that the browser has lost for good is named', async ({ app, page 
 test('a corrupt record and a newer one are named and left alone', async ({ app, page }) => {
   const raw = {
     'asset-ETH': { ...draft([], { symbol: 'ETH' }), cycle: 'lost' },
-    'asset-SOL': { ...draft([], { symbol: 'SOL' }), format: 3 },
+    'asset-SOL': { ...draft([], { symbol: 'SOL' }), format: 4 },
   }
   await app.launch([draft()], { raw })
   const report = (symbol) =>
@@ -245,7 +245,7 @@ test('a database cleared under the running app is stored again from memory', asy
   page,
 }) => {
   await app.launch([armed([buy('50000')])])
-  await expect(page.getByText('Time away is checked')).toBeVisible()
+  await expect(page.getByText('Prices checked up to')).toBeVisible()
   await wipeDatabase(page)
   await clock.pass(60)
   await expect(page.getByText('storage lost BTC')).toContainText('BTC, your settings')

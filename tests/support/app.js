@@ -49,6 +49,7 @@ export function drive(page) {
       const later = async () => (await page.requests()).findLast((one) => /later-/.test(one.url()))
       await expect.poll(later).toBeTruthy()
       await page.evaluate(async (url) => void (await import(url)), (await later()).url())
+      await page.waitForLoadState('networkidle')
     },
 
     async finishIntro() {
@@ -91,6 +92,9 @@ export function drive(page) {
       await app.tap(name, sheet)
       await expect(button(name, page.locator('ion-modal'))).toHaveCount(0)
     },
+
+    /** A confirmation that cannot be undone takes no early tap where the last one landed. */
+    read: () => page.waitForTimeout(850),
 
     async arm(symbol = 'BTC') {
       await app.tap('Arm')

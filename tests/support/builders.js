@@ -2,8 +2,11 @@ import { changeCycle, createRecord, startCycle } from '../../src/helpers/journal
 import { arm, planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
 import { decide } from '../../src/helpers/journal/decisions.js'
 import { KINDS } from '../../src/helpers/journal/level.js'
+import { liveSighting, markLevels } from '../../src/helpers/journal/marks.js'
 import { cyclesOf } from '../../src/helpers/journal/past.js'
 import { FORMAT } from '../../src/helpers/journal/schema.js'
+import { writeBackup } from '../../src/helpers/journal/stored/backup.js'
+import { markByChart } from '../../src/helpers/market/away/replies.js'
 import { findCoin } from '../../src/helpers/market/coins.js'
 
 /** Unit tests run on a simulated clock, and browsers on the real one. */
@@ -13,6 +16,7 @@ const level = (kind) => (price, more) => ({
   ...KINDS[kind],
   price,
   amount: null,
+  value: null,
   note: null,
   ...more,
 })
@@ -20,6 +24,7 @@ export const [buy, sell, stop, breakout] = ['buy', 'sell', 'stop', 'breakout'].m
 
 export const choice = (outcome, more) => ({
   outcome,
+  reason: null,
   executedPrice: null,
   amount: null,
   note: null,
@@ -46,20 +51,55 @@ export const settings = (more) => ({
   keys: { coinGecko: '', alphaVantage: '' },
   lastBackupAt: null,
   reminderDismissedAt: null,
+  safariNoticeSeen: true,
   ...more,
 })
 
-export const withPlan = (record, levels, anchor = null) =>
-  changeCycle(record, (cycle) => savePlan(cycle, { version: planVersion(cycle), levels }, anchor))
+export const planOf = (cycle, levels, waitForEntry = false) => ({
+  version: planVersion(cycle),
+  levels,
+  waitForEntry,
+})
 
-export function draft(levels = [], { anchor = null, at = NOW, symbol = 'BTC', ...asset } = {}) {
+export const withPlan = (record, levels, anchor = null, waitForEntry = false) =>
+  changeCycle(record, (cycle) => savePlan(cycle, planOf(cycle, levels, waitForEntry), anchor, NOW))
+
+export function draft(
+  levels = [],
+  { anchor, waitForEntry, at = NOW, symbol = 'BTC', ...asset } = {},
+) {
   const defaults = { ...findCoin(symbol), quoteCurrency: 'USD', holdings: '0', sortOrder: 1 }
   const record = createRecord({ id: `id-${symbol}`, symbol, ...defaults, ...asset }, at)
-  return withPlan({ ...record, revision: 1 }, levels, anchor)
+  return withPlan({ ...record, revision: 1 }, levels, anchor, waitForEntry)
 }
 
-export const arming = (record, at = NOW) => changeCycle(record, (cycle) => arm(cycle, at))
+/** By default the price has not moved since the Draft was saved. */
+export const arming = (record, at = NOW, price = record.cycle.anchorPrice) =>
+  changeCycle(record, (cycle) => arm(cycle, price, at))
 export const armed = (levels, options) => arming(draft(levels, options), options?.at)
+
+/** Judges a record by a fresh price. */
+export function priced(record, price, at = NOW) {
+  const fresh = quote(price, { at, symbol: record.asset.symbol, quote: record.asset.quoteCurrency })
+  return markLevels({ ...record, quote: fresh }, liveSighting(fresh), at)
+}
+
+/** Judges a record by `[time, price]` points of history. */
+export const charted = (record, points) => markByChart(record, { points, source: 'CoinGecko' }, NOW)
+
+/** What the decision sheet sends. A null choice takes the decision back. */
+export const answer = (cycle, level, choice, updateHoldings = true) => ({
+  cycleNumber: cycle.number,
+  level,
+  choice,
+  updateHoldings,
+})
+
+export const backupOf = (records, at = NOW) =>
+  writeBackup(
+    records.map((raw) => ({ symbol: raw.asset.symbol, raw })),
+    new Date(at).toISOString(),
+  )
 
 /** Decides the current cycle's levels in order. Each is an outcome or a whole choice. */
 export const decided = (record, choices, at = NOW) =>

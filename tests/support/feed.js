@@ -1,11 +1,13 @@
 import { beforeEach, vi } from 'vitest'
 import { launch } from './stores.js'
-import { planVersion } from '../../src/helpers/journal/cycle.js'
 import { useAway } from '../../src/stores/away.js'
 import { useFeed } from '../../src/stores/feed.js'
+import { useDevice } from '../../src/stores/device.js'
+import { usePicture } from '../../src/stores/picture.js'
 import { usePlanning } from '../../src/stores/planning.js'
+import { useStorageAudit } from '../../src/stores/storageAudit.js'
 import { createStandIn } from '../../stand-in/standIn.js'
-import { armed, buy, NOW, settings } from './builders.js'
+import { armed, buy, NOW, planOf, settings } from './builders.js'
 import { byKey } from './database.js'
 
 /** Connects the stores to the stand-in, with no socket. `onReply` sees what it answers. */
@@ -39,11 +41,12 @@ export async function start(source, records = [armed([buy('50000')])]) {
     records ? { settings: settings({ source, keys }), ...byKey(records) } : {},
   )
   const [feed, planning] = [useFeed(app.pinia), usePlanning(app.pinia)]
+  useStorageAudit(app.pinia)
   const asset = (symbol = 'BTC') => app.journal.find(symbol).asset
   const cycle = (symbol = 'BTC') => app.journal.find(symbol).cycle
   const level = (symbol) => cycle(symbol).levels[0].status
   const price = (symbol) => feed.priceOf(asset(symbol))
-  const arm = (levels) => planning.armPlan(asset(), { version: planVersion(cycle()), levels })
+  const arm = (levels, wait) => planning.armPlan(asset(), planOf(cycle(), levels, wait))
   return { ...app, feed, planning, asset, cycle, level, price, arm }
 }
 
@@ -51,9 +54,9 @@ export async function start(source, records = [armed([buy('50000')])]) {
 export async function startWithHistory(records, source = 'coinGecko') {
   const app = await start(source, records)
   const away = useAway(app.pinia)
-  const checked = (symbol = 'BTC') => ({
-    state: away.stateOf(app.journal.find(symbol)),
-    text: away.textOf(app.journal.find(symbol)),
-  })
-  return { ...app, away, checked }
+  const picture = usePicture(app.pinia)
+  const isChecked = (symbol = 'BTC') => away.isChecked(app.journal.find(symbol))
+  const awayText = (symbol = 'BTC') => away.textOf(app.journal.find(symbol))
+  const show = (symbol) => (useDevice(app.pinia).symbolOnScreen = symbol)
+  return { ...app, away, picture, isChecked, awayText, show }
 }

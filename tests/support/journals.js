@@ -1,4 +1,4 @@
-import { applyQuote } from '../../src/helpers/journal/asset.js'
+import { REASON_LABELS } from '../../src/helpers/journal/text/labels.js'
 import { searchCoins } from '../../src/helpers/market/coins.js'
 import { roundPrice } from '../../src/helpers/values/decimal.js'
 import { DAY } from '../../src/helpers/values/time.js'
@@ -9,6 +9,7 @@ import {
   choice,
   decided,
   draft,
+  priced,
   quote,
   renewed,
   sell,
@@ -63,11 +64,14 @@ export function makeJournal({
         const [fewest, most] = perCycle
         const plan = levels(Math.min(left, fewest + Math.floor(random() * (most - fewest + 1))))
         record = arming(withPlan(record, plan, roundPrice(price)), at)
-        record = applyQuote(record, quoteAt(roundPrice(price * 0.5), at), at, 300)
+        record = priced(record, roundPrice(price * 0.5), at)
         const choices = plan.map(({ price: executedPrice, amount }) =>
           random() < 0.7
             ? choice('followed', { executedPrice, amount, note: pick(notes) })
-            : choice('missed', { note: pick(notes) }),
+            : choice('missed', {
+                reason: pick([null, ...Object.keys(REASON_LABELS)]),
+                note: pick(notes),
+              }),
         )
         at += plan.length * pace
         record = renewed(decided(record, choices, at), null, at)

@@ -39,3 +39,12 @@ test('a difference is named and fails the check, and no key is printed', async (
   )
   expect(output).not.toContain('SECRET1')
 })
+
+test('a range that its chart does not bear out is named', async () => {
+  const row = { id: 'bitcoin', low_24h: 50000, high_24h: 51000, last_updated: new Date() }
+  standIn.mode = ({ pathname }) =>
+    pathname.endsWith('markets') ? { status: 200, body: [row] } : 'ok'
+  expect((await check()).output.match(/DIFFERS.*/g)).toEqual([
+    'DIFFERS  the range’s low and high are this chart’s, rounded',
+  ])
+})

@@ -1,5 +1,6 @@
+import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { applyQuote, holdingsAfter, startCycle } from '../../src/helpers/journal/asset.js'
+import { startCycle } from '../../src/helpers/journal/asset.js'
 import { planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
 import { decide } from '../../src/helpers/journal/decisions.js'
 import { nearestLevel } from '../../src/helpers/journal/level.js'
@@ -10,11 +11,12 @@ import {
   arming,
   breakout,
   buy,
+  charted,
   choice,
   decided,
   draft,
   NOW,
-  quote,
+  priced,
   renewed,
   sell,
   stop,
@@ -25,7 +27,6 @@ const MINUTE = 60_000
 const currentCycle = ({ cycle }) => cycle
 const statuses = (record) => currentCycle(record).levels.map(({ status }) => status)
 const anchor = (record) => currentCycle(record).anchorPrice
-const priced = (record, price, at = NOW) => applyQuote(record, quote(price, { at }), at, 300)
 const levels = (count) => Array.from({ length: count }, (_, index) => buy(String(index + 1)))
 
 describe('plans', () => {
@@ -77,18 +78,6 @@ describe('attention', () => {
     })
   })
 
-  test.each([
-    ['stale', { at: NOW - 301_000, fetched: NOW }],
-    ['stamped far in the future', { at: NOW + 301_000, fetched: NOW }],
-    ['not fresh on arrival', { at: NOW, fetched: NOW - 10 * MINUTE }],
-    ['for another coin', { symbol: 'ETH' }],
-    ['for another currency', { quote: 'EUR' }],
-  ])('a quote that is %s flags nothing', (_, fault) => {
-    expect(statuses(applyQuote(armed([buy('9')]), quote('1', fault), NOW, 300))).toEqual([
-      'pending',
-    ])
-  })
-
   test('a Draft and a decided level are not flagged', () => {
     expect(statuses(priced(draft([buy('9')]), '1'))).toEqual(['pending'])
     const record = decided(armed([buy('9'), sell('20')]), ['missed'])
@@ -104,26 +93,40 @@ describe('attention', () => {
 describe('the anchor price', () => {
   const anchored = draft([buy('85000')], { anchor: '92000' })
 
-  test('is the fresh price when changed prices are saved, and is never erased', () => {
-    expect(anchor(withPlan(anchored, [buy('86000')], '95000'))).toBe('95000')
-    expect(anchor(withPlan(anchored, [buy('86000')], null))).toBe('92000')
+  test('of a Draft is the fresh price at a save that changes a price, or the first after it', () => {
+    expect(anchor(withPlan(anchored, [buy('85000'), buy('86000')], '95000'))).toBe('95000')
+    expect(anchor(priced(withPlan(anchored, [buy('86000')], null), '60000'))).toBe('60000')
   })
 
-  test('moves only when more than half of the prices change', () => {
-    const edited = (from, to) =>
-      anchor(
-        withPlan(
-          draft(
-            from.map((price) => buy(price)),
-            { anchor: '92' },
-          ),
-          to.map((price) => buy(price)),
-          '95',
-        ),
-      )
-    expect(edited(['1', '2', '3'], ['1', '2', '4'])).toBe('92')
-    expect(edited(['1', '2'], ['1', '4'])).toBe('92')
-    expect(edited(['1', '2', '3'], ['1', '5', '4'])).toBe('95')
+  test.each([
+    ['92900', '92000'],
+    ['91100', '92000'],
+    ['93000', '93000'],
+    [null, null],
+  ])('of a Draft at 92000 that is armed at %s is %s', (price, kept) => {
+    expect(anchor(arming(anchored, NOW, price))).toBe(kept)
+  })
+
+  test('of levels saved with no price is the one at arming', () => {
+    const saved = withPlan(priced(draft(), '50000'), [buy('57000'), sell('63000'), stop('54000')])
+    const { levels } = renewed(arming(saved, NOW, '60000'), '66000').cycle
+    expect(levels.map(({ price }) => price)).toEqual(['62700', '69300', '59400'])
+  })
+
+  test('of levels that were repriced one per save moves none at the same price', () => {
+    let record = draft([buy('140'), buy('130'), sell('170')], { anchor: '150' })
+    for (const [index, price] of ['154', '143', '187'].entries()) {
+      const { levels } = record.cycle
+      record = withPlan(record, levels.with(index, { ...levels[index], price }), '165')
+    }
+    const { levels } = renewed(arming(record, NOW, '165'), '165').cycle
+    expect(levels.map(({ price }) => price)).toEqual(['154', '143', '187'])
+  })
+
+  test('is filled by the first point of history within an hour of arming', () => {
+    const points = (...minutes) => minutes.map((minute) => [NOW + minute * MINUTE, 100 + minute])
+    expect(anchor(charted(armed([buy('1')]), points(-5, 3, 8)))).toBe('103')
+    expect(anchor(charted(armed([buy('1')]), points(-5, 61)))).toBeNull()
   })
 
   test('outlasts other edits and later quotes', () => {
@@ -178,6 +181,45 @@ describe('a new cycle', () => {
     expect(next.cycle.levels).toMatchObject([stop('180'), breakout('220')])
   })
 
+  test('can keep its prices, and is then anchored at the present one', () => {
+    const { cycle } = armed([sell('4.33')], { anchor: '2' })
+    expect(proposeCycle(cycle, '3', true)).toMatchObject({
+      levels: [sell('4.33')],
+      anchorPrice: '3',
+    })
+  })
+
+  test('keeps an amount in money, and Wait for entry', () => {
+    const levels = [buy('50000', { amount: '0.005', value: '250' }), stop('45000')]
+    const { cycle } = renewed(armed(levels, { anchor: '55000', waitForEntry: true }), '33000')
+    expect(cycle).toMatchObject({
+      waitForEntry: true,
+      levels: [{ price: '30000', value: '250', amount: '0.00833333' }, { status: 'waiting' }],
+    })
+  })
+
+  test('keeps every level on the side of the market where it stood at arming, bar 1%', () => {
+    const price = fc.integer({ min: 5000, max: 20_000 })
+    const property = fc.property(
+      fc.array(price, { minLength: 1, maxLength: 6 }),
+      fc.option(price),
+      price,
+      price,
+      (planned, atSave, atArming, atRenewal) => {
+        const saved = draft(
+          planned.map((one) => buy(`${one}`)),
+          { anchor: atSave && `${atSave}` },
+        )
+        const { levels } = renewed(arming(saved, NOW, `${atArming}`), `${atRenewal}`).cycle
+        planned.forEach((one, index) => {
+          if (Math.abs(one / atArming - 1) <= 0.01) return
+          expect(Math.sign(levels[index].price - atRenewal)).toBe(Math.sign(one - atArming))
+        })
+      },
+    )
+    fc.assert(property, { seed: 21, numRuns: 500 })
+  })
+
   test('starts once from one preview', () => {
     const record = armed(levels(1))
     const proposal = proposeCycle(currentCycle(record), null)
@@ -206,13 +248,5 @@ describe('decisions and scores', () => {
     const one = decided(armed(levels(1)), ['followed'])
     const four = decided(armed(levels(4)), ['followed', 'missed', 'missed', 'missed'])
     expect(scoreOf(pool([one, four].map(tallyRecord)))).toBe(40)
-  })
-
-  test('holdings change exactly, and never go below 0', () => {
-    expect(holdingsAfter('0.1', 'buy', '0.2').holdings).toBe('0.3')
-    const left = holdingsAfter('0.3', 'sell', '0.1').holdings
-    expect(holdingsAfter(left, 'sell', '0.2')).toEqual({ holdings: '0', oversold: false })
-    expect(holdingsAfter('0.1', 'sell', '0.2')).toEqual({ holdings: '0', oversold: true })
-    expect(holdingsAfter('0.00000002', 'sell', '0.00000001').holdings).toBe('0.00000001')
   })
 })

@@ -1,29 +1,27 @@
 import { describe, expect, test } from 'vitest'
 import { launch } from '../support/stores.js'
-import { applyQuote, changeCycle } from '../../src/helpers/journal/asset.js'
+import { changeCycle } from '../../src/helpers/journal/asset.js'
 import { correct, finish } from '../../src/helpers/journal/decisions.js'
-import { applyPoints } from '../../src/helpers/market/points.js'
 import { formatScore } from '../../src/helpers/journal/text/labels.js'
 import {
   allCycles,
+  answer,
   armed,
   arming,
   buy,
+  charted,
   choice,
   decided,
   NOW,
-  quote,
+  priced,
   renewed,
 } from '../support/builders.js'
 
 const LATER = NOW + 86_400_000
 const levels = (count) => Array.from({ length: count }, (_, index) => buy(String(index + 1)))
 const finished = (record) => changeCycle(record, (cycle) => finish(cycle, cycle.id, NOW))
-const flagged = (record) => applyQuote(record, quote('2'), NOW, 300)
-const away = (record) =>
-  changeCycle(record, (cycle) =>
-    applyPoints(cycle, { points: [[NOW, 2]], source: 'CoinGecko' }, NOW),
-  )
+const flagged = (record) => priced(record, '2')
+const away = (record) => charted(record, [[NOW, 2]])
 const corrected = (record, made, index = 0) =>
   changeCycle(record, (cycle) => correct(cycle, cycle.levels[index], made, LATER))
 
@@ -107,16 +105,22 @@ describe('a correction', () => {
     const record = renewed(decided(arming(renewed(missed())), ['missed']))
     const { journal, disk } = await launch({ 'asset-BTC': record })
     const [level] = allCycles(record)[0].levels
-    const change = () => journal.correctDecision(record.asset, 1, level, choice('followed'))
+    const change = () =>
+      journal.answerLevel(record.asset, answer({ number: 1 }, level, choice('followed')))
     disk.failWrites = true
     await expect(change()).rejects.toThrow(/full/)
     expect(journal.find('BTC')).toEqual(record)
     disk.failWrites = false
     await change()
-    expect([journal.find('BTC').revision, journal.tally]).toEqual([2, { followed: 1, decided: 2 }])
+    expect([journal.find('BTC').revision, journal.tally]).toEqual([
+      2,
+      { followed: 1, decided: 2, hasCompleted: true },
+    ])
     expect(allCycles(journal.find('BTC')).map(({ score }) => score)).toEqual([100, 0, null])
 
     await expect(change()).rejects.toThrow(/changed in another tab/)
-    await expect(journal.takeBack(record.asset, level)).rejects.toThrow(/can only be corrected/)
+    await expect(
+      journal.answerLevel(record.asset, answer({ number: 1 }, level, null)),
+    ).rejects.toThrow(/can only be corrected/)
   })
 })

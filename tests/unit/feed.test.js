@@ -87,7 +87,7 @@ describe.each(SOURCES)('with %s', (source) => {
     standIn.prices = {}
     const { feed, price } = await start(source)
     await pass(50)
-    expect([feed.state.status, price().supported]).toEqual(['none', false])
+    expect([feed.state.status, price().text]).toEqual(['none', 'Prices unavailable for this asset'])
     standIn.prices = { BTC: '51000' }
     await pass(860)
     expect([requests[1].at, feed.state.status]).toEqual([source === 'coinGecko' ? 60 : 900, 'live'])

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest'
-import { searchCoins } from '../../src/helpers/market/coins.js'
+import { exactCoins, searchCoins, searchTerm } from '../../src/helpers/market/coins.js'
 import { CURRENCIES } from '../../src/helpers/values/currencies.js'
 import { roundApart, roundPrice } from '../../src/helpers/values/decimal.js'
 import { formatDistance } from '../../src/helpers/journal/text/labels.js'
@@ -61,11 +61,27 @@ test.each([
   ['fetch.ai', 'FET'],
   ['BTC/USDT', 'BTC'],
   ['btcusdt', 'BTC'],
+  ['BTCUSDT.P', 'BTC'],
+  ['SOL-PERP', 'SOL'],
   ['XBT-USD', 'BTC'],
   ['SOL / TRY', 'SOL'],
   ['ＥＴＨ', 'ETH'],
   ['USDT', 'USDT'],
 ])('%s finds %s first', (text, symbol) => expect(searchCoins(text)[0].symbol).toBe(symbol))
+
+test.each(['AR', 'moon', 'Bitco', ''])('"%s" is no exact match', (text) => {
+  expect(exactCoins(text)).toEqual([])
+})
+
+test.each([
+  ['MOON/USDT', 'MOON'],
+  ['moonusdt.p', 'MOON'],
+  ['MOON-PERP', 'MOON'],
+  ['MOON-USD', 'MOON'],
+  ['stETH', 'stETH'],
+  ['Bridged USDC', 'Bridged USDC'],
+  ['perp', 'perp'],
+])('for %s, CoinGecko is asked for %s', (text, term) => expect(searchTerm(text)).toBe(term))
 
 test.each([
   ['49000.004', '49000', '49000.004'],

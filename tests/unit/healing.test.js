@@ -5,6 +5,7 @@ import { armed, buy, draft, NOW, quote } from '../support/builders.js'
 const ETH = { symbol: 'ETH', sortOrder: 2 }
 const SOL = { symbol: 'SOL', sortOrder: 3 }
 const three = () => [armed([buy('50000')]), armed([buy('2500')], ETH), armed([buy('100')], SOL)]
+const UNAVAILABLE = 'Prices unavailable for this asset'
 const reply = (body, status = 200) => ({ status, body })
 
 async function tick(price) {
@@ -36,7 +37,7 @@ describe('an asset with no answer', () => {
     net.standIn.mode = reply({})
     const { feed, price } = await start('coinGecko', three())
     await pass(1)
-    expect([feed.state.label, price().supported]).toEqual(['No prices', false])
+    expect([feed.state.label, price().text]).toEqual(['No prices', UNAVAILABLE])
     net.standIn.mode = 'ok'
     delete net.standIn.prices.ETH
     await pass(60)
@@ -46,20 +47,46 @@ describe('an asset with no answer', () => {
     })
   })
 
-  test('at Alpha Vantage is named, and never starves the others', async () => {
+  test('at Alpha Vantage backs off alone, while the others are asked once a minute', async () => {
+    const { feed, level } = await start('alphaVantage', three())
+    await pass(5)
     net.standIn.mode = (url) => (url.searchParams.get('from_currency') === 'ETH' ? reply({}) : 'ok')
-    const app = await start('alphaVantage', three())
-    await pass(200)
-    Object.assign(net.standIn.prices, { BTC: '49000', SOL: '99' })
-    await switchApps(app, 4, 100)
-    expect([app.level(), app.level('SOL')]).toEqual(['attention', 'attention'])
-    expect(app.feed.state.reason).toMatch(/no usable answer for ETH\./)
+    const seen = new Set()
+    for (let step = 0; step < 120; step++) await pass(5).then(() => seen.add(feed.state.status))
+    const gaps = (symbol) => {
+      const times = net.requests.filter(({ coin }) => coin === symbol).map(({ at }) => at)
+      return times.slice(1).map((time, index) => Math.round((time - times[index]) / 5) * 5)
+    }
+    expect([[...seen], new Set(gaps('SOL')), gaps('ETH')]).toEqual([
+      ['live', 'stale'],
+      new Set([60]),
+      [60, 15, 30, 60, 120, 240],
+    ])
+    await tick('49000')
+    expect([level(), feed.state.reason]).toEqual([
+      'attention',
+      expect.stringMatching(/price for ETH\./),
+    ])
+  })
+
+  test('at Alpha Vantage is a failure of the feed once none answers', async () => {
+    const { feed } = await start('alphaVantage', three())
+    await pass(5)
+    net.standIn.mode = 'drop'
+    await pass(60)
+    expect(feed.state.status).toBe('retrying')
+    net.standIn.mode = 'ok'
+    await pass(20)
+    expect([
+      feed.state.status,
+      new Set(net.requests.slice(-3).map(({ coin }) => coin)).size,
+    ]).toEqual(['live', 3])
   })
 
   test('that is not built in is never sent to Alpha Vantage', async () => {
     const { feed, price } = await start('alphaVantage', [draft([], { coinId: 'batcat' })])
     await pass(100)
-    expect([net.requests, price().supported, feed.state.label]).toEqual([[], false, 'No prices'])
+    expect([net.requests, price().text, feed.state.label]).toEqual([[], UNAVAILABLE, 'No prices'])
   })
 })
 
@@ -84,6 +111,18 @@ describe('a wild price', () => {
     net.standIn.time = Date.now
     await tick('5090')
     expect(level()).toBe('attention')
+  })
+
+  test.each([
+    ['the anchor', { anchor: '51000' }],
+    ['the levels', {}],
+  ])('that is the very first is held against %s', async (_, options) => {
+    net.standIn.prices.BTC = '5'
+    const { level, price } = await start('coinGecko', [armed([buy('50000')], options)])
+    await pass(1)
+    expect(price().text).toMatch(/^No price yet: waiting to confirm/)
+    await tick('51000')
+    expect([level(), price().text]).toEqual(['pending', '$51,000.00'])
   })
 
   test('is held against a cached one too, and the feed says why', async () => {
@@ -130,17 +169,83 @@ describe('switching apps', () => {
     await switchApps(app, 5, 4)
     expect([net.requests.length, app.feed.state.status]).toEqual([3, 'live'])
   })
+})
 
-  test('or losing the connection keeps a backoff', async () => {
-    net.standIn.mode = 'drop'
-    await start('coinGecko')
-    await pass(50)
-    navigator.onLine = false
-    await pass(5)
-    navigator.onLine = true
-    await pass(55)
-    expect(net.requests.map(({ at }) => at)).toEqual([0, 15, 45, 105])
+test.each([
+  ['drop', [0, 15, 45, 56, 71, 101]],
+  ['note', [0, 60]],
+])('coming back online after "%s" asks at %j', async (mode, times) => {
+  net.standIn.mode = mode
+  await start('coinGecko')
+  await pass(50)
+  navigator.onLine = false
+  await pass(5)
+  navigator.onLine = true
+  await pass(55)
+  expect(net.requests.map(({ at }) => at)).toEqual(times)
+})
+
+test('no price flags while the feed waits out a limit that another request met', async () => {
+  const { planning, level, feed } = await start('coinGecko')
+  await pass(59)
+  net.standIn.prices.BTC = '49000'
+  net.standIn.mode = ({ pathname }) =>
+    new Promise((resolve) => setTimeout(resolve, 3000, pathname.endsWith('price') ? 'ok' : 'note'))
+  planning.searchCoinGecko('moon').catch(() => {})
+  await pass(10)
+  expect([feed.state.status, level()]).toEqual(['retrying', 'pending'])
+})
+
+test('the first reply of another source counts, though it is dated earlier', async () => {
+  const { feed, level } = await start('coinGecko')
+  await pass(1)
+  Object.assign(net.standIn, { prices: { BTC: '49000' }, time: () => Date.now() - 40_000 })
+  await feed.saveSource('alphaVantage', 'AVKEY')
+  await pass(1)
+  expect(level()).toBe('attention')
+})
+
+test('keyless requests that keep failing suggest a key, and a refused key gets its own source’s advice', async () => {
+  net.standIn.mode = 'drop'
+  const { feed } = await start('coinGecko')
+  await pass(20)
+  expect(feed.state.remedy).toBeUndefined()
+  await pass(30)
+  expect(feed.state.remedy).toBe('newKey')
+  net.standIn.mode = reply({ 'Error Message': 'apikey is invalid' })
+  await feed.saveSource('alphaVantage', 'AVKEY')
+  await pass(1)
+  expect(feed.state.reason).toBe('Alpha Vantage refused the request. Check the key.')
+})
+
+test.each(['junk', '7', '[null]', '{"at":1}'])(
+  '%s in the budget’s key stops nothing',
+  async (junk) => {
+    window.localStorage.setItem('coinGeckoRequests', junk)
+    const { feed } = await start('coinGecko')
+    await pass(1)
+    expect(feed.state.status).toBe('live')
+  },
+)
+
+test('a journal takes 200 assets, and a larger one is priced in parts', async () => {
+  const coins = Array.from({ length: 250 }, (_, i) => ({
+    symbol: `C${i}`,
+    name: 'Coin',
+    coinId: `coin-${i}`,
+  }))
+  Object.assign(net.standIn, {
+    coins,
+    prices: Object.fromEntries(coins.map(({ symbol }) => [symbol, 5])),
   })
+  const { feed, journal } = await start(
+    'coinGecko',
+    coins.map((coin) => draft([], coin)),
+  )
+  await pass(2)
+  expect(net.requests.map(({ url }) => url.match(/coin-/g).length)).toEqual([200, 50])
+  expect(feed.state.label).toBe('Live')
+  await expect(journal.addAsset(draft().asset)).rejects.toThrow('takes 200 assets')
 })
 
 test('restarts and relaunches share one budget: 5 a minute, or 25 with a key', async () => {
@@ -166,7 +271,10 @@ test.each([
   net.standIn.mode = mode
   const { feed } = await start(source)
   await pass(1)
-  expect(feed.state).toMatchObject({ needsUser: true, reason: expect.stringMatching(reason) })
+  expect(feed.state).toMatchObject({
+    remedy: expect.any(String),
+    reason: expect.stringMatching(reason),
+  })
 })
 
 test('a clock six minutes fast needs the user, and one late asset does not', async () => {
@@ -175,13 +283,13 @@ test('a clock six minutes fast needs the user, and one late asset does not', asy
   await pass(5)
   expect(feed.state).toMatchObject({
     status: 'stale',
-    needsUser: true,
+    remedy: expect.any(String),
     reason: expect.stringMatching(/clock/),
   })
   net.standIn.time = () => Date.now() - (net.requests.at(-1).coin === 'ETH' ? 360_000 : 0)
   await pass(60)
   expect(feed.state).toMatchObject({
-    needsUser: false,
+    remedy: undefined,
     reason: expect.stringMatching(/price for ETH\./),
   })
 })
@@ -197,14 +305,15 @@ test('a price shows the digits that tell it from a level, and is not current off
   net.standIn.prices.BTC = '49000.004'
   const { price, level } = await start('coinGecko', [armed([buy('49000')])])
   await pass(1)
-  expect([price().text, price().current, level()]).toEqual(['$49,000.004', true, 'pending'])
+  expect([price().text, price().isLive, level()]).toEqual(['$49,000.004', true, 'pending'])
   navigator.onLine = false
   await pass(1)
-  expect(price().current).toBe(false)
+  expect(price().isLive).toBe(false)
 })
 
-test('a price alone is written every 15 minutes, and when the app is left', async () => {
-  const { disk, device } = await start('coinGecko', [armed([buy('1')], { anchor: '2' })])
+test('a price alone, or a closer one, is written every 15 minutes, and when the app is left', async () => {
+  net.standIn.path = (_, time) => 50200 - (time - NOW) / 60_000
+  const { disk, device } = await start('coinGecko', [armed([buy('50000')], { anchor: '52000' })])
   const writes = vi.spyOn(disk.values, 'set')
   await pass(59 * 60 + 1)
   expect(writes).toHaveBeenCalledTimes(4)
@@ -213,6 +322,7 @@ test('a price alone is written every 15 minutes, and when the app is left', asyn
   expect(writes).toHaveBeenCalledTimes(5)
   expect(disk.values.get('asset-BTC')).toMatchObject({
     revision: 1,
+    closest: { 'id-BTC.1.1': { price: '50141' } },
     quote: { fetchedAt: '2027-01-05T15:03:00.000Z' },
   })
 })
@@ -222,7 +332,7 @@ test('a journal that vanishes is kept, stops the feed, and is stored again on re
   await pass(1)
   disk.values.clear()
   await pass(60)
-  expect([journal.lost, settings.lost, feed.state.needsUser]).toEqual([['BTC'], true, true])
+  expect([journal.lost, settings.lost, feed.state.remedy]).toEqual([['BTC'], true, 'retry'])
   await tick('49000')
   expect(disk.values.size).toBe(0)
   await journal.storeAgain()
@@ -240,6 +350,15 @@ describe('a search', () => {
     expect(net.requests.at(-1)).toMatchObject({ url: expect.stringContaining('/price'), at: 61 })
   })
 
+  test('makes a new asset’s price wait, which says for how long', async () => {
+    const { planning, price } = await start('coinGecko')
+    await pass(10)
+    for (let count = 0; count < 4; count++) await planning.searchCoinGecko('moon')
+    await planning.addAsset(draft([], ETH).asset)
+    await pass(1)
+    expect(price('ETH').text).toBe('No price yet: next request in 50 s')
+  })
+
   test('that meets a rate limit backs the feed off', async () => {
     const { planning, feed } = await start('coinGecko')
     await pass(1)
@@ -248,4 +367,15 @@ describe('a search', () => {
     await pass(1)
     expect([feed.state.status, feed.nextTrySec]).toEqual(['retrying', 59])
   })
+})
+
+test('a journal that vanishes is noticed with no prices too, and one that falls behind on return', async () => {
+  navigator.onLine = false
+  const app = await start('coinGecko', [{ ...draft(), revision: 5 }, draft([], ETH)])
+  app.disk.values.delete('asset-ETH')
+  app.disk.values.set('asset-BTC', draft())
+  await pass(61)
+  expect(app.journal.lost).toEqual(['ETH'])
+  await switchApps(app, 1, 2)
+  expect(app.journal.lost).toEqual(['BTC', 'ETH'])
 })

@@ -2,10 +2,14 @@ import { readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { launch, onPhone } from '../support/stores.js'
 import { decodeAsset, decodeSettings } from '../../src/helpers/journal/stored/decode.js'
+import { assetTo2 } from '../../src/helpers/journal/stored/toFormat2.js'
+import { checksum } from '../../src/helpers/values/checksum.js'
+import { toFileName } from '../../src/helpers/values/fileName.js'
 import { allCycles } from '../support/builders.js'
 
-// The app itself wrote this fixture. It never changes: every later release must open it.
-const format1 = () => JSON.parse(readFileSync('tests/fixtures/format-1.json', 'utf8'))
+// The app itself wrote these fixtures. They never change: every later release must open them.
+const fixture = (name) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8'))
+const format1 = () => fixture('format-1')
 
 function expectWhole(journal) {
   expect(journal.records).toHaveLength(2)
@@ -20,11 +24,11 @@ function expectWhole(journal) {
   }
 }
 
-test('format 1 opens whole, and is stored as format 2', async () => {
+test('format 1 opens whole, and is stored as format 3', async () => {
   const { journal, settings, disk } = await launch(format1())
   expectWhole(journal)
-  expect(settings.current).toMatchObject({ ...format1().settings, format: 2 })
-  expect([...disk.values.values()].map(({ format }) => format)).toEqual([2, 2, 2])
+  expect(settings.current).toMatchObject({ ...format1().settings, format: 3 })
+  expect([...disk.values.values()].map(({ format }) => format)).toEqual([3, 3, 3])
   expectWhole((await launch()).journal)
 })
 
@@ -79,4 +83,42 @@ test.each([
 ])('the keys %j become %j', ([coinGecko, alphaVantage], kept) => {
   const { record } = decodeSettings({ ...format1().settings, keys: { coinGecko, alphaVantage } })
   expect(Object.values(record.keys)).toEqual(kept)
+})
+
+test('the step to format 2 packs as release 1.1 did', () => {
+  expect(checksum(assetTo2(format1()['asset-BTC']).past.packed)).toBe(585290485)
+})
+
+test.each(['database', 'copies'])('format 2 opens whole from the %s', async (place) => {
+  const stored = fixture('format-2')
+  const { files } = onPhone()
+  for (const [key, record] of place === 'copies' ? Object.entries(stored) : []) {
+    files.set(`LIBRARY/journal/${toFileName(key)}.${record.revision}.json`, JSON.stringify(record))
+  }
+  const { journal, settings } = await launch(place === 'database' ? stored : {})
+  const { settings: before, ...records } = stored
+  expect(settings.current).toMatchObject({ ...before, format: 3 })
+  expect(journal.records).toHaveLength(Object.keys(records).length)
+  for (const { past, ...record } of Object.values(records)) {
+    expect(journal.find(record.asset.symbol)).toMatchObject({
+      ...record,
+      format: 3,
+      past: { ...past, checksum: expect.any(Number) },
+    })
+  }
+})
+
+test('only a level that format 2 had never answered is known not to be in the holdings', () => {
+  const { record } = decodeAsset(fixture('format-2')['asset-BTC'])
+  const [first, , current] = allCycles(record)
+  expect(current.levels.map(({ holdingsChange }) => holdingsChange)).toEqual(['0', null, '0', '0'])
+  expect(first.levels[0].holdingsChange).toBeNull()
+})
+
+test('a wrong count in format 2 is counted again, and damaged history is not taken', () => {
+  const record = fixture('format-2')['asset-BTC']
+  const withPast = (change) =>
+    decodeAsset({ ...record, past: { ...record.past, ...change } }).record
+  expect(withPast({ followed: 99 }).past.followed).toBe(record.past.followed)
+  expect(withPast({ packed: record.past.packed.replace('85000', '85001') })).toBeUndefined()
 })

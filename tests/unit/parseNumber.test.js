@@ -24,6 +24,7 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     ['3\u202f450,50', '3450.5'],
     ['3’450.50', '3450.5'],
     ['85 000', '85000'],
+    ['2,00,00,000', '20000000'],
     ['1,20,000', '120000'],
     ['12,34,567.89', '1234567.89'],
     ['1.200.000.000', '1200000000'],
@@ -76,6 +77,7 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     ['50k', /“k”/, PRICE],
     ['5₅89', /“₅”/, PRICE],
     ['10²', /“²”/, PRICE],
+    ['200,00,000', /separators/, PRICE],
     ['1,2,3', /separators/, PRICE],
     ['1.234,567.8', /separators/, PRICE],
     ['1 5', /separators/, PRICE],
@@ -91,6 +93,10 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
     ['1000000000000000', /15 digits/, PRICE],
   ])('refuses %s and names the cause', (text, cause, field) => {
     expect(read(text, field)).toEqual({ value: null, error: expect.stringMatching(cause) })
+  })
+
+  test.each(['５％', '٥٪', '5 %'])('reads %s as a distance of 5', (text) => {
+    expect(read(text, { kind: 'percent', unit: '%' })).toEqual({ value: '5' })
   })
 
   test('refuses a huge paste by its limit', () => {

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest'
-import { applyQuote } from '../../src/helpers/journal/asset.js'
 import {
+  amountError,
   copyPlan,
+  followPrice,
   distanceError,
   enteredLevel,
   levelEntry,
@@ -9,11 +10,12 @@ import {
   nextEntry,
   withDistance,
   withKind,
+  withOtherUnit,
 } from '../../src/helpers/journal/planEntry.js'
 import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/journal/text/card.js'
-import { planWarnings } from '../../src/helpers/journal/text/warnings.js'
+import { noHoldingsWarning, planWarnings } from '../../src/helpers/journal/text/warnings.js'
 import { typedNumber } from '../../src/helpers/values/entry.js'
-import { armed, breakout, buy, draft, NOW, quote, sell, stop } from '../support/builders.js'
+import { armed, breakout, buy, draft, priced, sell, stop } from '../support/builders.js'
 
 const byDistance = (kind, text) =>
   withDistance({ ...levelEntry(), kind }, typedNumber(text, 'percent', '%'), '92000')
@@ -46,6 +48,46 @@ describe('entry by distance from 92000', () => {
     })
   })
 })
+
+test('a typed distance follows the fresh price, so that a copy keeps it', () => {
+  const typed = withDistance(levelEntry(), typedNumber('5', 'percent', '%'), '2.50')
+  const level = enteredLevel(followPrice(typed, '2.575'))
+  expect(copyPlan(armed([level], { anchor: '2.575' }).cycle, '3000')).toEqual([buy('2850')])
+})
+
+describe('an amount in money', () => {
+  const inMoney = (text, price) =>
+    withOtherUnit(
+      { ...levelEntry(buy(price)), amount: typedNumber(text, 'amount', 'BTC') },
+      draft().asset,
+    )
+
+  test.each([
+    ['250', '50000', '0.005'],
+    ['$250', '50000', '0.005'],
+    ['250', '37500', '0.00666666'],
+  ])('of %s at %s is %s BTC, rounded down', (text, price, amount) => {
+    expect(enteredLevel(inMoney(text, price))).toMatchObject({ value: '250', amount })
+  })
+
+  test('is refused if it buys less than a field can hold', () => {
+    expect(amountError(inMoney('0.0001', '50000'))).toMatch(/too few/)
+  })
+})
+
+test.each([
+  [[buy('9'), sell('11')], false, '0', true],
+  [[buy('9'), sell('11')], true, '0', false],
+  [[buy('9'), sell('11')], false, '1', false],
+  [[buy('9')], false, '0', false],
+])(
+  '%j, waiting %s, holding %s, warns of no holdings: %s',
+  (levels, waitForEntry, holdings, warns) => {
+    expect(Boolean(noHoldingsWarning({ levels, waitForEntry }, { holdings, symbol: 'BTC' }))).toBe(
+      warns,
+    )
+  },
+)
 
 test('a new level repeats the last one’s kind, amount and way of entry', () => {
   const last = withDistance(
@@ -81,7 +123,8 @@ test('Copy plan keeps kinds and offsets, and drops amounts', () => {
 })
 
 describe('Arm’s warnings at 100, holding 1', () => {
-  const warnings = (...levels) => planWarnings(levels, draft([], { holdings: '1' }).asset, '100')
+  const warnings = (...levels) =>
+    planWarnings({ levels }, draft([], { holdings: '1' }).asset, '100')
 
   test('are none for a swing trade', () => {
     expect(
@@ -112,7 +155,7 @@ describe('Arm’s warnings at 100, holding 1', () => {
 })
 
 describe('a card', () => {
-  const flagged = applyQuote(armed([buy('19'), buy('18')]), quote('18.6'), NOW, 300)
+  const flagged = priced(armed([buy('19'), buy('18')]), '18.6')
 
   test('shows the next level that is not reached, and a badge for the one that is', () => {
     expect(cardSummary(flagged, '18.6')).toBe('Buy at or below $18 · 3.2% to go')

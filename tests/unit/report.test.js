@@ -1,8 +1,7 @@
 import Papa from 'papaparse'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { applyQuote, changeCycle } from '../../src/helpers/journal/asset.js'
+import { changeCycle } from '../../src/helpers/journal/asset.js'
 import { correct } from '../../src/helpers/journal/decisions.js'
-import { applyPoints } from '../../src/helpers/market/points.js'
 import { reportName, reportRows } from '../../src/helpers/report/report.js'
 import { reportCsv } from '../../src/helpers/report/reportCsv.js'
 import { reportText } from '../../src/helpers/report/reportText.js'
@@ -10,10 +9,11 @@ import {
   armed,
   arming,
   buy,
+  charted,
   choice,
   decided,
   NOW,
-  quote,
+  priced,
   renewed,
   stop,
 } from '../support/builders.js'
@@ -77,7 +77,7 @@ test('decisions of armed and replaced cycles get rows too', () => {
 
 test('the CSV starts with a BOM and ends its rows with CRLF', () => {
   const csv = reportCsv(reportRows([decidedAt('2027-03-05T10:00Z', null)], ALL_TIME))
-  expect(csv).toMatch(/^\uFEFFasset,[^\n]*corrected_at\r\nBTC,/)
+  expect(csv).toMatch(/^\uFEFFasset,[^\n]*corrected_at,missed_reason,level_value\r\nBTC,/)
 })
 
 test.each(['=1+1', '-5% dip', '+1', '@SUM(A1)', '=1+1\nmore', ' =1+1', '\t=1'])(
@@ -87,7 +87,7 @@ test.each(['=1+1', '-5% dip', '+1', '@SUM(A1)', '=1+1\nmore', ' =1+1', '\t=1'])(
 
 test('the plain text reads as a report', () => {
   const planned = armed([buy('80', { amount: '2', note: 'first\nsecond' })])
-  const flagged = applyQuote(planned, quote('79'), NOW, 300)
+  const flagged = priced(planned, '79')
   const record = decided(flagged, [choice('followed', { executedPrice: '78', amount: '2' })])
   const text = reportText(reportRows([record], ALL_TIME), ALL_TIME, NOW)
   expect(text).toContain('Range: all time\n1 decision: 1 followed, 0 missed')
@@ -100,8 +100,7 @@ test('the plain text reads as a report', () => {
 })
 
 test('both reports carry the trigger, a point reached while away and corrections', () => {
-  const history = { points: [[NOW, 79.5]], source: 'CoinGecko' }
-  const reached = changeCycle(armed([stop('80')]), (cycle) => applyPoints(cycle, history, NOW))
+  const reached = charted(armed([stop('80')]), [[NOW, 79.5]])
   const record = changeCycle(decided(reached, ['missed']), (cycle) =>
     correct(
       cycle,
@@ -122,6 +121,8 @@ test('both reports carry the trigger, a point reached while away and corrections
     ['away_price_time', '2027-01-05T15:04:00+01:00'],
     ['earlier_outcomes', 'missed'],
     ['corrected_at', '2027-01-06T15:04:00+01:00'],
+    ['missed_reason', ''],
+    ['level_value', ''],
   ])
   const text = reportText(reportRows([record], ALL_TIME), ALL_TIME, NOW)
   expect(text).toContain('0 followed, 0 missed, 1 did not apply')
@@ -129,6 +130,20 @@ test('both reports carry the trigger, a point reached while away and corrections
     'Did not apply: Stop: sell at or below $80\n    While away $79.50 on CoinGecko',
   )
   expect(text).toContain('Corrected  2027-01-06, was Missed')
+})
+
+test('both reports carry the reason and an amount in money, and the text the gap', () => {
+  const level = buy('50000', { amount: '0.005', value: '250' })
+  const made = choice('missed', { reason: 'acted_early', executedPrice: '51000' })
+  const record = renewed(decided(armed([level]), [made]))
+  expect(table([record])[0]).toMatchObject({
+    level_amount: '0.005',
+    level_value: '250',
+    missed_reason: 'acted_early',
+  })
+  expect(reportText(reportRows([record], ALL_TIME), ALL_TIME, NOW)).toMatch(
+    /Planned +\$250 = 0.005 BTC\n +Reason +Acted early\n +Executed +\$51,000\n +Gap +2% above the level\n/,
+  )
 })
 
 test('a file’s name carries its range', () => {

@@ -1,12 +1,11 @@
 import { expect, test } from 'vitest'
-import { applyQuote } from '../../src/helpers/journal/asset.js'
 import { decodeAsset, decodeSettings } from '../../src/helpers/journal/stored/decode.js'
-import { armed, buy, choice, decided, NOW, quote, settings } from '../support/builders.js'
+import { armed, buy, choice, decided, priced, settings } from '../support/builders.js'
 
 const isAssetRecord = (raw) => Boolean(decodeAsset(raw).record)
 const isSettings = (raw) => Boolean(decodeSettings(raw).record)
 
-const flagged = applyQuote(armed([buy('9', { amount: '1', note: 'a' })]), quote('8'), NOW, 300)
+const flagged = priced(armed([buy('9', { amount: '1', note: 'a' })]), '8')
 const record = decided(flagged, [
   choice('followed', { executedPrice: '8', amount: '1', note: 'b' }),
 ])
@@ -29,7 +28,7 @@ test.each([null, 'text', 7, [], {}, { format: 1, revision: 1 }])('%j is no recor
 })
 
 test.each([
-  ['format', 3],
+  ['format', 4],
   ['asset', null],
   ['asset.holdings', 0.5],
   ['asset.quoteCurrency', 'XYZ!'],
@@ -37,6 +36,8 @@ test.each([
   ['cycle.levels.0.trigger', undefined],
   ['past', null],
   ['past.packed', '\n[1]'],
+  ['past.followed', 1],
+  ['past.completed', 1],
   ['cycle', null],
   ['cycle.state', 'open'],
   ['cycle.anchorPrice', '0'],

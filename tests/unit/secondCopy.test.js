@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest'
+import { beforeEach, expect, test, vi } from 'vitest'
 import { launch, onPhone } from '../support/stores.js'
 import { armed, buy, renewed } from '../support/builders.js'
 
@@ -71,12 +71,20 @@ test('removal takes the copy first, and stops if it cannot', async () => {
   expect(holdings(await launch())).toBe('2')
 })
 
+test('a removal that is cut off after its first step leaves no copy to come back', async () => {
+  const steps = []
+  vi.spyOn(phone.files, 'delete').mockImplementation(() => steps.push('copy'))
+  vi.spyOn(app.disk.values, 'delete').mockImplementation(() => steps.push('record'))
+  await app.journal.removeAsset('BTC')
+  expect(steps).toEqual(['copy', 'record'])
+})
+
 test('a copy one write behind never takes the place of what the app holds', async () => {
   phone.faults['Filesystem.writeFile'] = 'No space left'
   await hold(app, '3')
   delete phone.faults['Filesystem.writeFile']
   app.disk.values.clear()
-  await app.journal.check()
+  await app.journal.audit({ readAll: false })
   expect([holdings(app), app.journal.lost]).toEqual(['3', ['BTC']])
   await expect(hold(app, '4')).rejects.toThrow(/Store again/)
   await app.journal.storeAgain()
@@ -84,7 +92,7 @@ test('a copy one write behind never takes the place of what the app holds', asyn
 })
 
 test('a rule that returns an older record is numbered from the stored one', async () => {
-  await app.journal.observe(app.journal.find('BTC').asset, () => armed([buy('1')]))
+  await app.journal.change(app.journal.find('BTC').asset, () => armed([buy('1')]))
   expect([holdings(await launch()), phone.filesOf('BTC')]).toEqual(['0', [copyAt(3)]])
 })
 

@@ -1,14 +1,12 @@
-import { expect, test, vi } from 'vitest'
-import { net, pass, startWithHistory } from '../support/feed.js'
-import { planVersion, proposeCycle } from '../../src/helpers/journal/cycle.js'
-import { findCoin } from '../../src/helpers/market/coins.js'
+import { expect, test } from 'vitest'
+import { net, pass } from '../support/feed.js'
+import { gapsOf } from '../../src/helpers/journal/gaps.js'
+import { isEntry, isPending, needsAnswer, reachedAt } from '../../src/helpers/journal/level.js'
 import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
-import { allCycles, breakout, buy, choice, draft, NOW, sell, stop } from '../support/builders.js'
-import { seeded } from '../support/journals.js'
+import { NOW } from '../support/builders.js'
+import { countCrossings, reaches, startTrader } from '../support/trader.js'
 
-const SYMBOLS = ['BTC', 'ETH', 'SOL', 'ADA']
-const MONTHS = 4
-const STEP = 5 * MINUTE
+const DAYS = 100
 const FAULTS = [
   'drop',
   'hang',
@@ -16,110 +14,107 @@ const FAULTS = [
   { status: 200, body: {} },
   { status: 200, body: { prices: [] } },
 ]
-
-const reaches = ({ trigger, price }, seen) =>
-  trigger === 'below' ? seen <= +price : seen >= +price
-
-/** A random walk in five-minute steps, which starts two days before the journal does. */
-function walk(random) {
-  const prices = [100]
-  while (prices.length < ((MONTHS * 30 + 40) * DAY) / STEP)
-    prices.push(prices.at(-1) * (1 + (random() - 0.5) * 0.006))
-  return (time) => prices[Math.floor((time - NOW + 2 * DAY) / STEP)]
-}
+const ABSENCES = [
+  5000,
+  40_000,
+  4 * MINUTE,
+  9 * MINUTE,
+  18 * MINUTE,
+  HOUR,
+  5 * HOUR,
+  9 * HOUR,
+  30 * HOUR,
+]
 
 test.each([1, 2, 3])(
-  'months of openings miss no served crossing (seed %i)',
+  'over months of openings and faults, no time that counts as checked holds a crossing without a mark (seed %i)',
   { timeout: 120_000 },
   async (seed) => {
-    const random = seeded(seed * 7919)
+    const trader = await startTrader({
+      assets: 4,
+      days: DAYS,
+      seed,
+      waitForEntry: (symbol) => symbol === 'ETH',
+    })
+    const { random, symbols } = trader
     const pick = (list) => list[Math.floor(random() * list.length)]
-    const paths = Object.fromEntries(SYMBOLS.map((symbol) => [symbol, walk(random)]))
-    Object.assign(net.standIn, { limited: true, path: (symbol, time) => paths[symbol](time) })
-    net.standIn.prices.ADA = '100'
     net.standIn.mode = () => (random() < 0.12 ? pick(FAULTS) : 'ok')
+    const counts = { away: 0, attention: 0, pending: 0, waiting: 0 }
+    /** By cycle, the times that were first checked within a day, when five-minute points existed. */
+    const lastCheck = new Map()
 
-    /** What the source has sent for each asset since its plan was armed. */
-    const served = Object.fromEntries(SYMBOLS.map((symbol) => [symbol, []]))
-    net.onReply = (url, body) => {
-      const symbol = SYMBOLS.find((one) => url.includes(`/${findCoin(one).coinId}/`))
-      if (symbol) served[symbol].push(...(JSON.parse(body).prices ?? []))
-    }
+    /** Compares a record with the true path, not with what was served. */
+    function audit(record) {
+      const { asset, cycle } = record
+      const armedAt = Date.parse(cycle.armedAt)
+      const crossing = (level, from, to, step) =>
+        trader.crossing(asset.symbol, level, { from, to, step })
+      const entries = cycle.levels
+        .filter(isEntry)
+        .map((level) => crossing(level, armedAt - MINUTE, Date.now(), MINUTE) ?? Infinity)
+      const isClose = ({ id }) => id in trader.closest(record)
+      const isExit = (level) => cycle.waitForEntry && !isEntry(level)
 
-    const counts = { away: 0, attention: 0, pending: 0 }
-    function audit({ asset: { symbol }, cycle }) {
-      const points = served[symbol]
-        .filter(([time]) => time >= Date.parse(cycle.armedAt))
-        .sort((a, b) => a[0] - b[0])
+      // What is claimed: all up to `checkedTo`, but for the gaps that are named.
+      const open = cycle.gaps.filter(({ kind }) => kind !== 'untimed')
+      const starts = [cycle.armedAt, ...open.map(({ to }) => to)].map(Date.parse)
+      const ends = [...open.map(({ from }) => from), cycle.checkedTo].map(Date.parse)
+      const fineFrom = Math.max(lastCheck.get(cycle.id) ?? armedAt, Date.now() - 22 * HOUR)
+      lastCheck.set(cycle.id, Date.parse(cycle.checkedTo))
+
       for (const level of cycle.levels) {
-        const first = points.find(([, price]) => reaches(level, price))
         counts[level.status]++
-        if (level.flaggedBy) expect(reaches(level, +level.flaggedBy.price)).toBe(true)
-        else
-          expect(level.reachedAway).toEqual(
-            first
-              ? {
-                  price: `${first[1]}`,
-                  source: 'CoinGecko',
-                  providerTime: new Date(first[0]).toISOString(),
-                }
-              : null,
-          )
+        if (needsAnswer(level)) {
+          const from = isExit(level) ? Math.min(...entries) : armedAt - MINUTE
+          expect(crossing(level, from, Date.parse(reachedAt(level)), MINUTE)).toBeDefined()
+          expect(reaches(level, +(level.reachedAway ?? level.flaggedBy).price)).toBe(true)
+        }
+        // A rounded edge can hide a crossing. The level is then called close until a chart tells.
+        if (!isPending(level) || (isClose(level) && gapsOf(cycle, 'untimed').length > 0)) continue
+        const watchedFrom = Date.parse(isExit(level) ? cycle.enteredAt : cycle.armedAt)
+        starts.forEach((start, index) => {
+          const from = Math.max(start + 1, watchedFrom)
+          expect(crossing(level, from, ends[index] - 1, HOUR)).toBeUndefined()
+          expect(
+            crossing(level, Math.max(from, fineFrom), ends[index] - 1, 5 * MINUTE),
+          ).toBeUndefined()
+        })
       }
     }
 
-    async function replan({ journal, planning }, symbol) {
-      const { asset, cycle } = journal.find(symbol)
-      if (cycle.state === 'armed') {
-        for (const { id } of cycle.levels)
-          await journal.recordDecision(asset, id, choice('followed'))
-        await journal.startCycle(asset, proposeCycle(journal.find(symbol).cycle, null))
-      }
-      const at = (side) =>
-        (paths[symbol](Date.now()) * (1 + side * (0.005 + random() * 0.1))).toFixed(2)
-      const levels = [buy(at(-1)), stop(at(-1)), sell(at(1)), breakout(at(1))]
-      await planning.armPlan(asset, { version: planVersion(journal.find(symbol).cycle), levels })
-      served[symbol] = []
-    }
-
-    let app = await startWithHistory(
-      SYMBOLS.map((symbol, sortOrder) => draft([], { symbol, sortOrder })),
-    )
-    for (const symbol of SYMBOLS) await replan(app, symbol)
-    while (Date.now() < NOW + MONTHS * 30 * DAY) {
-      app.away.shownId = random() < 0.3 ? app.asset(pick(SYMBOLS)).id : null
+    while (Date.now() < NOW + DAYS * DAY) {
+      trader.app.show(random() < 0.3 ? pick(symbols) : null)
+      net.standIn.historyLagMs = pick([0, 0, 0, 2 * MINUTE, 25 * MINUTE])
       await pass(pick([1, 5, 20, 60, 60, 150]))
-      app.device.setForeground(false)
-      await pass(11)
-      app.journal.records.forEach(audit)
-      if (random() < 0.3) await replan(app, pick(SYMBOLS))
-      vi.setSystemTime(
-        Date.now() +
-          (random() < 0.02 ? 21 * DAY : pick([5000, 40_000, HOUR, 5 * HOUR, 9 * HOUR, 30 * HOUR])),
-      )
-      if (random() < 0.4) app = await startWithHistory(null)
-      else app.device.setForeground(true)
+      trader.app.journal.records.forEach(audit)
+      if (random() < 0.2) await trader.replan(pick(symbols))
+      await trader.stayAway(random() < 0.01 ? 21 * DAY : pick(ABSENCES))
     }
 
-    // Given time and a source that answers, no hourly point since arming is left unseen.
-    net.standIn.mode = 'ok'
-    await pass(900)
-    for (const { asset, cycle } of app.journal.records) {
-      for (
-        let time = Math.ceil(Date.parse(cycle.armedAt) / HOUR) * HOUR;
-        time < Date.now() - HOUR;
-        time += HOUR
-      ) {
-        const missed = cycle.levels.filter(
-          (level) => level.status === 'pending' && reaches(level, paths[asset.symbol](time)),
-        )
-        expect(missed).toEqual([])
-      }
-    }
+    // Given time, a source that answers and a second session for the holes, all is checked.
+    Object.assign(net.standIn, { mode: 'ok', historyLagMs: 0 })
+    await pass(600)
+      .then(() => trader.stayAway(MINUTE))
+      .then(() => pass(300))
+    trader.app.journal.records.forEach(audit)
+    expect(trader.app.away.summary).toMatch(/^Prices checked up to/)
     const times = net.requests.map(({ at }) => at)
     expect(times.filter((time, index) => time - times[index - 5] <= 60)).toEqual([])
-    expect(net.standIn.refused).toBe(0)
     expect(Math.min(...Object.values(counts))).toBeGreaterThan(30)
-    expect(app.journal.records.flatMap(allCycles).length).toBeGreaterThan(20)
+  },
+)
+
+test(
+  'short visits show 95% of the sampled crossings of ten assets, and no false one',
+  { timeout: 120_000 },
+  async () => {
+    const { sampled, shown, falseMarks, refused } = await countCrossings({
+      assets: 10,
+      days: 45,
+      seed: 4,
+    })
+    expect(sampled).toBeGreaterThan(100)
+    expect(shown / sampled).toBeGreaterThanOrEqual(0.95)
+    expect([falseMarks, refused]).toEqual([0, 0])
   },
 )

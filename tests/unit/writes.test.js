@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest'
 import { launch } from '../support/stores.js'
 import { explain } from '../../src/helpers/edge/faults.js'
-import { armed, buy } from '../support/builders.js'
+import { armed, buy, priced } from '../support/builders.js'
 
 const KEY = 'asset-BTC'
 
@@ -52,4 +52,12 @@ test('Store again also finds the lost records that no write has come upon', asyn
   await expect(journal.setHoldings(journal.find('BTC').asset, '1')).rejects.toThrow(/Store again/)
   await journal.storeAgain()
   expect([...disk.values.keys()]).toEqual([KEY, 'asset-ETH'])
+})
+
+test('a price that waited for its write never reaches a removed asset’s namesake', async () => {
+  const { journal, asset } = await start()
+  await journal.removeAsset('BTC')
+  await journal.addAsset({ ...asset, id: 'another' })
+  await journal.observe([[asset, (record) => priced(record, '5')]])
+  expect(journal.find('BTC')).toMatchObject({ quote: null, cycle: { anchorPrice: null } })
 })

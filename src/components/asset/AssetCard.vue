@@ -2,36 +2,23 @@
 import { computed } from 'vue'
 import { RouterLink } from 'vue-router'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
-import { badgesOf, cardSummary } from '../../helpers/journal/text/card.js'
+import { badgesOf, cardRemark, cardSummary } from '../../helpers/journal/text/card.js'
 import { isolate } from '../../helpers/values/format.js'
-import { useFeed } from '../../stores/feed.js'
+import { usePrices } from '../../stores/prices.js'
 import { assetPath } from '../composables/assetPath.js'
 import { RECORD } from '../composables/props.js'
 import StatusTag from '../cycle/StatusTag.vue'
 import PriceFigure from '../feed/PriceFigure.vue'
+import { usePrice } from '../feed/usePrice.js'
 
-/** @import { PropType } from 'vue' */
+const props = defineProps({ record: RECORD })
 
-const props = defineProps({
-  record: RECORD,
-  /** The ids of the reached levels that the list has made room for. */
-  placed: { type: /** @type {PropType<Set<string>>} */ (Set), required: true },
-})
-
-const feed = useFeed()
+const prices = usePrices()
 const asset = computed(() => props.record.asset)
-const price = computed(() => feed.priceOf(asset.value))
+const price = usePrice(() => asset.value)
 const summary = computed(() => cardSummary(props.record, price.value?.quote?.price))
 const reached = computed(() => highestFirst(props.record.cycle.levels.filter(needsAnswer)))
-
-/** @param {boolean} isPlaced */
-const badges = (isPlaced) =>
-  badgesOf(
-    reached.value.filter(({ id }) => props.placed.has(id) === isPlaced),
-    asset.value.quoteCurrency,
-  )
-/** A level reached under the user's eyes takes the summary's line, so that no card grows. */
-const news = computed(() => badges(false))
+const remark = computed(() => cardRemark(props.record, prices.closest(props.record)))
 </script>
 
 <template>
@@ -49,15 +36,10 @@ const news = computed(() => badges(false))
       <StatusTag :status="record.cycle.state" class="state" />
       <p class="small origin">{{ price?.origin }}</p>
     </div>
+    <p class="summary">{{ summary }}</p>
+    <p v-if="remark" class="small remark">{{ remark }}</p>
     <StatusTag
-      v-if="news.length > 0"
-      :status="news[0].status"
-      :detail="news[0].text"
-      class="news"
-    />
-    <p v-else class="summary">{{ summary }}</p>
-    <StatusTag
-      v-for="{ status, text } in badges(true)"
+      v-for="{ status, text } in badgesOf(reached, asset.quoteCurrency)"
       :key="status"
       :status
       :detail="text"
@@ -102,18 +84,14 @@ h3 {
   font-size: 0.75rem;
 }
 
-.summary,
-.tag.news {
-  display: flex;
+.summary {
   margin-top: 2px;
   padding-block: 1px;
   font-size: 0.875rem;
 }
 
-.news :deep(span:last-child) {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+.remark {
+  font-size: 0.8125rem;
 }
 
 .tag.badge {

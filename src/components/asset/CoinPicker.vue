@@ -1,11 +1,12 @@
 <script setup>
 import { IonButton } from '@ionic/vue'
-import { computed, shallowRef, watch } from 'vue'
-import { searchCoins } from '../../helpers/market/coins.js'
+import { computed, shallowRef, useTemplateRef, watch } from 'vue'
+import { exactCoins, searchCoins } from '../../helpers/market/coins.js'
 import { usePlanning } from '../../stores/planning.js'
 import { useAction } from '../composables/useAction.js'
 import FormField from '../form/FormField.vue'
 import { typedText } from '../form/typedText.js'
+import ActionResult from '../ui/ActionResult.vue'
 import CoinList from './CoinList.vue'
 
 /** @import { Coin } from '../../helpers/market/coins.js' */
@@ -24,6 +25,11 @@ watch(text, () => {
   error.value = ''
 })
 
+// Built-in matches can push the results below the fold.
+watch(useTemplateRef('results'), (results) =>
+  results?.firstElementChild?.scrollIntoView({ block: 'center' }),
+)
+
 const searchCoinGecko = () =>
   run(async () => {
     const asked = text.value
@@ -32,10 +38,12 @@ const searchCoinGecko = () =>
   })
 
 /** @param {KeyboardEvent} enter */
-function pickFirst(enter) {
+function pickOrSearch(enter) {
   // Safari ends the composition before its Enter, and marks that by the code alone.
   if (enter.isComposing || enter.keyCode === 229) return
-  if (text.value && builtIn.value.length > 0) emit('pick', builtIn.value[0])
+  const [exact] = exactCoins(text.value)
+  if (exact) emit('pick', exact)
+  else if (text.value) searchCoinGecko()
 }
 </script>
 
@@ -51,12 +59,12 @@ function pickFirst(enter) {
         autocorrect="off"
         spellcheck="false"
         @input="typed = typedText($event)"
-        @keydown.enter="pickFirst"
+        @keydown.enter="pickOrSearch"
       />
     </FormField>
     <CoinList v-if="builtIn.length > 0" :coins="builtIn" @pick="emit('pick', $event)" />
     <p v-else role="status">No built-in asset matches “{{ text }}”.</p>
-    <section v-if="found?.length">
+    <section v-if="found?.length" ref="results">
       <h2>On CoinGecko</h2>
       <CoinList :coins="found" @pick="emit('pick', $event)" />
     </section>
@@ -65,8 +73,8 @@ function pickFirst(enter) {
       <IonButton fill="outline" :disabled="busy" @click="searchCoinGecko"
         >Search CoinGecko</IonButton
       >
-      <p v-if="error" class="fault" role="alert">{{ error }}</p>
-      <p v-else class="small">
+      <ActionResult :error />
+      <p v-if="!error" class="small">
         {{ busy ? 'Searching…' : 'This sends what you typed to CoinGecko.' }}
       </p>
     </div>

@@ -8,6 +8,7 @@ import { useAction } from '../composables/useAction.js'
 import { useLeaveGuard } from '../composables/useLeaveGuard.js'
 import DecimalInput from '../form/DecimalInput.vue'
 import { useFieldCheck } from '../form/useFieldCheck.js'
+import ActionResult from '../ui/ActionResult.vue'
 
 const props = defineProps({ asset: ASSET })
 
@@ -67,7 +68,7 @@ useLeaveGuard({ isDirty: () => dirty.value, save: saveInTurn, discard: showStore
       @change="saveInTurn"
     />
     <template v-if="error">
-      <p class="fault" role="alert">{{ error }}</p>
+      <ActionResult :error />
       <button class="link">Try again</button>
     </template>
   </form>

@@ -1,4 +1,5 @@
 <script setup>
+import { useClipboard } from '@vueuse/core'
 import { shallowRef } from 'vue'
 import AppSheet from '../ui/AppSheet.vue'
 import FormField from '../form/FormField.vue'
@@ -7,6 +8,8 @@ import { typedText } from '../form/typedText.js'
 defineProps({ symbol: { type: String, required: true } })
 
 const typed = shallowRef('')
+// Some tickers are on no keyboard.
+const { copy, copied } = useClipboard({ legacy: true })
 </script>
 
 <template>
@@ -16,8 +19,14 @@ const typed = shallowRef('')
     failure="Not removed"
     progress="Removing…"
     destructive
-    :disabled="typed.trim().toUpperCase() !== symbol"
+    :disabled="typed.trim().toUpperCase() !== symbol.toUpperCase()"
   >
+    <p class="row">
+      <bdi class="figure">{{ symbol }}</bdi>
+      <button type="button" class="offer" @click="copy(symbol)">
+        {{ copied ? 'Copied' : 'Copy symbol' }}
+      </button>
+    </p>
     <FormField v-slot="{ control }" label="Symbol" :hint="`Type ${symbol} to confirm.`">
       <input
         :value="typed"
@@ -31,3 +40,11 @@ const typed = shallowRef('')
     </FormField>
   </AppSheet>
 </template>
+
+<style scoped>
+.figure {
+  font-size: 1.25rem;
+  -webkit-user-select: all;
+  user-select: all;
+}
+</style>

@@ -1,5 +1,4 @@
-import { stepBack } from './useBackStep.js'
-import { isHeld, mayLeave } from './useLeaveGuard.js'
+import { backIsTaken, mayLeave } from './backStack.js'
 
 /** @import { Router, RouterHistory } from 'vue-router' */
 
@@ -34,8 +33,8 @@ export function steadyNavigation(browser) {
     if (delta === 0 && undone) {
       const move = undone
       undone = 0
-      if (!stepBack() && (await mayLeave())) browser.go(move)
-    } else if (!isHeld()) {
+      if (await mayLeave()) browser.go(move)
+    } else if (!backIsTaken()) {
       undone = 0
       // On a "pop", Ionic shows the screen that its own list holds there, whatever the address.
       const move = { delta, type: 'push', direction: delta < 0 ? 'back' : 'forward' }

@@ -1,31 +1,41 @@
 import { useEventListener } from '@vueuse/core'
 
-const DOUBLE_TAP_MS = 350
-const DOUBLE_TAP_PX = 24
+const DOUBLE_TAP = { ms: 350, px: 24 }
+const UNREAD_CONFIRMATION = { ms: 800, px: 44 }
+
+/** @type {MouseEvent | null} The last tap on a button. */
+let first = null
+let confirmationOpenedAt = -Infinity
+
+/** A confirmation that cannot be undone takes no early tap where the one that opened it landed. */
+export const guardConfirmation = () => void (confirmationOpenedAt = performance.now())
 
 /**
  * Drops the second half of a double tap on a button. It would act again, or land on
  * whatever the first half put under the finger, such as a confirmation.
  */
 export function useSingleTaps() {
-  /** @type {MouseEvent | null} */
-  let first = null
   let byTouch = false
 
   /** @param {MouseEvent} click */
-  const repeatsFirst = (click) =>
-    first !== null &&
-    // A mouse counts its own clicks, iOS does not count taps, and a key press has no count.
-    click.detail > (byTouch ? 0 : 1) &&
-    click.timeStamp - first.timeStamp < DOUBLE_TAP_MS &&
-    Math.hypot(click.x - first.x, click.y - first.y) < DOUBLE_TAP_PX
+  function isRepeat({ detail, timeStamp, x, y }) {
+    // A key press has no count of clicks.
+    if (!first || detail === 0) return false
+    const distance = Math.hypot(x - first.x, y - first.y)
+    /** @type {(since: number, limit: typeof DOUBLE_TAP) => boolean} */
+    const isWithin = (since, { ms, px }) => timeStamp - since < ms && distance < px
+    // A mouse counts its own clicks, but iOS does not count taps.
+    const isDoubleTap = (byTouch || detail > 1) && isWithin(first.timeStamp, DOUBLE_TAP)
+    const isOpener = first.timeStamp <= confirmationOpenedAt
+    return isDoubleTap || (isOpener && isWithin(confirmationOpenedAt, UNREAD_CONFIRMATION))
+  }
 
   const early = { capture: true }
   useEventListener('pointerdown', (event) => (byTouch = event.pointerType === 'touch'), early)
   useEventListener(
     'click',
     (click) => {
-      if (repeatsFirst(click)) {
+      if (isRepeat(click)) {
         click.preventDefault()
         click.stopPropagation()
       } else if (click.isTrusted && click.target instanceof Element) {

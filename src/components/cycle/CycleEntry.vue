@@ -1,14 +1,16 @@
 <script setup>
 import { computed, shallowReactive } from 'vue'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
-import { decisionOn } from '../../helpers/journal/score.js'
+import { decisionOn } from '../../helpers/journal/status.js'
 import { formatBriefly, formatEarlier } from '../../helpers/journal/text/labels.js'
+import { levelFacts } from '../../helpers/journal/text/levelFacts.js'
 import { useDevice } from '../../stores/device.js'
 import { ASSET, CYCLE } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'
 import AppIcon from '../ui/AppIcon.vue'
 import CycleSummary from './CycleSummary.vue'
 import DecisionButton from './DecisionButton.vue'
+import DecisionLines from './DecisionLines.vue'
 import LevelFacts from './LevelFacts.vue'
 import StatusTag from './StatusTag.vue'
 
@@ -46,8 +48,18 @@ const dates = computed(() => {
           <StatusTag :status="level.status" :detail="formatEarlier(level)" />
         </button>
         <div v-if="open.has(level.id)" class="detail">
-          <LevelFacts :asset :level :decision="decisionOn(cycle.decisions, level)" />
+          <LevelFacts
+            :facts="
+              levelFacts(
+                { asset, cycle, level, decision: decisionOn(cycle.decisions, level) },
+                device.format,
+              )
+            "
+          />
           <DecisionButton :asset :cycle :level />
+        </div>
+        <div v-else class="lines">
+          <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" brief />
         </div>
       </li>
     </ul>
@@ -69,16 +81,19 @@ li {
 }
 
 .row {
+  position: relative;
+  gap: 0 8px;
   width: 100%;
   min-height: 44px;
-  padding-block: 4px;
+  padding: 4px 18px 4px 0;
 }
 
 .row::after {
   content: '';
+  position: absolute;
+  inset: calc(50% - 6px) 2px auto auto;
   width: 7px;
   height: 7px;
-  margin: -4px 2px 0 0;
   border: solid var(--edge);
   border-width: 0 1.5px 1.5px 0;
   rotate: 45deg;
@@ -95,6 +110,12 @@ li {
   align-items: center;
   gap: 6px;
   font-weight: 500;
+}
+
+.lines:has(p) {
+  margin-top: -6px;
+  padding-bottom: 10px;
+  pointer-events: none;
 }
 
 .detail {

@@ -9,7 +9,7 @@ const props = defineProps({ cycle: CYCLE })
 const progress = computed(() => {
   const { state, levels, decisions } = props.cycle
   if (state === 'draft')
-    return levels.length > 0 ? 'Not tracked until it is armed.' : 'No levels yet.'
+    return levels.length > 0 ? 'Not watched until it is armed.' : 'No levels yet.'
   return `${state === 'replaced' ? 'No score · ' : ''}${decisions.length} of ${levels.length} decided`
 })
 </script>

@@ -1,9 +1,9 @@
 <script setup>
 import { computed } from 'vue'
-import { decisionOn } from '../../helpers/journal/score.js'
+import { decisionOn } from '../../helpers/journal/status.js'
 import { formatLevel } from '../../helpers/journal/text/labels.js'
 import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
-import { correctDecision, recordDecision } from './flows.js'
+import { openDecision } from './flows.js'
 
 const props = defineProps({ asset: ASSET, cycle: CYCLE, level: LEVEL })
 
@@ -16,7 +16,7 @@ const decided = computed(() => decisionOn(props.cycle.decisions, props.level))
     type="button"
     class="link"
     :aria-description="formatLevel(level, asset.quoteCurrency)"
-    @click="(decided ? correctDecision : recordDecision)({ asset, cycle, level })"
+    @click="openDecision(asset.symbol, cycle, level)"
   >
     {{ decided ? 'Correct' : 'Record decision' }}
   </button>

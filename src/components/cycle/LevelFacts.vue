@@ -1,26 +1,19 @@
 <script setup>
-import { computed } from 'vue'
-import { levelFacts } from '../../helpers/journal/text/levelFacts.js'
-import { useDevice } from '../../stores/device.js'
-import { ASSET, LEVEL } from '../composables/props.js'
+/** @import { Fact } from '../../helpers/journal/text/levelFacts.js' */
 
-/** @import { PropType } from 'vue' */
-/** @import { Decision } from '../../helpers/journal/schema.js' */
-
-const props = defineProps({
-  asset: ASSET,
-  level: LEVEL,
-  decision: { type: /** @type {PropType<Decision>} */ (Object), default: undefined },
+defineProps({
+  facts: { type: /** @type {import('vue').PropType<Fact[]>} */ (Array), required: true },
+  /** Shows only the start of a note. */
+  brief: Boolean,
 })
-
-const device = useDevice()
-const facts = computed(() => levelFacts(props, device.format))
 </script>
 
 <template>
-  <p v-for="({ label, text, typed }, index) in facts" :key="index" class="fact">
+  <p v-for="({ label, text, isNote }, index) in facts" :key="index" class="fact">
     <span class="label">{{ `${label} ` }}</span>
-    <span class="text" :dir="typed ? 'auto' : undefined">{{ text }}</span>
+    <span class="text" :class="{ opening: brief && isNote }" :dir="isNote ? 'auto' : undefined">{{
+      text
+    }}</span>
   </p>
 </template>
 

@@ -1,30 +1,46 @@
 <script setup>
 import { computed, onMounted, useTemplateRef } from 'vue'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
-import { decisionOn } from '../../helpers/journal/score.js'
-import { formatWayToGo } from '../../helpers/journal/text/labels.js'
-import { useFeed } from '../../stores/feed.js'
-import { ASSET, CYCLE } from '../composables/props.js'
+import { decisionOn } from '../../helpers/journal/status.js'
+import { formatAmount, formatWayToGo } from '../../helpers/journal/text/labels.js'
+import {
+  correctionFacts,
+  formatClosest,
+  markFacts,
+  noteFacts,
+} from '../../helpers/journal/text/levelFacts.js'
+import { useDevice } from '../../stores/device.js'
+import { usePrices } from '../../stores/prices.js'
+import { RECORD } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'
+import { usePrice } from '../feed/usePrice.js'
 import DecisionButton from './DecisionButton.vue'
+import DecisionLines from './DecisionLines.vue'
 import LevelFacts from './LevelFacts.vue'
 import LevelRow from './LevelRow.vue'
 
 /** @import { Level } from '../../helpers/journal/schema.js' */
 
-const props = defineProps({ asset: ASSET, cycle: CYCLE })
+const props = defineProps({ record: RECORD })
 
-const feed = useFeed()
+const device = useDevice()
+const prices = usePrices()
+const asset = computed(() => props.record.asset)
+const cycle = computed(() => props.record.cycle)
 const ladder = useTemplateRef('ladder')
-const market = computed(() => feed.priceOf(props.asset))
+const market = usePrice(() => asset.value)
+const closest = computed(() => prices.closest(props.record))
+
+/** @param {Level} level */
+const subjectOf = (level) => ({ asset: asset.value, cycle: cycle.value, level })
 
 const rungs = computed(() => {
   const price = market.value?.quote?.price
   /** @type {{ price: string, level?: Level, distance?: string }[]} */
-  const all = props.cycle.levels.map((level) => ({
+  const all = cycle.value.levels.map((level) => ({
     level,
     price: level.price,
-    distance: price && formatWayToGo(level, props.cycle.state, price),
+    distance: price && formatWayToGo(level, cycle.value.state, price),
   }))
   return highestFirst(price ? [...all, { price }] : all)
 })
@@ -50,14 +66,31 @@ onMounted(async () => {
       :class="level ? (needsAnswer(level) ? 'reached' : level.status) : 'market'"
     >
       <template v-if="level">
-        <LevelRow :level :currency="asset.quoteCurrency" :distance>
+        <LevelRow
+          :level
+          :currency="asset.quoteCurrency"
+          :amount="
+            formatAmount(distance && level.value ? { ...level, amount: null } : level, asset)
+          "
+          :distance
+        >
           <DecisionButton v-if="!needsAnswer(level)" :asset :cycle :level />
         </LevelRow>
-        <LevelFacts :asset :level :decision="decisionOn(cycle.decisions, level)" />
+        <p v-if="closest[level.id]" class="small">
+          {{ formatClosest(closest[level.id], level, asset.quoteCurrency, device.format.nearTime) }}
+        </p>
+        <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" />
+        <LevelFacts
+          :facts="
+            [noteFacts, markFacts, correctionFacts].flatMap((facts) =>
+              facts(subjectOf(level), device.format),
+            )
+          "
+        />
         <DecisionButton v-if="needsAnswer(level)" :asset :cycle :level />
       </template>
       <p v-else class="row">
-        <span>{{ market?.current ? 'Current price' : 'Last price' }}</span>
+        <span>{{ market?.isLive ? 'Current price' : 'Last price' }}</span>
         <span>{{ market?.text }}</span>
       </p>
     </li>
@@ -68,13 +101,13 @@ onMounted(async () => {
 li {
   position: relative;
   margin-inline-start: 5px;
-  padding: 9px 0 9px 16px;
+  padding: 7px 0 7px 16px;
   border-inline-start: 2px solid var(--rule);
 
   &::before {
     content: '';
     position: absolute;
-    inset: calc(4px + 0.61rem) auto auto -7px;
+    inset: calc(2px + 0.61rem) auto auto -7px;
     width: 8px;
     height: 8px;
     border: 2px solid var(--edge);

@@ -10,6 +10,7 @@ import StatusTag from './StatusTag.vue'
 const props = defineProps({
   level: LEVEL,
   currency: { type: String, required: true },
+  amount: { type: String, default: '' },
   distance: { type: String, default: '' },
 })
 
@@ -18,15 +19,16 @@ const price = computed(() => formatPrice(props.level.price, props.currency))
 </script>
 
 <template>
-  <div class="row">
+  <div class="row head">
     <span class="kind"
       ><AppIcon :name="kind" /> <span>{{ KIND_LABELS[kind] }}</span></span
     >
+    <span v-if="amount && distance" class="small">{{ amount }}</span>
     <StatusTag :status="level.status" />
   </div>
   <div class="row amounts">
     <span class="figure fitted" :style="{ '--length': price.length }">{{ price }}</span>
-    <span v-if="distance" class="small">{{ distance }}</span>
+    <span v-if="distance || amount" class="small">{{ distance || amount }}</span>
     <slot />
   </div>
 </template>
@@ -39,6 +41,10 @@ const price = computed(() => formatPrice(props.level.price, props.currency))
   font-weight: 500;
 }
 
+.head {
+  gap: 0 8px;
+}
+
 .amounts {
   gap: 0 10px;
 }
@@ -48,6 +54,7 @@ const price = computed(() => formatPrice(props.level.price, props.currency))
 }
 
 .small {
-  flex: auto;
+  flex: 1 1 4em;
+  line-height: 1.2;
 }
 </style>

@@ -3,6 +3,7 @@ import { shallowRef } from 'vue'
 import { formatLevel } from '../../helpers/journal/text/labels.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useDevice } from '../../stores/device.js'
+import DecisionLines from './DecisionLines.vue'
 
 const PAGE = 10
 
@@ -22,7 +23,7 @@ const shown = shallowRef(PAGE)
 <template>
   <section aria-label="Missed levels">
     <h2>Missed levels</h2>
-    <p v-if="rows.length === 0" class="small">No level of a completed cycle is marked Missed.</p>
+    <p v-if="rows.length === 0" class="small">No level is recorded as Missed.</p>
     <ul class="ruled">
       <li v-for="{ asset, level, decision } in rows.slice(0, shown)" :key="decision.id">
         <p class="row">
@@ -30,7 +31,7 @@ const shown = shallowRef(PAGE)
           <span class="small">{{ device.format.day(decision.recordedAt) }}</span>
         </p>
         <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
-        <p v-if="decision.note" class="small note" dir="auto">{{ decision.note }}</p>
+        <DecisionLines :asset :level :decision />
       </li>
     </ul>
     <button v-if="shown < rows.length" type="button" class="link" @click="shown += PAGE">
@@ -42,9 +43,6 @@ const shown = shallowRef(PAGE)
 <style scoped>
 h2 {
   margin-bottom: 8px;
-}
-
-.note {
-  white-space: pre-wrap;
+  font-size: 1.125rem;
 }
 </style>

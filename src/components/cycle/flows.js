@@ -1,38 +1,30 @@
+import { decisionOn } from '../../helpers/journal/status.js'
 import { useJournal } from '../../stores/journal.js'
-import HoldingsSheet from '../asset/HoldingsSheet.vue'
 import NewCycleSheet from '../plan/NewCycleSheet.vue'
 import { openSheet } from '../ui/sheets.js'
 import DecisionSheet from './DecisionSheet.vue'
 import FinishSheet from './FinishSheet.vue'
 
-/** @import { Asset, Cycle, Level } from '../../helpers/journal/schema.js' */
+/** @import { Cycle, Level } from '../../helpers/journal/schema.js' */
 
-/** @typedef {{ asset: Asset, cycle: Cycle, level: Level }} Subject */
-
-/** @param {Subject} subject */
-export async function recordDecision(subject) {
-  const choice = await openSheet(DecisionSheet, { title: 'Record decision', ...subject })
-  const asset = useJournal().find(subject.asset.symbol)?.asset
-  const { side } = subject.level
-  if (!asset || choice?.outcome !== 'followed' || !choice.amount) return
-  if (side === 'sell' && asset.holdings === '0') return
-  await openSheet(HoldingsSheet, { title: 'Update holdings?', asset, side, amount: choice.amount })
-}
-
-/** @param {Subject} subject */
-export const correctDecision = (subject) =>
-  openSheet(DecisionSheet, { title: 'Correct decision', ...subject })
+/** @type {(symbol: string, cycle: Cycle, level: Level) => Promise<unknown>} */
+export const openDecision = (symbol, cycle, level) =>
+  openSheet(DecisionSheet, {
+    title: decisionOn(cycle.decisions, level) ? 'Correct decision' : 'Record decision',
+    opened: useJournal().find(symbol),
+    cycle,
+    level,
+  })
 
 /**
- * Leads through the reached levels, then finishes. Resolves with whether the cycle is completed.
+ * Leads through the levels to answer, then finishes. Resolves with whether the cycle is completed.
  * @type {(symbol: string) => Promise<boolean>}
  */
 export async function finishCycle(symbol) {
   const record = useJournal().find(symbol)
   if (record?.cycle.state !== 'armed') return record?.cycle.state === 'completed'
   const result = await openSheet(FinishSheet, { title: 'Finish cycle', opened: record })
-  if (result?.level)
-    await recordDecision({ asset: record.asset, cycle: record.cycle, level: result.level })
+  if (result?.level) await openDecision(symbol, result.cycle, result.level)
   return Boolean(result) && finishCycle(symbol)
 }
 

@@ -1,15 +1,29 @@
 <script setup>
 import { computed } from 'vue'
-import { isWatched } from '../../helpers/market/away.js'
+import { isWatched } from '../../helpers/market/away/check.js'
 import { useAway } from '../../stores/away.js'
-import { RECORD } from '../composables/props.js'
 
-const props = defineProps({ record: RECORD })
+/** @import { AssetRecord } from '../../helpers/journal/schema.js' */
+
+const props = defineProps({
+  /** Without one, the line is about every asset. */
+  record: { type: /** @type {import('vue').PropType<AssetRecord>} */ (Object), default: undefined },
+})
 
 const away = useAway()
-const text = computed(() => isWatched(props.record.cycle) && away.textOf(props.record))
+const text = computed(() => {
+  if (!props.record) return away.summary
+  return isWatched(props.record.cycle) && away.textOf(props.record)
+})
 </script>
 
 <template>
-  <p v-if="text" class="small">{{ text }}</p>
+  <p v-if="text" class="away">{{ text }}</p>
 </template>
+
+<style scoped>
+.away {
+  font-size: 0.8125rem;
+  color: var(--faint-ink);
+}
+</style>

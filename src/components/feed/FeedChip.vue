@@ -9,11 +9,11 @@ const feed = useFeed()
 <template>
   <button
     type="button"
-    :class="[feed.state.status, { stopped: feed.state.needsUser }]"
+    :class="[feed.state.status, { stopped: feed.state.remedy }]"
     :aria-label="`Price feed: ${feed.state.label}`"
     @click="openFeedSheet"
   >
-    <AppIcon :name="feed.state.needsUser ? 'warning' : feed.state.status" />
+    <AppIcon :name="feed.state.remedy ? 'warning' : feed.state.status" />
     <span>{{ feed.state.label }}</span>
   </button>
 </template>

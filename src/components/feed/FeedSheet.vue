@@ -39,7 +39,7 @@ const keys = reactive({ ...settings.current.keys })
       <FormField
         v-slot="{ control }"
         label="API key"
-        :hint="`Kept on this device, and sent only to ${source.name}.`"
+        :hint="`Sent only to ${source.name}. Kept on this device, and in any backups that the device makes.`"
         :error="keyError(keys[id], source)"
       >
         <input

@@ -1,7 +1,7 @@
 <script setup>
 defineProps({
   price: {
-    type: /** @type {import('vue').PropType<import('../../helpers/market/feedStatus.js').ShownPrice>} */ (
+    type: /** @type {import('vue').PropType<import('../../helpers/market/shownPrice.js').ShownPrice>} */ (
       Object
     ),
     default: undefined,
@@ -13,14 +13,12 @@ defineProps({
   <p
     v-if="price?.quote"
     class="price figure fitted"
-    :class="{ old: !price.current }"
+    :class="{ old: !price.isLive }"
     :style="{ '--length': price.text.length }"
   >
     {{ price.text }}
   </p>
-  <p v-else class="small">
-    {{ price?.supported ? 'No price yet' : 'Prices unavailable for this asset' }}
-  </p>
+  <p v-else class="small">{{ price?.text }}</p>
 </template>
 
 <style scoped>

@@ -1,9 +1,9 @@
 <script setup>
 import { computed } from 'vue'
 import { useDevice } from '../../stores/device.js'
-import { useFeed } from '../../stores/feed.js'
 import { ASSET } from '../composables/props.js'
 import PriceFigure from './PriceFigure.vue'
+import { usePrice } from './usePrice.js'
 
 const props = defineProps({
   asset: ASSET,
@@ -11,21 +11,31 @@ const props = defineProps({
 })
 
 const device = useDevice()
-const feed = useFeed()
-const price = computed(() => feed.priceOf(props.asset))
+const price = usePrice(() => props.asset)
+const origin = computed(() => {
+  const { origin, quote } = price.value ?? {}
+  return props.timestamp && quote
+    ? `${origin} · ${device.format.nearTime(quote.providerTime)}`
+    : origin
+})
 </script>
 
 <template>
   <div class="price-line">
-    <PriceFigure :price />
-    <p class="small">{{ price?.origin }}</p>
-    <p v-if="timestamp && price?.quote" class="small">
-      {{ device.format.time(price.quote.providerTime) }}
-    </p>
+    <div class="top"><PriceFigure :price /><slot /></div>
+    <p class="small">{{ origin }}</p>
   </div>
 </template>
 
 <style scoped>
+.top {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0 8px;
+}
+
 .small {
   font-size: 0.8125rem;
 }

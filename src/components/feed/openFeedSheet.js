@@ -1,4 +1,4 @@
-import { openSheet } from '../ui/sheets.js'
-import FeedSheet from './FeedSheet.vue'
-
-export const openFeedSheet = () => openSheet(FeedSheet, { title: 'Price feed' })
+export async function openFeedSheet() {
+  const { FeedSheet, openSheet } = await import('../../later.js')
+  return openSheet(FeedSheet, { title: 'Price feed' })
+}

@@ -8,6 +8,8 @@ defineProps({
   /** The label of each value. */
   options: { type: Object, required: true },
   disabled: Boolean,
+  /** A second tap on the chosen one clears it. */
+  optional: Boolean,
   /** Tabs on one line, for a row that is short of room. */
   compact: Boolean,
 })
@@ -16,14 +18,21 @@ const name = useId()
 </script>
 
 <template>
-  <div class="choices" :class="{ compact }" role="radiogroup" :aria-label="label">
+  <div class="choices" :class="{ compact, optional }" role="radiogroup" :aria-label="label">
     <label
       v-for="(text, value) in options"
       :key="value"
       :class="{ chosen: value === choice, disabled }"
     >
-      <input v-model="choice" type="radio" :name :value :disabled />
-      <AppIcon v-if="value === choice && !compact" name="check" />
+      <input
+        v-model="choice"
+        type="radio"
+        :name
+        :value
+        :disabled
+        @click="optional && value === choice && (choice = '')"
+      />
+      <AppIcon v-if="value === choice && !compact && !optional" name="check" />
       <span>{{ text }}</span>
     </label>
   </div>
@@ -60,6 +69,19 @@ label {
 
   &:has(:focus-visible) {
     outline: 2px solid var(--accent);
+  }
+}
+
+.optional {
+  gap: 6px;
+
+  label {
+    flex: 1 1 28%;
+    font-size: 0.875rem;
+  }
+
+  .chosen {
+    box-shadow: inset 0 0 0 1px var(--accent);
   }
 }
 

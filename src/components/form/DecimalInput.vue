@@ -46,6 +46,7 @@ function choose(reading) {
     :hint="hint || echoOf(entry, kind, unit) || ' '"
     :error
     :short-error="entry.error && 'Check this'"
+    :digits="entry.text.length - (/\D/.test(entry.text) ? 0.4 : 0)"
   >
     <template #default="{ control }">
       <!-- A number input would turn a typed "0,5" into "05". -->
@@ -64,6 +65,7 @@ function choose(reading) {
         @paste="readonly || pasteNumber($event)"
         @change="emit('change')"
       />
+      <slot />
     </template>
     <template #remedy>
       <div v-if="entry.readings" class="readings">
@@ -82,9 +84,10 @@ function choose(reading) {
 </template>
 
 <style scoped>
-/* A long figure shrinks to stay in sight. A digit is 0.64 em in the widest system font. */
-input {
-  font-size: clamp(11px, min(var(--room, 100vw), 100vw - 60px) / var(--length) / 0.64, 1rem);
+/* Large text shrinks to keep a long figure in sight, but iOS would zoom in for good under 16 px.
+   A digit is 0.64 em in the widest system font. */
+.field input {
+  font-size: clamp(16px, min(var(--room, 100vw), 100vw - 90px) / var(--length) / 0.64, 1rem);
 }
 
 .readings {

@@ -1,6 +1,6 @@
 <script setup>
 import { useTimeoutFn } from '@vueuse/core'
-import { computed, shallowRef, useId, watch } from 'vue'
+import { computed, shallowRef, useId, watch, watchEffect } from 'vue'
 import { useChecks } from './useFieldCheck.js'
 
 const TAP_LANDS_MS = 300
@@ -11,6 +11,8 @@ const props = defineProps({
   error: { type: String, default: '' },
   /** A word of the error that fits the hint's line, shown once the field is left. */
   shortError: { type: String, default: '' },
+  /** How many digits it must have room for. */
+  digits: { type: Number, default: 0 },
 })
 
 const id = useId()
@@ -25,6 +27,9 @@ watch(useChecks(), () => {
   refusal.value = props.error
   typing.value = false
 })
+// A field widens for a long figure only once it is left, so that nothing moves under the keys.
+const roomFor = shallowRef(0)
+watchEffect(() => typing.value || (roomFor.value = props.digits))
 // The tap that leaves the field must land before anything moves.
 const leaving = useTimeoutFn(() => (typing.value = false), TAP_LANDS_MS, { immediate: false })
 
@@ -40,6 +45,7 @@ const control = computed(() => ({
   <div
     class="field"
     :class="{ refused: refusal }"
+    :style="{ '--digits': roomFor }"
     @input="typing = true"
     @focusin="leaving.stop()"
     @focusout="leaving.start()"
@@ -64,7 +70,7 @@ const control = computed(() => ({
   display: flex;
   flex-direction: column;
   gap: 1px;
-  min-width: 0;
+  min-width: min(100%, var(--digits) * min(1ch, 10.3px) + var(--padding, 22px));
 }
 
 .small,
@@ -96,6 +102,7 @@ label {
   border: 1px solid var(--edge);
   border-radius: var(--radius);
   background: var(--paper);
+  font-size: max(16px, 1rem);
   outline-offset: -1px;
   scroll-margin-block: 8px;
   appearance: none;

@@ -37,7 +37,7 @@ defineProps({
 <style scoped>
 textarea {
   field-sizing: content;
-  max-height: 40vh;
+  max-height: max(44px, 40cqh);
   resize: none;
 }
 </style>

@@ -10,8 +10,8 @@ defineProps({ step: { type: String, required: true } })
 // Figures far from any real price, so that the example suggests nothing.
 const [sell, stop] = createLevels(
   [
-    { ...KINDS.sell, price: '120', amount: null, note: null },
-    { ...KINDS.stop, price: '80', amount: null, note: null },
+    { ...KINDS.sell, price: '120', amount: null, value: null, note: null },
+    { ...KINDS.stop, price: '80', amount: null, value: null, note: null },
   ],
   'example',
 )

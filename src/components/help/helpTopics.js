@@ -6,27 +6,29 @@ export const HELP_TOPICS = {
     {
       title: 'Plans',
       paragraphs: [
-        'A plan holds up to 20 levels for one asset, each with an optional amount and note. Buy and Stop are reached at or below their price, Sell and Breakout at or above it. You can plan a purchase while you hold nothing.',
-        'Type a level as a price, or as a distance in % from a fresh price. Copy plan starts from another asset’s kinds and offsets.',
-        'Save plan keeps it as a Draft. A Draft can be changed, and is not tracked.',
-        'New cycle moves the levels around the current price, keeping each one’s % offset from the anchor price, which is the price when you set most of them. It opens them as a new Draft.',
+        'A plan holds up to 20 levels for one asset. A Buy or a Stop is reached when the price falls to it, and a Sell or a Breakout when the price rises to it. You can plan a purchase while you hold nothing.',
+        'Type a level as a price, or as a distance in % from the live price. Its amount is optional, and the arrows in that field switch it between coins and money. Copy plan starts from another asset’s levels, at the same distances.',
+        'With Wait for entry on, Sells and Stops are watched only once a Buy or a Breakout is reached or traded. If you then record that you did not trade it, they wait again.',
+        'Save plan keeps it as a Draft. You can change a Draft, and it is not watched.',
+        'New cycle opens the same levels as a new Draft. Move with price puts each as far from today’s price as it was from the price at arming. Keep prices leaves them where they are.',
       ],
     },
     {
       title: 'Arming',
       paragraphs: [
-        'Arming locks the levels for this cycle and turns on tracking. A level shows Needs attention once a fresh price reaches it, and keeps that if the price moves back.',
-        'When you return, the app reads CoinGecko’s history for the time it did not see. A level that one of those prices reached shows Reached while away. The asset’s screen says how far that check has come.',
-        'The app never marks a level missed: only you do, with Record decision.',
+        'Arming locks the levels for this cycle and starts watching them. A level shows Needs attention once a live price reaches it, and keeps that if the price moves back.',
+        'When you come back to the app, it reads CoinGecko’s history for the time that you were away. A level that was reached in that time shows Reached while away. The Dashboard says how far that check has come.',
+        '“Came within 0.2%” means that the price nearly reached a level. A brief move can fall between two prices, so an order there may have filled.',
+        'The app never marks a level as missed. Only you do, with Record decision.',
       ],
     },
     {
       title: 'Feed status',
       paragraphs: [
-        'Live: prices are fresh, which means less than five minutes old. They are fetched once a minute. “Live · 9 of 10” means that one asset has no price at all.',
+        'Live: every price is less than five minutes old. They are fetched once a minute. “Live · 9 of 10” means that one asset has no price at all.',
         'Warming up: the app has just opened and is waiting for its first prices.',
-        'Stale: at least one asset has no fresh price, so its levels are not checked.',
-        'Retrying: the last request failed. Tap the chip for the reason and the next try.',
+        'Stale: at least one price is too old, and flags nothing. The other assets are still watched.',
+        'Retrying: the last request failed, and no live price flags a level until one succeeds. Tap the status for the reason and the next try.',
         'Offline: there is no connection. The last price shows with its age, and flags nothing.',
         'No prices: the source has a price for none of your assets.',
       ],
@@ -34,18 +36,19 @@ export const HELP_TOPICS = {
     {
       title: 'Discipline',
       paragraphs: [
-        'Each level gets Followed, Missed or Did not apply. Did not apply is for a level that the price never came to, or that another trade made moot, and counts in no score. Finish cycle gives it to every level that was not reached.',
-        'A cycle completes when every level has a decision. Its score is Followed out of Followed and Missed. The ring and Review pool the completed cycles; a cycle replaced unfinished gets no credit.',
+        'Followed means that you did what the level said. Missed means that you did not, which includes selling in a panic before your stop and chasing a price that never came. You can add a reason. It changes no score.',
+        'Did not apply is for a level that the price never came to, or that another trade made unnecessary. It counts in no score. Finish cycle gives it to every level that is still pending.',
+        'A cycle completes when every level has a decision. Its score is the share of Followed among Followed and Missed. The ring counts completed cycles only. Review also counts open and replaced ones, by month, kind of level, asset and reason.',
         'The score measures how closely you kept to your own rules. It does not measure profit, investment quality or future results.',
       ],
     },
     {
       title: 'Saved data',
       paragraphs: [
-        'Holdings, plans and decisions stay on this device, with no account. Removing an asset deletes all of them for that asset.',
-        'Back up journal, under Export, makes one file with all of it and no API key. Restore backup adds the assets that a journal lacks, and asks about those that it has.',
-        'The phone app keeps a second copy in its private folder. In a browser, clearing this site’s data deletes the journal, and Safari can do that after seven days unused unless the app is on your home screen.',
-        'Your device’s backups can hold the journal and your API keys. They and exported files are outside the app’s control.',
+        'Holdings, plans and decisions are kept on this device, with no account. Removing an asset deletes all of them for that asset.',
+        'Back up journal, under Export, makes one file with all of it and no API key. Restore backup shows how that file differs from your journal, and lets you choose for each asset.',
+        'The phone app keeps a second copy in its private folder. In a browser, clearing this site’s data deletes the journal. Safari can do that after seven days unused, unless the app is on your home screen.',
+        'Your device’s own backups can hold the journal and your API keys. The app has no control over those, or over files that you export.',
       ],
     },
   ],
@@ -59,15 +62,21 @@ export const HELP_TOPICS = {
     {
       title: 'The price touched my level. Why was it not flagged?',
       paragraphs: [
-        'A Draft is not tracked, and a stale, offline or retrying feed flags nothing.',
-        'The app sees one price a minute while it is open. For time away it has one every five minutes for the last day, and one an hour for up to a year. With Alpha Vantage, time away is not checked.',
+        'A Draft is not watched, and nor is an exit that is waiting for its entry. A price that is too old flags nothing.',
+        'The app sees one price a minute while it is open. For time away it has one every five minutes for the last day, and one an hour before that, for up to a year. With Alpha Vantage, time away is not checked.',
         'So it can miss a move between two prices, or one on your exchange alone. You can record a decision on any level of an armed plan, flagged or not.',
       ],
     },
     {
       title: 'Can I change an armed level or a saved decision?',
       paragraphs: [
-        'To set other levels, start a new cycle. Correct changes a decision, in History too, and Take back undoes one in the current cycle. The earlier answer stays in sight, and your holdings do not change.',
+        'To change a level, start a new cycle and choose Keep prices. Correct changes a decision, in History too, and Take back undoes one in the current cycle. Your earlier answer stays visible.',
+      ],
+    },
+    {
+      title: 'When do my holdings change?',
+      paragraphs: [
+        'When you save a decision with an amount and leave Update holdings on. Correct and Take back then change them only by the difference, so a trade counts once. You can also type your holdings on the asset’s screen.',
       ],
     },
     {

@@ -1,44 +1,54 @@
 <script setup>
 import { computed } from 'vue'
-import { tapLightly } from '../../helpers/edge/device.js'
-import { highestFirst } from '../../helpers/journal/level.js'
-import { formatDistance, formatLevel } from '../../helpers/journal/text/labels.js'
-import { planWarnings } from '../../helpers/journal/text/warnings.js'
-import { formatCoins } from '../../helpers/values/format.js'
-import { useFeed } from '../../stores/feed.js'
-import { usePlanning } from '../../stores/planning.js'
+import { canWaitForEntry, highestFirst } from '../../helpers/journal/level.js'
+import { formatAmount, formatDistance, formatLevel } from '../../helpers/journal/text/labels.js'
+import { noHoldingsWarning, planWarnings } from '../../helpers/journal/text/warnings.js'
 import { ASSET } from '../composables/props.js'
+import { usePrice } from '../feed/usePrice.js'
 import AppNotice from '../ui/AppNotice.vue'
 import AppSheet from '../ui/AppSheet.vue'
+import WaitForEntry from './WaitForEntry.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
 
 const props = defineProps({
   asset: ASSET,
-  plan: { type: /** @type {PropType<Plan>} */ (Object), required: true },
+  /** A level that was typed as a distance still follows the price. */
+  getPlan: { type: /** @type {PropType<() => Plan>} */ (Function), required: true },
 })
+defineEmits(['wait'])
 
-const feed = useFeed()
-const planning = usePlanning()
-const levels = highestFirst(props.plan.levels)
-const price = computed(() => feed.priceOf(props.asset))
-const warnings = computed(() => planWarnings(levels, props.asset, price.value?.quote?.price))
+const plan = computed(() => props.getPlan())
+const levels = computed(() => highestFirst(plan.value.levels))
+const price = usePrice(() => props.asset)
+const noHoldings = computed(() => noHoldingsWarning(plan.value, props.asset))
+const warnings = computed(() =>
+  [noHoldings.value, ...planWarnings(plan.value, props.asset, price.value?.quote?.price)].filter(
+    Boolean,
+  ),
+)
+const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.value.waitForEntry)
 </script>
 
 <template>
   <AppSheet
     action="Arm plan"
-    message="Its levels will be locked for this cycle, and tracking starts."
-    :submit="() => planning.armPlan(asset, plan).then(tapLightly)"
+    message="Its levels will be locked for this cycle, and watched from now on."
+    final
   >
     <AppNotice v-if="warnings.length > 0" fault>
       <p v-for="warning in warnings" :key="warning" class="warning">{{ warning }}</p>
     </AppNotice>
+    <WaitForEntry
+      v-if="showsWaiting"
+      :model-value="plan.waitForEntry"
+      @update:model-value="$emit('wait', $event)"
+    />
     <p class="small">
       {{
         price?.quote
-          ? `Measured from ${price.text} (${price.origin}).`
+          ? `Distances are from ${price.text}: ${price.origin}`
           : 'There is no price to measure these levels from.'
       }}
     </p>
@@ -46,7 +56,7 @@ const warnings = computed(() => planWarnings(levels, props.asset, price.value?.q
       <li v-for="(level, index) in levels" :key="index">
         <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
         <p class="row small">
-          <span>{{ level.amount ? formatCoins(level.amount, asset.symbol) : 'No amount' }}</span>
+          <span>{{ formatAmount(level, asset) || 'No amount' }}</span>
           <span v-if="price?.quote">{{ formatDistance(level.price, price.quote.price) }}</span>
         </p>
       </li>

@@ -3,14 +3,18 @@ import { refDebounced } from '@vueuse/core'
 import { computed, nextTick, shallowRef, useTemplateRef } from 'vue'
 import { distance as distanceOf, KINDS } from '../../helpers/journal/level.js'
 import {
+  amountError,
   distanceError,
+  enteredLevel,
   likelierKind,
   withDistance,
   withKind,
+  withOtherUnit,
   withPrice,
 } from '../../helpers/journal/planEntry.js'
-import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
+import { formatAmount, formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { numberEntry } from '../../helpers/values/entry.js'
+import { ASSET } from '../composables/props.js'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
 import DecimalInput from '../form/DecimalInput.vue'
 import NoteInput from '../form/NoteInput.vue'
@@ -23,11 +27,13 @@ import AppIcon from '../ui/AppIcon.vue'
 const props = defineProps({
   entry: { type: /** @type {PropType<LevelEntry>} */ (Object), required: true },
   number: { type: Number, required: true },
-  symbol: { type: String, required: true },
-  currency: { type: String, required: true },
+  asset: ASSET,
   marketPrice: { type: String, default: '' },
   fresh: Boolean,
   readonly: Boolean,
+  waitForEntry: Boolean,
+  /** Its amount repeats an earlier level's, which is asked about there. */
+  repeatsQuestion: Boolean,
 })
 const emit = defineEmits(['edit', 'remove'])
 
@@ -47,19 +53,32 @@ const distance = computed(() => {
 })
 const distanceHint = computed(() => {
   if (isMeasured.value) return formatDistance(props.entry.price.value ?? '', props.marketPrice)
-  return props.fresh ? '' : 'No price'
+  return props.fresh || props.readonly ? '' : 'No live price'
 })
 
+const amount = computed(() => {
+  const { entry, repeatsQuestion } = props
+  return repeatsQuestion
+    ? { text: entry.amount.text, value: null }
+    : { ...entry.amount, error: amountError(entry) }
+})
+const amountUnit = computed(() =>
+  props.entry.inMoney ? props.asset.quoteCurrency : props.asset.symbol,
+)
+const amountHint = computed(() =>
+  props.repeatsQuestion ? 'As above' : formatAmount(enteredLevel(props.entry), props.asset),
+)
+
 // Every sell price is below the market while its first digits are typed.
-const settled = refDebounced(
+const afterPause = refDebounced(
   computed(() => props.entry),
   900,
 )
 const offer = computed(() => {
   const kind = likelierKind(props.entry, props.marketPrice)
-  return !props.readonly && kind === likelierKind(settled.value, props.marketPrice)
-    ? kind
-    : undefined
+  // A Sell that waits for a lower entry may well lie below today's price.
+  if (props.readonly || (props.waitForEntry && kind === 'stop')) return undefined
+  return kind === likelierKind(afterPause.value, props.marketPrice) ? kind : undefined
 })
 
 async function addNote() {
@@ -96,7 +115,7 @@ async function addNote() {
         :model-value="entry.price"
         label="Price"
         kind="price"
-        :unit="currency"
+        :unit="asset.quoteCurrency"
         :placeholder="`At or ${KINDS[entry.kind].trigger}`"
         :required="!distanceIsTyped"
         :readonly
@@ -113,13 +132,25 @@ async function addNote() {
         @update:model-value="emit('edit', withDistance(entry, $event, marketPrice))"
       />
       <DecimalInput
-        :model-value="entry.amount"
+        :model-value="amount"
         label="Amount"
         kind="amount"
-        :unit="symbol"
+        :unit="amountUnit"
+        :hint="amountHint"
         :readonly
+        :class="{ switchable: !readonly }"
         @update:model-value="emit('edit', { amount: $event })"
-      />
+      >
+        <button
+          v-if="!readonly"
+          type="button"
+          class="link glyph unit"
+          :aria-label="`Amount unit: ${amountUnit}`"
+          @click="emit('edit', withOtherUnit(entry, asset))"
+        >
+          <AppIcon name="swap" />
+        </button>
+      </DecimalInput>
     </div>
     <NoteInput
       v-if="hasNote || entry.note.text"
@@ -144,8 +175,8 @@ async function addNote() {
 .level {
   display: flex;
   flex-direction: column;
-  gap: 4px;
-  padding-block: 10px 4px;
+  gap: 6px;
+  padding-block: 14px 8px;
   border-bottom: 1px solid var(--rule);
 }
 
@@ -160,7 +191,7 @@ async function addNote() {
   display: flex;
   flex-wrap: wrap;
   justify-content: end;
-  gap: 0 8px;
+  gap: 4px 8px;
 }
 
 .choices {
@@ -177,11 +208,28 @@ async function addNote() {
 
 .fields > * {
   --room: 5.8rem;
-  flex: 1 1 6.75rem;
+  flex: 1 1 6.25rem;
 
   &:nth-child(2) {
-    flex-basis: 5.5rem;
+    flex: 0.5 1 5.25rem;
   }
+}
+
+/* The unit's button stands in the end of its field, and its target reaches into the margin. */
+.fields > .switchable {
+  --padding: 40px;
+  flex-basis: 7.25rem;
+
+  :deep(input) {
+    padding-inline-end: 28px;
+  }
+}
+
+.unit {
+  align-self: end;
+  margin: -45px -7px 0 0;
+  font-size: 15px;
+  color: var(--accent);
 }
 
 /* A coin this cheap has long prices and long amounts. */

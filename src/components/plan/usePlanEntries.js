@@ -1,89 +1,158 @@
 import { computed, shallowRef, watch } from 'vue'
 import { planVersion } from '../../helpers/journal/cycle.js'
-import { enteredLevel, levelEntry, nextEntry } from '../../helpers/journal/planEntry.js'
+import { canWaitForEntry } from '../../helpers/journal/level.js'
+import {
+  enteredLevel,
+  followPrice,
+  levelEntry,
+  nextEntry,
+} from '../../helpers/journal/planEntry.js'
+import { useDevice } from '../../stores/device.js'
+import { usePlanning } from '../../stores/planning.js'
 
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
-/** @import { PlannedLevel } from '../../helpers/journal/level.js' */
 /** @import { LevelEntry } from '../../helpers/journal/planEntry.js' */
 /** @typedef {LevelEntry & { key: number }} Row */
 
-/** @param {Row[]} rows */
-const asTyped = (rows) =>
-  JSON.stringify(
-    rows.map((row) => [
-      row.kind,
-      row.price.text || row.distance.text,
-      row.amount.text,
-      row.note.text,
-    ]),
-  )
-
 /**
- * The levels as they stand in the editor, which may differ from the saved plan.
- * @param {() => import('../../helpers/journal/schema.js').Cycle} cycle
+ * The plan as it stands in the editor, which may differ from the saved one.
+ * @param {() => import('../../helpers/journal/schema.js').AssetRecord} record
+ * @param {() => string | null | undefined} freshPrice
  */
-export function usePlanEntries(cycle) {
+export function usePlanEntries(record, freshPrice) {
+  const device = useDevice()
+  const planning = usePlanning()
   const rows = shallowRef(/** @type {Row[]} */ ([]))
-  const saved = shallowRef('')
+  const waitForEntry = shallowRef(false)
+  const version = shallowRef('')
   const locked = shallowRef(false)
   /** While this editor stores the plan and leaves, it does not redraw for its own change. */
   const storing = shallowRef(false)
-  const dirty = computed(() => asTyped(rows.value) !== saved.value)
-  let version = ''
   let keys = 0
 
-  /** @param {PlannedLevel[]} levels */
-  function fill(levels) {
-    rows.value = levels.map((level) => ({ ...levelEntry(level), key: keys++ }))
+  const plan = computed(() => {
+    const levels = rows.value.map(enteredLevel)
+    return {
+      version: version.value,
+      levels,
+      waitForEntry: waitForEntry.value && canWaitForEntry(levels),
+    }
+  })
+  const asTyped = computed(() =>
+    JSON.stringify([
+      plan.value.waitForEntry,
+      rows.value.map((row) => [
+        row.kind,
+        row[row.by].text,
+        row.amount.text,
+        row.inMoney,
+        row.note.text,
+      ]),
+    ]),
+  )
+  const saved = shallowRef('')
+  const dirty = computed(() => asTyped.value !== saved.value)
+
+  /** @param {LevelEntry[]} entries */
+  const setRows = (entries) => (rows.value = entries.map((entry) => ({ ...entry, key: keys++ })))
+
+  /** @param {Omit<Plan, 'version'>} from */
+  function fill(from) {
+    setRows(from.levels.map(levelEntry))
+    waitForEntry.value = from.waitForEntry
   }
 
   // Another tab can change the plan. Typing survives that, unless the plan is now locked.
   watch(
-    [() => planVersion(cycle()), () => cycle().state !== 'draft', storing],
+    [() => planVersion(record().cycle), () => record().cycle.state !== 'draft', storing],
     ([latest, isLocked]) => {
       // Filling makes new fields, which would take the focus from an unchanged plan.
-      if (latest === version && isLocked === locked.value) return
-      if (storing.value || (version && dirty.value && !isLocked)) return
-      fill(cycle().levels)
-      saved.value = asTyped(rows.value)
+      if (latest === version.value && isLocked === locked.value) return
+      if (storing.value || (version.value && dirty.value && !isLocked)) return
+      fill(record().cycle)
+      saved.value = asTyped.value
       locked.value = isLocked
-      version = latest
+      version.value = latest
     },
     { immediate: true },
   )
 
+  // A phone may end the app once it is out of sight, so the typing is kept with the asset.
+  const { unsavedPlan } = record()
+  if (unsavedPlan?.version === version.value && !locked.value) {
+    setRows(unsavedPlan.levels)
+    waitForEntry.value = unsavedPlan.waitForEntry
+  }
+  const forgetTyping = () => record().unsavedPlan && planning.keepTyping(record().asset, null)
+  watch(dirty, (isDirty) => isDirty || forgetTyping())
+  watch(
+    () => device.foreground,
+    (open) => {
+      const typed = { version: version.value, waitForEntry: waitForEntry.value, levels: rows.value }
+      if (!open && dirty.value) planning.keepTyping(record().asset, typed)
+    },
+  )
+
+  watch(
+    freshPrice,
+    (price) => price && (rows.value = rows.value.map((row) => followPrice(row, price))),
+    {
+      immediate: true,
+    },
+  )
+
   return {
     rows,
+    waitForEntry,
+    plan,
     locked,
     dirty,
     fill,
-    /** @param {(plan: Plan) => Promise<unknown>} write Resolves to something truthy once stored. */
+
+    /**
+     * Stores the plan as it stands at that moment.
+     * @param {(asset: import('../../helpers/journal/schema.js').Asset, plan: Plan) => Promise<unknown>} write
+     */
     async store(write) {
       storing.value = true
-      const sent = rows.value
-      let stored
+      const sent = asTyped.value
       try {
-        stored = await write({ version, levels: sent.map(enteredLevel) })
-      } finally {
-        if (stored) {
-          saved.value = asTyped(sent)
-          version = planVersion(cycle())
-        }
-        // What was typed during the write is still unsaved, so the editor may stay open.
-        if (!stored || dirty.value) storing.value = false
+        await write(record().asset, plan.value)
+      } catch (cause) {
+        storing.value = false
+        throw cause
       }
-      return stored
+      saved.value = sent
+      version.value = planVersion(record().cycle)
+      // What was typed during the write is still unsaved, so the editor may stay open.
+      if (dirty.value) storing.value = false
     },
-    discard: () => (saved.value = asTyped(rows.value)),
+
+    discard: () => void (saved.value = asTyped.value),
+
     add() {
       const added = { ...nextEntry(rows.value.at(-1)), key: keys++ }
       rows.value = [...rows.value, added]
       return added
     },
+
     /** @type {(key: number, change: Partial<LevelEntry>) => void} */
     edit(key, change) {
-      rows.value = rows.value.map((row) => (row.key === key ? { ...row, ...change } : row))
+      // The levels that repeat an ambiguous amount take its answer too.
+      const asked = rows.value.find((row) => row.key === key)?.amount
+      const answer = change.amount
+      const isAnswer = answer?.value && asked?.readings?.includes(answer.value)
+      rows.value = rows.value.map((row) => {
+        if (row.key === key) return { ...row, ...change }
+        return isAnswer && row.amount.text === asked?.text ? { ...row, amount: answer } : row
+      })
     },
+
+    /** @param {Row} row */
+    repeatsQuestion: (row) =>
+      Boolean(row.amount.readings) &&
+      rows.value.find(({ amount }) => amount.text === row.amount.text) !== row,
+
     /** @param {number} key */
     remove(key) {
       rows.value = rows.value.filter((row) => row.key !== key)

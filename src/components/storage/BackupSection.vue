@@ -5,7 +5,9 @@ import { useBackup } from '../../stores/backup.js'
 import { useDevice } from '../../stores/device.js'
 import { useSettings } from '../../stores/settings.js'
 import { useAction } from '../composables/useAction.js'
+import ActionResult from '../ui/ActionResult.vue'
 import { afterPaint } from '../ui/afterPaint.js'
+import { confirm } from '../ui/sheets.js'
 import RestoreButton from './RestoreButton.vue'
 
 const backup = useBackup()
@@ -14,11 +16,19 @@ const settings = useSettings()
 const { error, run } = useAction('Not backed up')
 const status = shallowRef('')
 
+const askIfKept = () =>
+  confirm({
+    title: 'Did you keep the backup?',
+    message: 'Android does not tell the app whether the file was saved or sent.',
+    action: 'Yes, I kept it',
+    cancel: 'No',
+  })
+
 const backUp = () =>
   run(async () => {
     status.value = 'Preparing the backup…'
     await afterPaint()
-    const { name, result } = await backup.backUp().finally(() => (status.value = ''))
+    const { name, result } = await backup.backUp(askIfKept).finally(() => (status.value = ''))
     if (result === 'downloaded') status.value = `Downloaded ${name}`
   })
 </script>
@@ -39,8 +49,7 @@ const backUp = () =>
     <div class="pair">
       <IonButton fill="outline" @click="backUp">Back up journal</IonButton>
       <RestoreButton />
-      <p v-if="error" class="fault whole" role="alert">{{ error }}</p>
-      <p v-else-if="status" class="small whole" role="status">{{ status }}</p>
+      <ActionResult :error :status class="whole" />
     </div>
   </section>
 </template>

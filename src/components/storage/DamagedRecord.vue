@@ -13,7 +13,7 @@ const props = defineProps({
 const offerCopy = () =>
   confirm({
     title: `Restore ${props.name}?`,
-    message: 'The second copy on this phone takes the place of the record that cannot be read.',
+    message: 'The second copy on this phone replaces the record that cannot be read.',
     action: 'Restore',
     submit: () => props.restore(),
   })

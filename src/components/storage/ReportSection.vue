@@ -10,6 +10,7 @@ import { useJournal } from '../../stores/journal.js'
 import { useAction } from '../composables/useAction.js'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
 import FormField from '../form/FormField.vue'
+import ActionResult from '../ui/ActionResult.vue'
 import { afterPaint } from '../ui/afterPaint.js'
 
 const FORMATS = { csv: 'CSV', txt: 'Plain text' }
@@ -64,8 +65,7 @@ const exportReport = () =>
     </div>
     <ChoiceGroup v-model="format" label="Format" :options="FORMATS" />
     <IonButton @click="exportReport">Export report</IonButton>
-    <p v-if="error" class="fault" role="alert">{{ error }}</p>
-    <p v-else-if="status" class="small" role="status">{{ status }}</p>
+    <ActionResult :error :status />
   </form>
 </template>
 

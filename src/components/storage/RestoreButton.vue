@@ -3,9 +3,15 @@ import { IonButton } from '@ionic/vue'
 import { shallowRef } from 'vue'
 import { useBackup } from '../../stores/backup.js'
 import { useAction } from '../composables/useAction.js'
+import ActionResult from '../ui/ActionResult.vue'
 import { openSheet } from '../ui/sheets.js'
 import RestoreSheet from './RestoreSheet.vue'
 import { useProgress } from './useProgress.js'
+
+defineProps({
+  /** The Dashboard offers no restore once it has assets, but still confirms the one that brought them. */
+  resultOnly: Boolean,
+})
 
 const backup = useBackup()
 const { error, run } = useAction('Not restored')
@@ -40,11 +46,11 @@ function restore(event) {
     hidden
     @change="restore"
   />
-  <IonButton fill="outline" @click="/** @type {HTMLElement} */ ($refs.picker).click()"
+  <IonButton
+    v-if="!resultOnly"
+    fill="outline"
+    @click="/** @type {HTMLElement} */ ($refs.picker).click()"
     >Restore backup</IonButton
   >
-  <p v-if="error" class="fault whole" role="alert">{{ error }}</p>
-  <p v-else-if="progress || restored" class="small whole" role="status">
-    {{ progress || restored }}
-  </p>
+  <ActionResult :error :status="progress || restored" class="whole" />
 </template>

@@ -27,20 +27,24 @@ const dismissed = shallowRef()
   <div class="notices">
     <AppNotice v-if="unreachable" fault>
       <p>
-        This device’s storage does not answer. If saving keeps failing, a reload helps. It drops
-        what is not saved.
+        This device’s storage does not answer. If saving keeps failing, reload. Anything that you
+        have typed but not saved will be lost.
       </p>
       <button type="button" class="link" @click="reload">Reload</button>
     </AppNotice>
     <AppNotice v-else-if="lost.length > 0" fault>
       <p>
-        This device’s storage lost {{ lost.join(', ') }}. The app holds a copy until it is closed.
+        This device’s storage lost {{ lost.join(', ') }}. The app still has it, but only until it is
+        closed.
       </p>
       <p v-if="error" class="fault">{{ error }}</p>
       <button type="button" class="link" @click="storeAgain">Store again</button>
     </AppNotice>
     <AppNotice v-else-if="uncopied && uncopied !== dismissed" fault>
-      <p>Saved, but the second copy could not be written. Check this phone’s free space.</p>
+      <p>
+        Saved, but the second copy on this phone could not be written. Check this phone’s free
+        space.
+      </p>
       <button type="button" class="link" @click="dismissed = uncopied">Dismiss</button>
     </AppNotice>
   </div>

@@ -2,7 +2,7 @@
 import { IonHeader, IonPage, isPlatform } from '@ionic/vue'
 import { useRouter } from 'vue-router'
 import { isolate } from '../../helpers/values/format.js'
-import { stepBack } from '../composables/useBackStep.js'
+import { mayLeave } from '../composables/backStack.js'
 import AppIcon from './AppIcon.vue'
 
 const props = defineProps({
@@ -12,7 +12,11 @@ const props = defineProps({
 })
 
 const router = useRouter()
-const goBack = () => stepBack() || (history.state.back ? router.back() : router.replace(props.back))
+async function goBack() {
+  if (!(await mayLeave())) return
+  if (history.state.back) router.back()
+  else router.replace(props.back)
+}
 </script>
 
 <template>

@@ -3,6 +3,7 @@ import { IonButton } from '@ionic/vue'
 import { refDebounced } from '@vueuse/core'
 import { computed, useTemplateRef, watchSyncEffect } from 'vue'
 import { useAction } from '../composables/useAction.js'
+import { guardConfirmation } from '../composables/useSingleTaps.js'
 import { useUnloadGuard } from '../composables/useUnloadGuard.js'
 import { useFieldCheck } from '../form/useFieldCheck.js'
 import ActionBar from './ActionBar.vue'
@@ -24,8 +25,8 @@ const props = defineProps({
   destructive: Boolean,
   disabled: Boolean,
   dirty: Boolean,
-  /** Takes no answer yet, and stays open. */
-  waiting: Boolean,
+  /** Its action cannot be undone, as a destructive one cannot. */
+  final: Boolean,
 })
 const emit = defineEmits(['close', 'state'])
 
@@ -35,12 +36,11 @@ const { error, busy, run } = useAction(props.failure)
 /** Most saves end sooner than the eye could follow a busy state, which would only flicker. */
 const isSlow = refDebounced(busy, SLOW_MS)
 const looksBusy = computed(() => isSlow.value && busy.value)
-const held = computed(() => busy.value || props.waiting)
-const looksHeld = computed(() => looksBusy.value || props.waiting)
 let done = false
 
-watchSyncEffect(() => emit('state', { dirty: props.dirty, held: held.value }))
+watchSyncEffect(() => emit('state', { dirty: props.dirty, busy: busy.value }))
 useUnloadGuard(() => props.dirty)
+if (props.final || props.destructive) guardConfirmation()
 
 /**
  * Does some work, and closes the sheet with its result.
@@ -55,7 +55,7 @@ const finish = (work) =>
   })
 
 async function act() {
-  if (!props.disabled && !held.value && (await fieldsAreValid(form.value))) finish(props.submit)
+  if (!props.disabled && !busy.value && (await fieldsAreValid(form.value))) finish(props.submit)
 }
 </script>
 
@@ -67,7 +67,7 @@ async function act() {
         type="button"
         class="link glyph"
         aria-label="Close"
-        :disabled="looksHeld"
+        :disabled="looksBusy"
         @click="emit('close')"
       >
         <AppIcon name="close" />
@@ -78,11 +78,11 @@ async function act() {
       <slot :finish />
     </form>
     <ActionBar v-if="action" :error :status="looksBusy ? progress : ''">
-      <IonButton v-if="cancel" fill="outline" :disabled="looksHeld" @click="emit('close')">
+      <IonButton v-if="cancel" fill="outline" :disabled="looksBusy" @click="emit('close')">
         <span>{{ cancel }}</span>
       </IonButton>
-      <slot name="other" :finish :held="looksHeld" />
-      <IonButton :class="{ destructive }" :disabled="disabled || looksHeld" @click="act">
+      <slot name="other" :finish :busy="looksBusy" />
+      <IonButton :class="{ destructive }" :disabled="disabled || looksBusy" @click="act">
         <span>{{ action }}</span>
       </IonButton>
     </ActionBar>

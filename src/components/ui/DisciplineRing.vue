@@ -7,11 +7,16 @@ const props = defineProps({
   label: { type: String, required: true },
   followed: { type: Number, required: true },
   decided: { type: Number, required: true },
+  hasCompleted: Boolean,
   compact: Boolean,
 })
 
 const score = computed(() => scoreOf(props))
 const figure = computed(() => (score.value === null ? '—' : `${score.value}%`))
+const about = computed(() => {
+  if (score.value !== null) return formatTally(props)
+  return props.hasCompleted ? 'Nothing to score yet' : 'Complete a cycle to see adherence'
+})
 </script>
 
 <template>
@@ -38,11 +43,7 @@ const figure = computed(() => (score.value === null ? '—' : `${score.value}%`)
         <h2>{{ label }}</h2>
         <slot />
       </div>
-      <p class="small">
-        {{
-          score === null ? 'Complete a cycle to see adherence' : formatTally({ followed, decided })
-        }}
-      </p>
+      <p class="small">{{ about }}</p>
     </div>
   </div>
 </template>

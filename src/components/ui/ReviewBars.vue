@@ -1,40 +1,51 @@
 <script setup>
-import { scoreOf } from '../../helpers/journal/score.js'
-import { formatTally } from '../../helpers/journal/text/labels.js'
+import { shallowRef } from 'vue'
 
-defineProps({
+/** @typedef {{ label: string, text: string, percent: number | null }} Bar */
+
+const props = defineProps({
   title: { type: String, required: true },
-  rows: {
-    type: /** @type {import('vue').PropType<{ label: string, followed: number, decided: number }[]>} */ (
-      Array
-    ),
-    required: true,
-  },
+  bars: { type: /** @type {import('vue').PropType<Bar[]>} */ (Array), required: true },
+  /** How many show at first, and the button that shows more. */
+  first: { type: Number, default: 6 },
+  more: { type: String, default: '' },
 })
+
+const shown = shallowRef(props.first)
 </script>
 
 <template>
   <section :aria-label="title">
     <h2>{{ title }}</h2>
     <ul>
-      <li v-for="row in rows" :key="row.label" :style="{ '--share': `${scoreOf(row)}%` }">
-        <span class="label">{{ row.label }}</span>
-        <span class="small">{{ formatTally(row) }}</span>
-        <b>{{ scoreOf(row) }}%</b>
+      <li
+        v-for="{ label, text, percent } in bars.slice(0, shown)"
+        :key="label"
+        :style="{ '--share': `${percent}%` }"
+      >
+        <span class="label">{{ label }}</span>
+        <span class="small">{{ text }}</span>
+        <b>{{ percent }}%</b>
       </li>
     </ul>
-    <slot />
+    <button v-if="shown < bars.length" type="button" class="link" @click="shown += 12">
+      {{ more }}
+    </button>
   </section>
 </template>
 
 <style scoped>
+h2 {
+  font-size: 1.125rem;
+}
+
 /* The bar is the row's underline, so the words are its text equivalent. */
 li {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
   gap: 0 12px;
-  padding-block: 10px 7px;
+  padding-block: 7px 6px;
   background: linear-gradient(90deg, var(--accent) var(--share), var(--rule) 0) bottom / 100% 4px
     no-repeat;
 }
@@ -46,5 +57,10 @@ li {
 b {
   min-width: 2.6em;
   text-align: end;
+}
+
+.link {
+  margin-bottom: -12px;
+  font-size: 0.875rem;
 }
 </style>

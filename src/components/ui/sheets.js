@@ -1,9 +1,8 @@
 import { modalController } from '@ionic/vue'
-import { shallowReactive } from 'vue'
+import { pushBackHandler } from '../composables/backStack.js'
 import AppSheet from './AppSheet.vue'
 
-/** @type {(() => void)[]} A way to close each open sheet, the top one last. */
-const open = shallowReactive([])
+let openSheets = 0
 
 /**
  * Shows a sheet built on AppSheet. Resolves with its result, or undefined if it is cancelled.
@@ -12,7 +11,7 @@ const open = shallowReactive([])
  * @returns {Promise<any>}
  */
 export async function openSheet(component, props) {
-  let state = { dirty: false, held: false }
+  let state = { dirty: false, busy: false }
   const onState = (next = state) => (state = next)
   const close = async (/** @type {unknown} */ result = undefined) => (await created).dismiss(result)
   /** @type {Promise<HTMLIonModalElement>} */
@@ -21,14 +20,16 @@ export async function openSheet(component, props) {
     componentProps: { ...props, onClose: close, onState },
     htmlAttributes: { 'aria-label': props.title },
     canDismiss: async (result) =>
-      Boolean(result) || (!state.held && (!state.dirty || confirmDiscard())),
+      Boolean(result) || (!state.busy && (!state.dirty || confirmDiscard())),
   })
-  open.push(close)
+  const release = pushBackHandler({ isActive: () => true, handle: () => void close() })
+  const isStacked = ++openSheets > 1
   const modal = await created
   modal.present()
   // Ionic leaves the page hidden from screen readers if two stacked sheets close at once.
-  const { data } = await (open.length > 1 ? modal.onDidDismiss() : modal.onWillDismiss())
-  open.splice(open.indexOf(close), 1)
+  const { data } = await (isStacked ? modal.onDidDismiss() : modal.onWillDismiss())
+  openSheets--
+  release()
   return data
 }
 
@@ -47,11 +48,3 @@ export const confirmDiscard = () =>
     cancel: 'Keep editing',
     destructive: true,
   })
-
-export const hasOpenSheet = () => open.length > 0
-
-/** Returns whether a sheet was open. */
-export function closeTopSheet() {
-  open.at(-1)?.()
-  return hasOpenSheet()
-}

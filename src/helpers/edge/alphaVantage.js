@@ -64,7 +64,8 @@ export const alphaVantage = {
     'Needs your own key. A free key allows 25 requests a day, and each asset uses one a minute. Time away is not checked.',
   keyPage: 'https://www.alphavantage.co/support/#api-key',
   needsKey: true,
-  onePairAtATime: true,
+  keyAdvice: 'Check the key.',
+  pairsPerRequest: 1,
   rateLimitMs: 0,
   // By ticker it could price another coin, or a currency.
   covers: isBuiltIn,

@@ -1,9 +1,10 @@
 import { createQuote, readPrice } from '../market/quote.js'
+import { MAX_ASSETS } from '../journal/schema.js'
 import { MINUTE } from '../values/time.js'
 import { requestJson } from './request.js'
 
 /** @import { Coin } from '../market/coins.js' */
-/** @import { DayRange, Point } from '../market/points.js' */
+/** @import { DayRange, Point } from '../market/away/replies.js' */
 /** @import { Failure, Pair, Reply } from '../market/quote.js' */
 /** @import { Response } from './request.js' */
 
@@ -16,6 +17,8 @@ import { requestJson } from './request.js'
 const NAME = 'CoinGecko'
 const LONGEST_SYMBOL = 30
 const LONGEST_NAME = 100
+/** History dated further ahead of the device than this is not believed. */
+const CLOCKS_DIFFER_MS = 5 * MINUTE
 
 /** @param {Pair[]} pairs */
 const idsOf = (pairs) => pairs.map(({ coinId }) => encodeURIComponent(coinId)).join()
@@ -55,10 +58,25 @@ export function chart(pair, { kind, from, to }) {
       const isSound = (point) =>
         Array.isArray(point) &&
         point.slice(0, 2).filter((value) => Number.isFinite(value) && value > 0).length === 2 &&
-        point[0] <= now + 5 * MINUTE
+        point[0] <= now + CLOCKS_DIFFER_MS
       return body.prices.filter(isSound)
     },
   }
+}
+
+/**
+ * A range that its own price is more than 1% outside says nothing.
+ * @type {(row: any, now: number) => DayRange | null}
+ */
+function readRange(row, now) {
+  const [low, high] = [readPrice(row?.low_24h), readPrice(row?.high_24h)]
+  const [least, most] = [Number(low ?? 0), Number(high ?? Infinity)]
+  const price = Number(readPrice(row?.current_price) ?? NaN)
+  const end = typeof row?.last_updated === 'string' ? Date.parse(row.last_updated) : NaN
+  if (least > most || price < least * 0.99 || price > most * 1.01) return null
+  return (low ?? high) && end > 0 && end <= now + CLOCKS_DIFFER_MS
+    ? { low, high, end, source: NAME }
+    : null
 }
 
 /**
@@ -69,12 +87,8 @@ export const dayRanges = (pairs) => ({
   path: `/coins/markets?vs_currency=${currencyOf(pairs[0])}&ids=${idsOf(pairs)}&per_page=250`,
   read(body, now) {
     if (!Array.isArray(body)) return
-    return pairs.map(({ coinId }) => {
-      const coin = body.find((row) => row?.id === coinId)
-      const [low, high] = [readPrice(coin?.low_24h), readPrice(coin?.high_24h)]
-      const time = typeof coin?.last_updated === 'string' ? Date.parse(coin.last_updated) : now
-      return low && high && Number(low) <= Number(high) && time > 0 ? { low, high, time } : null
-    })
+    const rows = new Map(body.map((row) => [row?.id, row]))
+    return pairs.map(({ coinId }) => readRange(rows.get(coinId), now))
   },
 })
 
@@ -131,10 +145,11 @@ export const ask = async (endpoint, key, signal) =>
 export const coinGecko = {
   name: NAME,
   terms:
-    'Works with no key, as best effort: about 5 requests a minute per IP address. A free Demo key makes it steadier, and allows 10,000 a month.',
+    'Works with no key, as best effort: about 5 requests a minute from your network. A free Demo key is more reliable, checks time away at once, and allows 10,000 requests a month.',
   keyPage: 'https://www.coingecko.com/en/api/pricing',
   needsKey: false,
-  onePairAtATime: false,
+  keyAdvice: 'Check the key: use a free Demo key or none, not a paid one.',
+  pairsPerRequest: MAX_ASSETS,
   rateLimitMs: MINUTE,
   covers: () => true,
   async fetchQuotes(pairs, key, signal) {

@@ -2,7 +2,7 @@ import { Storage } from '@ionic/storage'
 import { openDB } from 'idb'
 import { blameDevice } from './faults.js'
 
-/** @import { IDBPDatabase } from 'idb' */
+/** @import { IDBPDatabase, IDBPObjectStore } from 'idb' */
 
 const STORE = '_ionickv'
 const ATTEMPTS = 3
@@ -38,6 +38,16 @@ async function connected(work, attempt = 1) {
   }
 }
 
+/**
+ * Resolves only once the change is on the disk, so that a power cut cannot take what showed as saved.
+ * @type {(change: (store: IDBPObjectStore<any, any, any, 'readwrite'>) => Promise<unknown>) => Promise<unknown>}
+ */
+const commit = (change) =>
+  connected((database) => {
+    const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' })
+    return Promise.all([done, change(store)])
+  })
+
 const unused = () => Promise.reject(new Error('Not part of this driver'))
 
 // The library's own IndexedDB driver never recovers once a reopen has failed, and its
@@ -49,9 +59,9 @@ const driver = {
   /** @param {string} key */
   getItem: async (key) => (await connected((database) => database.get(STORE, key))) ?? null,
   /** @type {(key: string, value: unknown) => Promise<unknown>} */
-  setItem: (key, value) => connected((database) => database.put(STORE, value, key)),
+  setItem: (key, value) => commit((store) => store.put(value, key)),
   /** @param {string} key */
-  removeItem: (key) => connected((database) => database.delete(STORE, key)),
+  removeItem: (key) => commit((store) => store.delete(key)),
   clear: unused,
   iterate: unused,
   key: unused,

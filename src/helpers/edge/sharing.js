@@ -14,7 +14,14 @@ export const storeUrl = /** @type {string | undefined} */ (
   }[Capacitor.getPlatform()] || undefined
 )
 
-/** @typedef {'shared' | 'downloaded' | 'cancelled'} Handover */
+/** @typedef {'shared' | 'downloaded' | 'cancelled' | 'unknown'} Handover */
+
+/**
+ * Android reports a discarded mail as shared, and a target that returns no result as cancelled.
+ * @type {(outcome: Handover) => Handover}
+ */
+const unlessAndroid = (outcome) =>
+  Capacitor.getPlatform() === 'android' || /Android/.test(navigator.userAgent) ? 'unknown' : outcome
 
 /**
  * A phone reports a cancelled share by its message alone.
@@ -43,12 +50,15 @@ export async function shareFile({ name, type, text }) {
       encoding: Encoding.UTF8,
       recursive: true,
     }).catch(blameDevice)
-    return outcomeOf(Share.share({ title: name, files: [uri] }))
+    return outcomeOf(Share.share({ title: name, files: [uri] })).then(unlessAndroid)
   }
   // The plugin's web part drops files, so this calls the browser itself.
   const file = new File([text], name, { type })
-  if (!navigator.canShare?.({ files: [file] })) return download(file)
-  return outcomeOf(navigator.share({ files: [file] })).catch(() => download(file))
+  // Chrome shares text files, but no JSON.
+  const asText = new File([file], name.replace(/\.json$/, '.txt'), { type: 'text/plain' })
+  const files = [type === 'application/json' ? asText : file]
+  if (!navigator.canShare?.({ files })) return download(file)
+  return outcomeOf(navigator.share({ files })).then(unlessAndroid, () => download(file))
 }
 
 /** @type {(file: File) => 'downloaded'} */

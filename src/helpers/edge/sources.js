@@ -9,9 +9,10 @@ import { coinGecko } from './coinGecko.js'
  * @property {string} terms What the user should know before choosing it.
  * @property {string} keyPage Where the provider hands out keys.
  * @property {boolean} needsKey
- * @property {boolean} onePairAtATime
+ * @property {string} keyAdvice What to do when it refuses a key.
+ * @property {number} pairsPerRequest
  * @property {number} rateLimitMs The least wait after it reports a limit.
- * @property {(pair: Pair) => boolean} covers Whether it may be asked for a pair.
+ * @property {(coin: Pick<Pair, 'symbol' | 'coinId'>) => boolean} covers Whether it may be asked for a coin.
  * @property {(pairs: Pair[], key: string, signal: AbortSignal) => Promise<Reply>} fetchQuotes
  */
 

@@ -20,6 +20,9 @@ import { keepIfLost, readSlot } from './recovery.js'
 /** @type {Stored<never>} */
 export const LOADING = { state: 'loading', slots: {}, uncopied: [], unreachable: false }
 
+/** These fields are only a cache. Alone, they raise no revision and get no second copy. */
+const CACHED = ['quote', 'closest', 'unsavedPlan']
+
 /**
  * The one way to change stored records: lock, read again, apply a rule, write, publish.
  * @template {{ revision: number }} T
@@ -30,10 +33,14 @@ export const LOADING = { state: 'loading', slots: {}, uncopied: [], unreachable:
 export function createWritePath(prefix, decode, publish) {
   /** @type {Stored<T>} */
   let stored = LOADING
+  let isInBatch = false
   /** @param {Partial<Stored<T>>} change */
-  const update = (change) => publish((stored = { ...stored, ...change }))
+  function update(change) {
+    stored = { ...stored, ...change }
+    if (!isInBatch) publish(stored)
+  }
 
-  /** @type {(task: () => Promise<unknown>) => Promise<unknown>} */
+  /** @type {<R>(task: () => Promise<R>) => Promise<R>} */
   const locked = (task) => navigator.locks.request(prefix, task)
 
   const otherTabs = new BroadcastChannel(`changes to ${prefix}`)
@@ -112,7 +119,7 @@ export function createWritePath(prefix, decode, publish) {
 
   /**
    * Reads every record. One that fails does not keep the others from opening.
-   * @returns {Promise<void>} Settles once they show, while the lock is still shown to catch up.
+   * @returns {Promise<void>} Settles once they show, while the lock is still held to catch up.
    */
   const load = () =>
     new Promise((shown) =>
@@ -135,25 +142,43 @@ export function createWritePath(prefix, decode, publish) {
       }).catch(() => shown(update({ state: 'failed' }))),
     )
 
-  /**
-   * @param {string} key
-   * @param {(record: T | null) => T | null} rule Returns its argument to change nothing.
-   */
-  const write = (key, rule) =>
-    locked(async () => {
-      const slot = await read(key)
-      if (slot?.damage) throw new Refusal('The saved record cannot be read, so it is left as is.')
-      if (slot?.lost)
-        throw new Refusal('This device’s storage lost the record. Tap Store again first.')
-      const before = slot?.record ?? null
-      const after = rule(before)
-      if (!after || after === before) return
-      if (!before || isMoreThanPrice(before, after)) {
-        return commit(key, after, (before?.revision ?? 0) + 1)
-      }
+  /** @typedef {(record: T | null) => T | null} Rule Returns its argument to change nothing. */
+
+  /** @type {(key: string, rule: Rule) => Promise<T | null | undefined>} */
+  async function apply(key, rule) {
+    const slot = await read(key)
+    if (slot?.damage) throw new Refusal('The saved record cannot be read, so it is left as is.')
+    if (slot?.lost)
+      throw new Refusal('This device’s storage lost the record. Tap Store again first.')
+    const before = slot?.record ?? null
+    const after = rule(before)
+    if (!after || after === before) return before
+    if (!before || isMoreThanCache(before, after)) {
+      await commit(key, after, (before?.revision ?? 0) + 1)
+    } else {
       await database.set(key, after)
       show(key, { record: after })
-    })
+    }
+    return stored.slots[key].record
+  }
+
+  /**
+   * Writes one record at a time, so that a tap never waits behind them all, and shows them
+   * together. Resolves with each record as stored, or with undefined where that failed.
+   * @param {[key: string, rule: Rule][]} changes
+   */
+  async function writeEach(changes) {
+    const records = []
+    for (const [key, rule] of changes) {
+      const written = locked(() => {
+        isInBatch = true
+        return apply(key, rule).finally(() => (isInBatch = false))
+      })
+      records.push(await written.catch((cause) => void logUnexpected(cause)))
+    }
+    publish(stored)
+    return records
+  }
 
   /**
    * Puts a record in a key's place, whatever is there. It outranks all that went before.
@@ -169,18 +194,32 @@ export function createWritePath(prefix, decode, publish) {
       await commit(key, record, Math.max(record.revision, Math.max(...outranked) + 1))
     })
 
-  /** Notices records that have vanished, at the cost of listing the keys. */
-  const check = () =>
-    locked(async () => {
-      const keys = await trackReachability(database.keys())
-      for (const key of Object.keys(stored.slots)) if (!keys.includes(key)) await read(key)
-    })
+  /**
+   * Notices records that have vanished, by listing the keys. With `readAll`, also any that has
+   * fallen behind or been damaged.
+   * @param {{ readAll: boolean }} depth
+   */
+  async function audit({ readAll }) {
+    const keys = new Set(await locked(() => trackReachability(database.keys())))
+    for (const key of Object.keys(stored.slots)) {
+      if (readAll || !keys.has(key)) await locked(() => read(key))
+    }
+  }
 
   return {
     load,
-    write,
+    writeEach,
     replace,
-    check,
+    audit,
+
+    /** @type {(key: string, rule: Rule) => Promise<unknown>} */
+    write: (key, rule) => locked(() => apply(key, rule)),
+
+    /**
+     * What a key holds, readable or not.
+     * @param {string} key
+     */
+    readRaw: async (key) => (await database.get(key).catch(() => null)) ?? copies.get(key),
 
     /**
      * The copy goes first, so that it can never bring the record back.
@@ -202,7 +241,7 @@ export function createWritePath(prefix, decode, publish) {
       ),
 
     async storeAgain() {
-      await check()
+      await audit({ readAll: true })
       for (const [key, { lost }] of Object.entries(stored.slots)) {
         if (lost) await replace(key, (slot) => (slot?.lost ? slot.record : undefined))
       }
@@ -211,5 +250,5 @@ export function createWritePath(prefix, decode, publish) {
 }
 
 /** @type {(before: Record<string, unknown>, after: Record<string, unknown>) => boolean} */
-const isMoreThanPrice = (before, after) =>
-  Object.keys(after).some((field) => field !== 'quote' && after[field] !== before[field])
+const isMoreThanCache = (before, after) =>
+  Object.keys(after).some((field) => !CACHED.includes(field) && after[field] !== before[field])

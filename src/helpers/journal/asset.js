@@ -1,15 +1,14 @@
-import { isFresh } from '../market/quote.js'
-import { Decimal } from '../values/decimal.js'
-import { createCycle, judge, renewCycle } from './cycle.js'
-import { NO_PAST, withCycles } from './past.js'
+import { createCycle, renewCycle } from './cycle.js'
+import { NO_PAST, withCycle } from './past.js'
 import { FORMAT } from './schema.js'
 
 /** @import { Proposal } from './cycle.js' */
-/** @import { Asset, AssetRecord, Cycle, Level, PriceQuote } from './schema.js' */
+/** @import { Asset, AssetRecord, Cycle } from './schema.js' */
 
 /** @type {(asset: Omit<Asset, 'createdAt'>, now: number) => AssetRecord} */
 export function createRecord(asset, now) {
-  const cycle = createCycle({ assetId: asset.id, number: 1, levels: [], anchorPrice: null }, now)
+  const empty = { levels: [], waitForEntry: false, anchorPrice: null }
+  const cycle = createCycle({ assetId: asset.id, number: 1, ...empty }, now)
   return {
     format: FORMAT,
     revision: 0,
@@ -18,6 +17,8 @@ export function createRecord(asset, now) {
     cycle,
     past: NO_PAST,
     quote: null,
+    closest: {},
+    unsavedPlan: null,
   }
 }
 
@@ -33,31 +34,8 @@ export function changeCycle(record, rule) {
 /** @type {(record: AssetRecord, proposal: Proposal, now: number) => AssetRecord} */
 export function startCycle(record, proposal, now) {
   const [closed, cycle] = renewCycle(record.cycle, proposal, now)
-  return { ...record, cycle, past: withCycles(record.past, [closed]) }
-}
-
-/**
- * Judges the plan by a quote that has just arrived, if it is fresh. Returns the same record
- * when the price is all that is new.
- * @type {(record: AssetRecord, quote: PriceQuote, now: number, staleAfterSec: number) => AssetRecord}
- */
-export function applyQuote(record, quote, now, staleAfterSec) {
-  const { symbol, quoteCurrency } = record.asset
-  if (quote.symbol !== symbol || quote.quote !== quoteCurrency) return record
-  if (!isFresh(quote, now, staleAfterSec)) return record
-  const judged = changeCycle(record, (cycle) => judge(cycle, quote, now))
-  return judged === record ? record : { ...judged, quote }
-}
-
-/**
- * The holdings after a trade. A sale of more than is held leaves 0.
- * @param {string} holdings
- * @param {Level['side']} side
- * @param {string} amount
- */
-export function holdingsAfter(holdings, side, amount) {
-  const after = side === 'buy' ? Decimal(holdings).plus(amount) : Decimal(holdings).minus(amount)
-  return { holdings: after.lt(0) ? '0' : after.toFixed(), oversold: after.lt(0) }
+  const past = withCycle(record.past, closed)
+  return { ...record, cycle, past, closest: {}, unsavedPlan: null }
 }
 
 /**

@@ -1,29 +1,47 @@
-import { isPending, needsAnswer } from './level.js'
+import { changeCycle } from './asset.js'
+import { reopenFrom } from './gaps.js'
+import { countTrade } from './holdings.js'
+import { isUnreached, needsAnswer, reachedAt } from './level.js'
+import { changePast } from './past.js'
 import { Refusal } from './refusal.js'
-import { decisionOn, settle } from './score.js'
+import { decisionOn, deriveCycle, watchedFrom } from './status.js'
 
-/** @import { Cycle, Decision, Level } from './schema.js' */
+/** @import { AssetRecord, Cycle, Decision, Level } from './schema.js' */
 
-/** @typedef {Pick<Decision, 'outcome' | 'executedPrice' | 'amount' | 'note'>} Choice */
+/** @typedef {Pick<Decision, 'outcome' | 'reason' | 'executedPrice' | 'amount' | 'note'>} Choice */
 
-/** @type {Choice} */
-const NOT_REACHED = { outcome: 'did_not_apply', executedPrice: null, amount: null, note: null }
+/**
+ * @typedef {object} Answer
+ * @property {number} cycleNumber
+ * @property {Level} level The level as the user saw it.
+ * @property {Choice | null} choice Null takes the decision back.
+ * @property {boolean} updateHoldings
+ */
+
+const NO_TRADE = { reason: null, executedPrice: null, amount: null }
 
 export const NOTE_NEEDED = 'The price reached this level. Note why it did not apply.'
 
 /** @type {(level: Level, outcome: string) => boolean} */
 export const needsNote = (level, outcome) =>
-  outcome === 'did_not_apply' && Boolean(level.attentionAt ?? level.reachedAway)
+  outcome === 'did_not_apply' && level.status !== 'waiting' && reachedAt(level) !== undefined
 
 /** @type {(level: Level, choice: Choice, recordedAt: string) => Decision} */
-function createDecision(level, { outcome, executedPrice, amount, note }, recordedAt) {
+function createDecision(level, { outcome, reason, executedPrice, amount, note }, recordedAt) {
   if (needsNote(level, outcome) && !note) throw new Refusal(NOTE_NEEDED)
   const ids = { id: `${level.id}.d`, levelId: level.id, cycleId: level.cycleId }
-  return { ...ids, outcome, executedPrice, amount, note, recordedAt }
+  const trade = { reason: outcome === 'missed' ? reason : null, executedPrice, amount }
+  return { ...ids, outcome, ...(outcome === 'did_not_apply' ? NO_TRADE : trade), note, recordedAt }
 }
 
 /** @type {(cycle: Cycle, levelId: string) => Level | undefined} */
 export const findLevel = (cycle, levelId) => cycle.levels.find(({ id }) => id === levelId)
+
+/** @type {(cycle: Cycle, levelId: string, change: Partial<Level>) => Cycle} */
+const changeLevel = (cycle, levelId, change) => ({
+  ...cycle,
+  levels: cycle.levels.map((level) => (level.id === levelId ? { ...level, ...change } : level)),
+})
 
 /** @type {(cycle: Cycle, levelId: string, choice: Choice, now: number) => Cycle} */
 export function decide(cycle, levelId, choice, now) {
@@ -33,11 +51,11 @@ export function decide(cycle, levelId, choice, now) {
   }
   if (!level || cycle.state !== 'armed') throw new Refusal('This level is not in an armed plan.')
   const decision = createDecision(level, choice, new Date(now).toISOString())
-  return settle({ ...cycle, decisions: [...cycle.decisions, decision] }, now)
+  return deriveCycle({ ...cycle, decisions: [...cycle.decisions, decision] }, now)
 }
 
 /**
- * Gives Did not apply to every level that was not reached.
+ * Gives Did not apply to every level that has no mark and no decision.
  * @type {(cycle: Cycle, cycleId: string, now: number) => Cycle}
  */
 export function finish(cycle, cycleId, now) {
@@ -45,9 +63,11 @@ export function finish(cycle, cycleId, now) {
     throw new Refusal('This cycle was closed in another tab.')
   }
   if (cycle.levels.some(needsAnswer)) throw new Refusal('A reached level needs its answer first.')
+  /** @type {Choice} */
+  const choice = { outcome: 'did_not_apply', ...NO_TRADE, note: null }
   return cycle.levels
-    .filter(isPending)
-    .reduce((open, { id }) => decide(open, id, NOT_REACHED, now), cycle)
+    .filter(isUnreached)
+    .reduce((open, { id }) => decide(open, id, choice, now), cycle)
 }
 
 /**
@@ -66,15 +86,44 @@ export function correct(cycle, seen, choice, now) {
     throw new Refusal('This decision was changed in another tab. Open it again to see it.')
   }
   const after = choice && createDecision(level, choice, before.recordedAt)
-  if (JSON.stringify(after) === JSON.stringify(before)) return cycle
+  const fields = /** @type {(keyof Decision)[]} */ (Object.keys(before))
+  if (after && fields.every((field) => after[field] === before[field])) return cycle
 
-  const { outcome, executedPrice, amount, note, recordedAt } = before
-  const earlier = { outcome, executedPrice, amount, note, recordedAt }
+  const { outcome, reason, executedPrice, amount, note, recordedAt } = before
+  const earlier = { outcome, reason, executedPrice, amount, note, recordedAt }
   const correction = { ...earlier, correctedAt: new Date(now).toISOString(), takenBack: !after }
-  const corrected = { ...level, corrections: [...level.corrections, correction] }
-  const levels = cycle.levels.with(cycle.levels.indexOf(level), corrected)
-  const decisions = cycle.decisions.flatMap((one) => (one === before ? (after ?? []) : one))
+  const corrected = {
+    ...changeLevel(cycle, level.id, { corrections: [...level.corrections, correction] }),
+    decisions: cycle.decisions.flatMap((one) => (one === before ? (after ?? []) : one)),
+  }
   // The level was not watched while it had a decision, so that time is checked again.
-  const checkedTo = after ? cycle.checkedTo : cycle.armedAt
-  return settle({ ...cycle, levels, decisions, checkedTo }, now)
+  const recheckFrom = after || reachedAt(level) ? null : watchedFrom(cycle, level)
+  return deriveCycle(reopenFrom(corrected, recheckFrom), now)
+}
+
+/**
+ * Records, corrects or takes back a decision, and counts its trade in the holdings, as one change.
+ * @type {(record: AssetRecord, answer: Answer, now: number) => AssetRecord}
+ */
+export function answerLevel(record, { cycleNumber, level: seen, choice, updateHoldings }, now) {
+  const isNew = choice && (isUnreached(seen) || needsAnswer(seen))
+  let { holdings } = record.asset
+
+  /** @param {Cycle} before */
+  function rule(before) {
+    const cycle = isNew ? decide(before, seen.id, choice, now) : correct(before, seen, choice, now)
+    const level = /** @type {Level} */ (findLevel(cycle, seen.id))
+    const amount = decisionOn(cycle.decisions, level)?.amount ?? null
+    const { holdingsChange, ...counted } = countTrade(
+      { holdings, level },
+      { amount, updateHoldings },
+    )
+    holdings = counted.holdings
+    const isSame = holdingsChange === level.holdingsChange
+    return isSame ? cycle : changeLevel(cycle, level.id, { holdingsChange })
+  }
+
+  const isPast = choice && cycleNumber < record.cycle.number
+  const answered = isPast ? changePast(record, cycleNumber, rule) : changeCycle(record, rule)
+  return answered === record ? record : { ...answered, asset: { ...record.asset, holdings } }
 }

@@ -1,8 +1,8 @@
-import { boundPrice, Decimal, Percent } from '../values/decimal.js'
+import { boundPrice, coinsFor, Decimal, Percent } from '../values/decimal.js'
 
 /** @import { Level } from './schema.js' */
 
-/** @typedef {Pick<Level, 'side' | 'trigger' | 'price' | 'amount' | 'note'>} PlannedLevel */
+/** @typedef {Pick<Level, 'side' | 'trigger' | 'price' | 'amount' | 'value' | 'note'>} PlannedLevel */
 /** @typedef {keyof typeof KINDS} Kind */
 
 export const KINDS = /** @type {const} */ ({
@@ -19,11 +19,12 @@ export function kindOf({ side, trigger }) {
 }
 
 /** @type {(level: PlannedLevel) => PlannedLevel} */
-export const plannedLevel = ({ side, trigger, price, amount, note }) => ({
+export const plannedLevel = ({ side, trigger, price, amount, value, note }) => ({
   side,
   trigger,
   price,
   amount,
+  value,
   note,
 })
 
@@ -37,11 +38,34 @@ export const createLevels = (planned, cycleId) =>
     attentionAt: null,
     flaggedBy: null,
     reachedAway: null,
+    holdingsChange: '0',
     corrections: [],
   }))
 
+/**
+ * A Buy or a Breakout. The other two kinds are exits.
+ * @param {Pick<Level, 'side'>} level
+ */
+export const isEntry = ({ side }) => side === 'buy'
+
+/** @param {Pick<Level, 'side'>[]} levels */
+export const canWaitForEntry = (levels) => levels.some(isEntry) && !levels.every(isEntry)
+
 /** @param {Level} level */
 export const isPending = ({ status }) => status === 'pending'
+
+/**
+ * Undecided, and with no mark that counts.
+ * @param {Level} level
+ */
+export const isUnreached = ({ status }) => status === 'pending' || status === 'waiting'
+
+/**
+ * The provider's time of the first price that is known to have reached a level.
+ * @type {(level: Level) => string | undefined}
+ */
+export const reachedAt = ({ reachedAway, flaggedBy }) =>
+  [reachedAway, flaggedBy].flatMap((mark) => mark?.providerTime ?? []).sort()[0]
 
 /**
  * Reached, by a live price or while away, and not yet decided.
@@ -73,16 +97,23 @@ export function nearestLevel(levels, price) {
 export const highestFirst = (levels) => levels.toSorted((a, b) => Decimal(b.price).cmp(a.price))
 
 /**
- * Keeps a level's % offset while its anchor moves to the price.
- * @type {(level: PlannedLevel, anchorPrice: string, price: string) => PlannedLevel}
+ * The levels that need an answer, in the order in which they were reached. Of those that one price
+ * reached, the entries come first, since an exit sells what they bought.
+ * @param {Level[]} levels
  */
-export const recentre = (level, anchorPrice, price) => ({
-  ...plannedLevel(level),
-  price: boundPrice(Decimal(price).times(level.price).div(anchorPrice)),
-})
+export const inOrderReached = (levels) =>
+  highestFirst(levels.filter(needsAnswer)).sort(
+    (a, b) =>
+      Date.parse(reachedAt(a) ?? '') - Date.parse(reachedAt(b) ?? '') ||
+      Number(isEntry(b)) - Number(isEntry(a)),
+  )
 
 /**
- * A level that a price can still mark: it has no decision, and no live flag.
- * @param {Level} level
+ * Keeps a level's % offset while its anchor moves to the price. An amount in money stays the same.
+ * @type {(level: PlannedLevel, anchorPrice: string, to: string) => PlannedLevel}
  */
-export const isUnflagged = ({ status }) => status === 'pending' || status === 'away'
+export function recentre(level, anchorPrice, to) {
+  const price = boundPrice(Decimal(to).times(level.price).div(anchorPrice))
+  const amount = level.value ? coinsFor(level.value, price) : level.amount
+  return { ...plannedLevel(level), price, amount }
+}

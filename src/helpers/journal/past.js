@@ -1,37 +1,47 @@
 import * as v from 'valibot'
 import { checksum } from '../values/checksum.js'
 import { packCycle, unpackCycle } from './stored/packing.js'
-import { cycle as cycleSchema } from './schema.js'
-import { pool, tallyCycle } from './score.js'
+import { countsChecksum, cycle as cycleSchema } from './schema.js'
+import { tallyCycle } from './score.js'
 
 /** @import { AssetRecord, Cycle, Past } from './schema.js' */
 
 // Earlier cycles are one string, each after a line break, with their counts beside it.
 // IndexedDB copies a string far faster than thousands of objects.
 
-/** @type {Past} */
-export const NO_PAST = {
-  packed: '',
-  checksum: checksum(''),
-  cycles: 0,
-  decisions: 0,
-  followed: 0,
-  decided: 0,
+const NO_COUNTS = { cycles: 0, completed: 0, decisions: 0, followed: 0, decided: 0 }
+
+/** @typedef {typeof NO_COUNTS} Counts */
+
+/** @type {(packed: string, ofLines: number, counts: Counts) => Past} */
+const createPast = (packed, ofLines, counts) => ({
+  packed,
+  checksum: ofLines ^ countsChecksum(counts),
+  ...counts,
+})
+
+export const NO_PAST = createPast('', checksum(''), NO_COUNTS)
+
+/** @type {(counts: Counts, cycle: Cycle, sign?: number) => Counts} */
+function addCounts(counts, cycle, sign = 1) {
+  const { followed, decided } = tallyCycle(cycle)
+  return {
+    cycles: counts.cycles + sign,
+    completed: counts.completed + sign * Number(cycle.state === 'completed'),
+    decisions: counts.decisions + sign * cycle.decisions.length,
+    followed: counts.followed + sign * followed,
+    decided: counts.decided + sign * decided,
+  }
 }
 
 /** @param {Cycle} cycle */
 const toLine = (cycle) => `\n${packCycle(v.parse(cycleSchema, cycle))}`
 
-/** @type {(past: Past, cycles: Cycle[]) => Past} */
-export function withCycles(past, cycles) {
-  const lines = cycles.map(toLine).join('')
-  return {
-    packed: past.packed + lines,
-    checksum: checksum(lines, past.checksum),
-    cycles: past.cycles + cycles.length,
-    decisions: cycles.reduce((sum, { decisions }) => sum + decisions.length, past.decisions),
-    ...pool([past, ...cycles.map(tallyCycle)]),
-  }
+/** @type {(past: Past, cycle: Cycle) => Past} */
+export function withCycle(past, cycle) {
+  const line = toLine(cycle)
+  const ofLines = checksum(line, past.checksum ^ countsChecksum(past))
+  return createPast(past.packed + line, ofLines, addCounts(past, cycle))
 }
 
 /**
@@ -55,7 +65,7 @@ export function newestCycles(record, count) {
 }
 
 /**
- * Puts a rule's result in an earlier cycle's place. The rule keeps its number of decisions.
+ * Puts a rule's result in an earlier cycle's place.
  * @type {(record: AssetRecord, number: number, rule: (cycle: Cycle) => Cycle) => AssetRecord}
  */
 export function changePast(record, number, rule) {
@@ -68,9 +78,19 @@ export function changePast(record, number, rule) {
   if (after === before) return record
 
   const packed = past.packed.slice(0, start) + toLine(after) + past.packed.slice(end)
-  const { followed, decided } = tallyCycle(before)
-  const tally = pool([past, tallyCycle(after), { followed: -followed, decided: -decided }])
-  return { ...record, past: { ...past, packed, checksum: checksum(packed), ...tally } }
+  const counts = addCounts(addCounts(past, before, -1), after)
+  return { ...record, past: createPast(packed, checksum(packed), counts) }
+}
+
+/**
+ * Throws unless every earlier cycle unpacks, passes its schema and adds up to the counts.
+ * @param {AssetRecord} record
+ */
+export function requireSoundPast(record) {
+  if (!/^(\n|$)/.test(record.past.packed)) throw new Error('The history is cut off.')
+  const [, ...closed] = cyclesOf(record)
+  const counts = closed.reduce((sum, one) => addCounts(sum, v.parse(cycleSchema, one)), NO_COUNTS)
+  if (countsChecksum(counts) !== countsChecksum(record.past)) throw new Error('A count is wrong.')
 }
 
 /** @param {AssetRecord} record */

@@ -1,10 +1,10 @@
-import { boundPrice, Decimal } from '../values/decimal.js'
-import { noteEntry, numberEntry } from '../values/entry.js'
+import { boundPrice, coinsFor, Decimal } from '../values/decimal.js'
+import { noteEntry, numberEntry, typedNumber } from '../values/entry.js'
 import { KINDS, kindOf, recentre } from './level.js'
 
 /** @import { Entry } from '../values/entry.js' */
 /** @import { Kind, PlannedLevel } from './level.js' */
-/** @import { Cycle } from './schema.js' */
+/** @import { Asset, Cycle } from './schema.js' */
 
 /**
  * A level as it stands in the editor.
@@ -14,6 +14,7 @@ import { KINDS, kindOf, recentre } from './level.js'
  * @property {Entry} price
  * @property {Entry} distance
  * @property {Entry} amount
+ * @property {boolean} inMoney Whether the amount is in the quote currency, and not in coins.
  * @property {Entry} note
  */
 
@@ -23,7 +24,8 @@ export const levelEntry = (level) => ({
   by: 'price',
   price: numberEntry(level?.price),
   distance: numberEntry(),
-  amount: numberEntry(level?.amount),
+  amount: numberEntry(level?.value ?? level?.amount),
+  inMoney: Boolean(level?.value),
   note: noteEntry(level?.note),
 })
 
@@ -31,20 +33,50 @@ export const levelEntry = (level) => ({
  * A new level repeats the last one's kind, amount and way of entry.
  * @type {(last?: LevelEntry) => LevelEntry}
  */
-export const nextEntry = ({ kind, by, amount } = levelEntry()) => ({
+export const nextEntry = ({ kind, by, amount, inMoney } = levelEntry()) => ({
   ...levelEntry(),
   kind,
   by,
   amount,
+  inMoney,
 })
 
 /** @type {(entry: LevelEntry) => PlannedLevel} */
-export const enteredLevel = ({ kind, price, amount, note }) => ({
+export const enteredLevel = ({ kind, price, amount, inMoney, note }) => ({
   ...KINDS[kind],
   price: price.value ?? '',
-  amount: amount.value,
+  amount: inMoney
+    ? amount.value && price.value && coinsFor(amount.value, price.value)
+    : amount.value,
+  value: inMoney ? amount.value : null,
   note: note.value,
 })
+
+/**
+ * Why an amount cannot be saved.
+ * @param {LevelEntry} entry
+ */
+export function amountError(entry) {
+  const { price, value, amount } = enteredLevel(entry)
+  const givesNoCoins = price && value && !amount
+  return givesNoCoins
+    ? 'At this price, that is too few or too many coins to record.'
+    : entry.amount.error
+}
+
+/**
+ * Changes the amount's unit and keeps its figure. A refused "$250" is read again in the new unit.
+ * @type {(entry: LevelEntry, asset: Asset) => LevelEntry}
+ */
+export function withOtherUnit({ amount, inMoney, ...entry }, { symbol, quoteCurrency }) {
+  const isRefused = amount.error && !amount.readings
+  const unit = inMoney ? symbol : quoteCurrency
+  return {
+    ...entry,
+    inMoney: !inMoney,
+    amount: isRefused ? typedNumber(amount.text, 'amount', unit) : amount,
+  }
+}
 
 /** @type {(entry: LevelEntry, price: Entry) => LevelEntry} */
 export const withPrice = (entry, price) => ({
@@ -76,6 +108,15 @@ export function withDistance(entry, distance, freshPrice) {
   return { ...typed, price: numberEntry(boundPrice(offset.plus(100).times(freshPrice).div(100))) }
 }
 
+/**
+ * A typed distance follows the fresh price until it is saved.
+ * @type {<T extends LevelEntry>(entry: T, freshPrice: string) => T}
+ */
+export const followPrice = (entry, freshPrice) =>
+  entry.by === 'distance' && entry.distance.value
+    ? { ...entry, ...withDistance(entry, entry.distance, freshPrice) }
+    : entry
+
 /** @type {(entry: LevelEntry, kind: Kind, freshPrice: string | null) => LevelEntry} */
 export const withKind = (entry, kind, freshPrice) =>
   entry.by === 'distance' && freshPrice
@@ -98,5 +139,10 @@ export function likelierKind({ kind, price }, marketPrice) {
  */
 export const copyPlan = ({ levels, anchorPrice }, price) =>
   anchorPrice
-    ? levels.map((level) => ({ ...recentre(level, anchorPrice, price), amount: null, note: null }))
+    ? levels.map((level) => ({
+        ...recentre(level, anchorPrice, price),
+        amount: null,
+        value: null,
+        note: null,
+      }))
     : []

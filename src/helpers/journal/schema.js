@@ -3,10 +3,18 @@ import { checksum } from '../values/checksum.js'
 import { CURRENCIES } from '../values/currencies.js'
 
 /** Raise this, and add a migration, whenever a stored shape changes. See docs/stored-data.md. */
-export const FORMAT = 2
+export const FORMAT = 3
 export const MAX_LEVELS = 20
+export const MAX_ASSETS = 200
 
 const OUTCOMES = /** @type {const} */ (['followed', 'missed', 'did_not_apply'])
+const REASONS = /** @type {const} */ ([
+  'not_seen',
+  'hesitated',
+  'acted_early',
+  'acted_late',
+  'changed_mind',
+])
 const TIME = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/
 
 const text = v.string()
@@ -17,10 +25,19 @@ export const time = v.pipe(text, v.regex(TIME))
 const currency = v.picklist(CURRENCIES)
 const versioned = { format: v.literal(FORMAT), revision: count }
 
-const flag = v.object({ price: positive, source: text, providerTime: time })
+const seenPrice = { price: positive, source: text, providerTime: time }
+/** A price that reached a level, or came close. A day's low or high is dated at that day's end. */
+const mark = v.object({ ...seenPrice, fromRange: v.optional(v.literal(true)) })
+
+/**
+ * Time before `checkedTo` that wants a chart. It is `unread`, or its reply had `noPrices`, or it is
+ * `untimed`: a day's range has checked it, but cannot say when a price came.
+ */
+const gap = v.object({ from: time, to: time, kind: v.picklist(['unread', 'noPrices', 'untimed']) })
 
 const answer = {
   outcome: v.picklist(OUTCOMES),
+  reason: v.nullable(v.picklist(REASONS)),
   executedPrice: v.nullable(positive),
   amount: v.nullable(positive),
   note: v.nullable(text),
@@ -34,11 +51,15 @@ const level = v.object({
   trigger: v.picklist(['below', 'above']),
   price: positive,
   amount: v.nullable(positive),
+  /** The amount in the quote currency, if it was planned in that. `amount` then follows the price. */
+  value: v.nullable(positive),
   note: v.nullable(text),
-  status: v.picklist(['pending', 'away', 'attention', ...OUTCOMES]),
+  status: v.picklist(['pending', 'waiting', 'away', 'attention', ...OUTCOMES]),
   attentionAt: v.nullable(time),
-  flaggedBy: v.nullable(flag),
-  reachedAway: v.nullable(flag),
+  flaggedBy: v.nullable(mark),
+  reachedAway: v.nullable(mark),
+  /** What its answers have added to the holdings. Null if a trade was left out, or may have been. */
+  holdingsChange: v.nullable(v.pipe(text, v.regex(/^-?\d+(\.\d+)?$/))),
   corrections: v.array(v.object({ ...answer, correctedAt: time, takenBack: v.boolean() })),
 })
 
@@ -52,10 +73,14 @@ export const cycle = v.pipe(
     state: v.picklist(['draft', 'armed', 'completed', 'replaced']),
     createdAt: time,
     armedAt: v.nullable(time),
+    enteredAt: v.nullable(time),
     closedAt: v.nullable(time),
     checkedTo: v.nullable(time),
+    gaps: v.array(gap),
     score: v.nullable(count),
     anchorPrice: v.nullable(positive),
+    armedPrice: v.nullable(positive),
+    waitForEntry: v.boolean(),
     levels: v.array(level),
     decisions: v.array(decision),
   }),
@@ -64,17 +89,25 @@ export const cycle = v.pipe(
   ),
 )
 
+/**
+ * The part of a history's checksum that covers its counts.
+ * @param {Record<'cycles' | 'completed' | 'decisions' | 'followed' | 'decided', number>} counts
+ */
+export const countsChecksum = ({ cycles, completed, decisions, followed, decided }) =>
+  checksum([cycles, completed, decisions, followed, decided].join())
+
 /** Each cycle passes its schema as it is packed. The checksum shows that none has changed since. */
 const past = v.pipe(
   v.object({
     packed: text,
     checksum: v.number(),
     cycles: count,
+    completed: count,
     decisions: count,
     followed: count,
     decided: count,
   }),
-  v.check((past) => checksum(past.packed) === past.checksum),
+  v.check((past) => (checksum(past.packed) ^ countsChecksum(past)) === past.checksum),
 )
 
 const asset = v.object({
@@ -88,10 +121,42 @@ const asset = v.object({
   sortOrder: v.pipe(v.number(), v.integer()),
 })
 
-const quote = v.object({ symbol: text, quote: currency, ...flag.entries, fetchedAt: time })
+const quote = v.object({ symbol: text, quote: currency, ...seenPrice, fetchedAt: time })
+
+/** The editor's fields as they were typed, for the plan that `version` names. */
+const unsavedPlan = v.object({
+  version: text,
+  waitForEntry: v.boolean(),
+  levels: v.array(
+    v.object({
+      kind: v.picklist(['buy', 'sell', 'stop', 'breakout']),
+      by: v.picklist(['price', 'distance']),
+      inMoney: v.boolean(),
+      ...v.entriesFromList(
+        ['price', 'distance', 'amount', 'note'],
+        v.object({
+          text,
+          value: v.nullable(text),
+          error: v.optional(text),
+          readings: v.optional(v.array(text)),
+        }),
+      ),
+    }),
+  ),
+})
 
 export const assetRecord = v.pipe(
-  v.object({ ...versioned, changedAt: time, asset, cycle, past, quote: v.nullable(quote) }),
+  v.object({
+    ...versioned,
+    changedAt: time,
+    asset,
+    cycle,
+    past,
+    quote: v.nullable(quote),
+    /** By level id. */
+    closest: v.record(text, mark),
+    unsavedPlan: v.fallback(v.nullable(unsavedPlan), null),
+  }),
   v.check(({ asset, quote }) => !quote || quote.quote === asset.quoteCurrency),
 )
 
@@ -104,6 +169,7 @@ export const settings = v.object({
   keys: v.object({ coinGecko: text, alphaVantage: text }),
   lastBackupAt: v.nullable(time),
   reminderDismissedAt: v.nullable(time),
+  safariNoticeSeen: v.boolean(),
 })
 
 /**
@@ -114,6 +180,8 @@ export const settings = v.object({
  * @typedef {v.InferOutput<typeof level>} Level
  * @typedef {v.InferOutput<typeof decision>} Decision
  * @typedef {v.InferOutput<typeof past>} Past
- * @typedef {v.InferOutput<typeof flag>} Flag
+ * @typedef {v.InferOutput<typeof mark>} Mark
+ * @typedef {v.InferOutput<typeof gap>} Gap
+ * @typedef {v.InferOutput<typeof unsavedPlan>} UnsavedPlan
  * @typedef {v.InferOutput<typeof quote>} PriceQuote
  */

@@ -60,8 +60,12 @@ const COINS = [
   names: [symbol, name, ...others].map((known) => known.toUpperCase()),
 }))
 
-const QUOTES = [...CURRENCIES, 'USDT', 'USDC', 'BUSD', 'FDUSD', 'BTC', 'ETH']
-const PAIR = RegExp(`^(.+?)[ _:-]?(?:${QUOTES.join('|')})$`)
+const STABLECOINS = 'USDT|USDC|BUSD|FDUSD'
+const QUOTES = `${CURRENCIES.join('|')}|${STABLECOINS}|BTC|ETH`
+const PERPETUAL = /(\.P|[ _-]?PERP|[_-]SWAP)$/
+/** Such as SOLETH. STETH is a coin, so these are tried on the built-in list alone. */
+const POSSIBLE_PAIR = RegExp(`^(.+?) ?(?:${QUOTES})$`)
+const CLEAR_PAIR = RegExp(`^(?:(.+?)\\s*/.*|(.+?)[_:-](?:${QUOTES})|(\\S{2,}?)(?:${STABLECOINS}))$`)
 
 /** @param {string} symbol */
 export const findCoin = (symbol) => COINS.find(({ coin }) => coin.symbol === symbol)?.coin
@@ -69,14 +73,37 @@ export const findCoin = (symbol) => COINS.find(({ coin }) => coin.symbol === sym
 /** @param {Pick<Coin, 'symbol' | 'coinId'>} coin */
 export const isBuiltIn = ({ symbol, coinId }) => findCoin(symbol)?.coinId === coinId
 
+/** @param {string} text */
+const tidy = (text) =>
+  text.normalize('NFKC').trim().toUpperCase().replace(/^\$/, '').replace(/\s+/g, ' ')
+
 /**
- * The built-in coins with a name that holds the text, exact names first. A pair finds its coin.
+ * What to search for: the coin of a pair such as MOON/USDT or SOL-PERP, or else the text.
+ * @param {string} text
+ */
+export function searchTerm(text) {
+  const spot = tidy(text).replace(PERPETUAL, '') || tidy(text)
+  const base = spot.match(CLEAR_PAIR)?.slice(1).find(Boolean) ?? spot
+  return base === tidy(text) ? text.trim() : base
+}
+
+/**
+ * The built-in coins that the text names in full, alone or in a pair.
+ * @type {(text: string) => Coin[]}
+ */
+export function exactCoins(text) {
+  const term = tidy(searchTerm(text))
+  const wanted = [tidy(text), term, term.match(POSSIBLE_PAIR)?.[1]]
+  return wanted
+    .flatMap((name) => COINS.filter(({ names }) => name && names.includes(name)))
+    .map(({ coin }) => coin)
+}
+
+/**
+ * The built-in coins with a name that holds the text, exact ones first.
  * @type {(text: string) => Coin[]}
  */
 export function searchCoins(text) {
-  const wanted = text.normalize('NFKC').trim().toUpperCase().replace(/^\$/, '').replace(/\s+/g, ' ')
-  const base = wanted.includes('/') ? wanted.split('/')[0].trim() : wanted.match(PAIR)?.[1]
-  const exact = COINS.filter(({ names }) => names.some((name) => name === wanted || name === base))
-  const partial = COINS.filter(({ names }) => names.join(' ').includes(wanted))
-  return [...new Set([...exact, ...partial])].map(({ coin }) => coin)
+  const partial = COINS.filter(({ names }) => names.join(' ').includes(tidy(text)))
+  return [...new Set([...exactCoins(text), ...partial.map(({ coin }) => coin)])]
 }

@@ -1,9 +1,7 @@
-import { formatMarketPrice } from '../values/format.js'
-import { formatAge } from '../values/formatTime.js'
 import { arrivedFresh } from './quote.js'
 import { freshQuote } from './track.js'
 
-/** @import { Asset, AssetRecord, PriceQuote } from '../journal/schema.js' */
+/** @import { Asset } from '../journal/schema.js' */
 /** @import { Outcome, Polling } from './polling.js' */
 /** @import { Failure } from './quote.js' */
 /** @import { Track } from './track.js' */
@@ -15,19 +13,19 @@ import { freshQuote } from './track.js'
  * @property {Status} status
  * @property {string} label
  * @property {string} reason
- * @property {boolean} needsUser Levels are not checked until the user removes the cause.
+ * @property {keyof typeof REMEDIES} [remedy] Levels are not checked until the user sees to this.
  */
 
 /** @typedef {{ asset: Asset, track: Track, outcome?: Outcome }} Watched */
 
 /**
- * @typedef {object} ShownPrice
- * @property {PriceQuote | null} quote
- * @property {string} text
- * @property {string} origin Its source and age.
- * @property {boolean} supported
- * @property {string | null} freshPrice
- * @property {boolean} current Fresh, on a device that is still connected.
+ * @typedef {object} Facts
+ * @property {Watched[]} watched
+ * @property {Polling} polling
+ * @property {{ name: string, keyAdvice: string, hasKey: boolean }} source
+ * @property {boolean} online
+ * @property {boolean} isStorageLost
+ * @property {number} staleAfterSec
  */
 
 const LABELS = {
@@ -39,112 +37,80 @@ const LABELS = {
   live: 'Live',
 }
 
-/** @type {Partial<Record<Failure | 'clock', string>>} */
-const CAUSES = {
-  key: 'The source did not accept the request. Check the key. For CoinGecko, use a free Demo key or none, not a paid one.',
-  dailyLimit: 'This key’s daily limit is used up. CoinGecko works with no key.',
-  monthlyLimit: 'This key’s monthly limit is used up. Remove the key, or choose Alpha Vantage.',
-  storage:
-    'Not saved: this device’s storage is failing, so a reached level cannot be flagged. Check its free space.',
-  clock:
-    'Every price arrives minutes off this device’s clock. Check its date and time. If they are right, the source is behind.',
+export const REMEDIES = {
+  key: 'Change the key',
+  newKey: 'Add a free key',
+  source: 'Change the source',
+  retry: 'Try again',
 }
+
+const FAILED_ROUNDS_FOR_A_KEY = 3
+const STORAGE = 'Not saved: this device’s storage is failing, so a reached level cannot be flagged.'
+const ALL_OLD =
+  'Every price arrives already old. Either this device’s clock is wrong, or these coins are seldom traded.'
+const SUSPECT = ' A price far from the last one, or from your plan, waits for the next to agree.'
 
 /** @param {Watched[]} watched */
 const named = (watched) => watched.map(({ asset }) => asset.symbol).join(', ')
 
-/** @type {(status: Status, reason: string, more?: Partial<FeedState>) => FeedState} */
-const state = (status, reason, more) => ({
-  status,
-  label: LABELS[status],
-  reason,
-  needsUser: false,
-  ...more,
-})
+/** @type {(status: Status, reason: string, remedy?: FeedState['remedy']) => FeedState} */
+const state = (status, reason, remedy) => ({ status, label: LABELS[status], reason, remedy })
 
-/** @type {(cause: Failure, watched: Watched[]) => FeedState} */
-function retrying(cause, watched) {
-  if (CAUSES[cause]) return state('retrying', CAUSES[cause], { needsUser: true })
-  if (cause === 'rateLimit') return state('retrying', 'The source’s rate limit was reached.')
-  const failed = watched.filter(({ outcome }) => outcome === 'failed')
-  const whose = failed.length > 0 && failed.length < watched.length ? ` for ${named(failed)}` : ''
-  return state(
-    'retrying',
-    `The source gave no usable answer${whose}. It may be down, or limiting requests.`,
-  )
+/** @type {(cause: Failure, facts: Facts) => FeedState} */
+function retrying(cause, { source: { name, keyAdvice, hasKey }, polling }) {
+  /** @type {(reason: string, remedy?: FeedState['remedy']) => FeedState} */
+  const because = (reason, remedy) => state('retrying', reason, remedy)
+  if (cause === 'storage') return because(`${STORAGE} Check its free space.`, 'retry')
+  if (cause === 'key') return because(`${name} refused the request. ${keyAdvice}`, 'key')
+  if (cause === 'dailyLimit') {
+    return because('This key’s daily limit is used up. CoinGecko works with no key.', 'source')
+  }
+  if (cause === 'monthlyLimit') {
+    return because('This key’s monthly limit is used up. CoinGecko also works with no key.', 'key')
+  }
+  const reason =
+    cause === 'rateLimit'
+      ? `${name}’s rate limit was reached.`
+      : `${name} gave no usable answer. It may be down, or limiting requests.`
+  const keepsFailing = !hasKey && polling.failedRounds >= FAILED_ROUNDS_FOR_A_KEY
+  return keepsFailing
+    ? because(`${reason} A free key is more reliable.`, 'newKey')
+    : because(reason)
 }
 
 /** @param {Watched} watched */
-const priceOf = ({ track, outcome }) => (outcome === 'unsupported' ? null : track.quote)
+export const quoteOf = ({ track, outcome }) => (outcome === 'unsupported' ? null : track.quote)
 
-/**
- * @param {{ watched: Watched[], polling: Polling, online: boolean, staleAfterSec: number }} facts
- * @param {number} now
- * @returns {FeedState}
- */
-export function feedState({ watched, polling, online, staleAfterSec }, now) {
+/** @type {(facts: Facts, now: number) => FeedState} */
+export function feedState(facts, now) {
+  const { watched, polling, online, isStorageLost, staleAfterSec } = facts
   if (watched.length === 0) return state('none', 'There are no assets, so nothing is requested.')
-  if (!online)
+  if (!online) {
     return state('offline', 'This device has no connection. Levels are not being checked.')
-  if (polling.failure) return retrying(polling.failure.cause, watched)
+  }
+  if (isStorageLost) return state('retrying', STORAGE, 'retry')
+  if (polling.failure) return retrying(polling.failure.cause, facts)
   if (!polling.warm && watched.some(({ outcome }) => !outcome)) {
-    return state(
-      'warming',
-      'Waiting for the first prices. Levels are not checked until theirs arrives.',
-    )
+    return state('warming', 'Waiting for the first prices. Levels are checked as they arrive.')
   }
 
-  const priced = watched.filter(priceOf)
+  const isKnown = (/** @type {Watched} */ one) => quoteOf(one) ?? one.track.suspect
+  const priced = watched.filter(isKnown)
   if (priced.length === 0) return state('none', 'The source has no price for any of your assets.')
-  const unpriced = watched.filter((one) => !priceOf(one))
+  const unpriced = watched.filter((one) => !isKnown(one))
   const gaps =
     unpriced.length > 0 ? ` No price for ${named(unpriced)}, so those levels are not checked.` : ''
 
-  const arrived = priced.flatMap(({ track }) => (track.inSession && track.quote) || [])
+  const arrived = priced.flatMap(({ track }) => (track.run && track.quote) || [])
   if (arrived.length > 0 && !arrived.some((quote) => arrivedFresh(quote, staleAfterSec))) {
-    return state('stale', `No fresh price for ${named(priced)}. ${CAUSES.clock}`, {
-      needsUser: true,
-    })
+    return state('stale', `No fresh price for ${named(priced)}. ${ALL_OLD}`, 'retry')
   }
   const stale = priced.filter(({ track }) => !freshQuote(track, now, staleAfterSec))
   if (stale.length > 0) {
-    const held = stale.some(({ track }) => track.held)
-      ? ' A price far from the last one waits for the next to agree.'
-      : ''
-    return state(
-      'stale',
-      `No fresh price for ${named(stale)}. Those levels are not checked.${held}${gaps}`,
-    )
+    const suspect = stale.some(({ track }) => track.suspect) ? SUSPECT : ''
+    const reason = `No fresh price for ${named(stale)}. Those levels are not checked.`
+    return state('stale', reason + suspect + gaps)
   }
-  const reason = `Armed levels are checked once a minute while the app is open.${gaps}`
-  return state(
-    'live',
-    reason,
-    gaps ? { label: `Live · ${priced.length} of ${watched.length}` } : {},
-  )
-}
-
-/**
- * The price to show for an asset: this session's, or else the cached one.
- * @param {Watched & { record: AssetRecord, online: boolean, staleAfterSec: number }} facts
- * @param {number} now
- * @returns {ShownPrice}
- */
-export function shownPrice({ record, online, staleAfterSec, ...watched }, now) {
-  const quote = priceOf(watched)
-  const freshPrice = (quote && freshQuote(watched.track, now, staleAfterSec)?.price) ?? null
-  const current = freshPrice !== null && online
-  const origin = quote && [
-    quote.source,
-    formatAge(quote.providerTime, now),
-    ...(current ? [] : ['not current']),
-  ]
-  return {
-    quote,
-    text: quote ? formatMarketPrice(quote.price, quote.quote, record.cycle.levels) : '',
-    origin: origin?.join(' · ') ?? '',
-    supported: watched.outcome !== 'unsupported' && watched.outcome !== 'missing',
-    freshPrice,
-    current,
-  }
+  const live = state('live', `Armed levels are checked once a minute while the app is open.${gaps}`)
+  return gaps ? { ...live, label: `Live · ${priced.length} of ${watched.length}` } : live
 }

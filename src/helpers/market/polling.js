@@ -1,4 +1,5 @@
 import { MINUTE, timeLeft } from '../values/time.js'
+import { isLimit } from './quote.js'
 
 /** @import { Asset } from '../journal/schema.js' */
 /** @import { Answer, Failure } from './quote.js' */
@@ -6,30 +7,33 @@ import { MINUTE, timeLeft } from '../values/time.js'
 /** @typedef {'quote' | 'unsupported' | 'missing' | 'bad' | 'failed'} Outcome */
 
 /**
+ * An asset's last request. `failures` counts those that it had in a row while others answered.
+ * @typedef {{ at: number, outcome: Outcome, failures: number }} Ask
+ */
+
+/**
  * How asking for live prices has gone.
  * @typedef {object} Polling
- * @property {Record<string, { at: number, outcome: Outcome }>} asks The last of each asset, by id.
+ * @property {Record<string, Ask>} asks By asset id.
  * @property {boolean} warm Whether this session's first round is over.
- * @property {{ cause: Failure, rounds: number, at: number, waitMs: number } | null} failure
+ * @property {number} failedRounds
+ * @property {{ cause: Failure, at: number, waitMs: number } | null} failure The feed's own.
  */
 
 /** @type {Polling} */
-export const NEW_POLLING = { asks: {}, warm: false, failure: null }
-
-/** @type {Record<Outcome, number>} */
-const ASK_AGAIN_MS = {
-  quote: MINUTE,
-  missing: MINUTE,
-  bad: MINUTE,
-  unsupported: 15 * MINUTE,
-  failed: 0,
-}
+export const NEW_POLLING = { asks: {}, warm: false, failedRounds: 0, failure: null }
 
 /**
  * 15, 30, 60, 120, 240, then 300 s.
  * @param {number} failures
  */
 export const backoffMs = (failures) => Math.min(15 * 2 ** (failures - 1), 300) * 1000
+
+/** @param {Ask} ask */
+function askAgainMs({ outcome, failures }) {
+  if (outcome === 'failed') return failures && backoffMs(failures)
+  return outcome === 'unsupported' ? 15 * MINUTE : MINUTE
+}
 
 /** @type {(polling: Polling, now: number) => number} */
 export const backoffLeft = ({ failure }, now) =>
@@ -40,12 +44,21 @@ export const backoffLeft = ({ failure }, now) =>
  * are unsupported.
  * @type {(polling: Polling) => Polling}
  */
-export function newSession({ asks, failure }) {
-  const kept = Object.entries(asks).filter(([, { outcome }]) =>
+export function newSession(polling) {
+  const kept = Object.entries(polling.asks).filter(([, { outcome }]) =>
     ['failed', 'unsupported'].includes(outcome),
   )
-  return { asks: Object.fromEntries(kept), warm: false, failure }
+  return { ...polling, asks: Object.fromEntries(kept), warm: false }
 }
+
+/**
+ * A connection that is back ends a backoff, unless that waits for a limit.
+ * @type {(polling: Polling) => Polling}
+ */
+export const afterReconnecting = ({ failure, ...polling }) =>
+  failure && !isLimit(failure.cause)
+    ? { ...polling, failedRounds: 0, failure: { ...failure, waitMs: 0 } }
+    : { ...polling, failure }
 
 /**
  * The assets to ask for now, the longest waiting first. One that failed goes to the back.
@@ -57,47 +70,57 @@ export function dueAssets(polling, assets, now) {
   /** @param {Asset} asset */
   const failed = ({ id }) => Number(asks[id]?.outcome === 'failed')
   return assets
-    .filter(({ id }) => !asks[id] || !timeLeft(asks[id].at, ASK_AGAIN_MS[asks[id].outcome], now))
+    .filter(({ id }) => !asks[id] || !timeLeft(asks[id].at, askAgainMs(asks[id]), now))
     .sort((a, b) => failed(a) - failed(b) || (asks[a.id]?.at ?? 0) - (asks[b.id]?.at ?? 0))
 }
 
-/** @type {(polling: Polling, assets: Asset[], at: number, outcomes: Outcome[]) => Polling} */
-function withOutcomes(polling, assets, at, outcomes) {
-  const asks = assets.map(({ id }, index) => [id, { at, outcome: outcomes[index] }])
-  return { ...polling, asks: { ...polling.asks, ...Object.fromEntries(asks) } }
-}
-
 /**
+ * The whole feed backs off. The assets that were asked for are due as soon as that is over.
  * @param {Polling} polling
  * @param {{ cause: Failure, asked: Asset[], leastWaitMs?: number }} failed
  * @param {number} now
  * @returns {Polling}
  */
 export function afterFailure(polling, { cause, asked, leastWaitMs = 0 }, now) {
-  const rounds = (polling.failure?.rounds ?? 0) + 1
-  const failure = { cause, rounds, at: now, waitMs: Math.max(backoffMs(rounds), leastWaitMs) }
-  const outcomes = Array(asked.length).fill('failed')
-  return { ...withOutcomes(polling, asked, now, outcomes), failure }
+  const failedRounds = polling.failedRounds + 1
+  const failure = { cause, at: now, waitMs: Math.max(backoffMs(failedRounds), leastWaitMs) }
+  const asks = { ...polling.asks }
+  for (const { id } of asked) asks[id] = { at: now, outcome: 'failed', failures: 0 }
+  return { ...polling, asks, failedRounds, failure }
 }
 
 /**
- * A round is over once every asset has an answer. Only then is a backoff reset, and a round
- * with only bad quotes is a failure.
+ * A pair that fails while others answer backs off alone. A round with only failures and bad quotes
+ * is a failure of the feed, and only one with none of the feed's failures resets its backoff.
  * @param {Polling} polling
- * @param {{ assets: Asset[], asked: Asset[], askedAt: number, answers: Answer[] }} reply
+ * @param {{ assets: Asset[], asked: Asset[], askedAt: number, answers: (Answer | 'failed')[] }} reply
  * @param {number} now
  * @returns {Polling}
  */
 export function afterAnswers(polling, { assets, asked, askedAt, answers }, now) {
-  const outcomes = answers.map((answer) => (typeof answer === 'string' ? answer : 'quote'))
-  const next = withOutcomes(polling, asked, askedAt, outcomes)
-  /** @param {Outcome} outcome */
-  const those = (outcome) =>
-    assets.filter(({ id }) => (next.asks[id]?.outcome ?? 'failed') === outcome)
-
-  if (those('failed').length > 0) return next
-  if (those('bad').length > 0 && those('quote').length === 0) {
-    return afterFailure(next, { cause: 'failure', asked: those('bad') }, now)
+  const asks = { ...polling.asks }
+  asked.forEach(({ id }, index) => {
+    const answer = answers[index]
+    asks[id] =
+      answer === 'failed'
+        ? { at: now, outcome: answer, failures: (asks[id]?.failures ?? 0) + 1 }
+        : { at: askedAt, outcome: typeof answer === 'string' ? answer : 'quote', failures: 0 }
+  })
+  const round = assets.map(({ id }) => asks[id])
+  const isFaulty = (/** @type {Ask | undefined} */ ask) =>
+    ask?.outcome === 'failed' || ask?.outcome === 'bad'
+  const hasFaults = asked.some(({ id }) => isFaulty(asks[id]))
+  if (hasFaults && round.every((ask) => ask && ask.outcome !== 'quote')) {
+    const faulty = assets.filter(({ id }) => isFaulty(asks[id]))
+    const failed = afterFailure({ ...polling, asks }, { cause: 'failure', asked: faulty }, now)
+    // Each keeps its own time, so that they are tried in turn.
+    for (const { id } of faulty) failed.asks[id].at = asks[id].at
+    return failed
   }
-  return { ...next, warm: true, failure: null }
+
+  // A limit that another request met meanwhile is still waited out.
+  const isOver = !polling.failure || backoffLeft(polling, now) === 0
+  const next = { ...polling, asks, failure: isOver ? null : polling.failure }
+  const isRoundOver = round.every((ask) => ask && (ask.outcome !== 'failed' || ask.failures > 0))
+  return isOver && isRoundOver ? { ...next, warm: true, failedRounds: 0 } : next
 }

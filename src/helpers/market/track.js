@@ -2,59 +2,86 @@ import { isTimesOff } from '../values/decimal.js'
 import { MINUTE } from '../values/time.js'
 import { arrivedFresh, isFresh, WILD_TIMES } from './quote.js'
 
-/** @import { PriceQuote } from '../journal/schema.js' */
+/** @import { Cycle, PriceQuote } from '../journal/schema.js' */
 
 /**
  * What is known of one asset's price.
  * @typedef {object} Track
  * @property {PriceQuote | null} quote The last accepted one, from this session or cached.
- * @property {PriceQuote | null} held One so far from it that a later one has to agree.
+ * @property {PriceQuote | null} suspect One so far from it that a later one has to agree.
  * @property {number} newest The latest provider time of a fresh quote.
- * @property {boolean} inSession Whether this session fetched `quote`.
- * @property {number | null} since When the present unbroken run of fresh quotes began.
+ * @property {{ since: number, lastAt: number } | null} run This session's quotes since their last
+ *   gap. Only history can tell of the time before `since`. Null while `quote` is a cached one.
  */
 
 const GAP_MS = 5 * MINUTE
+/** A quote can be late. One that seems older than this says more of the device's clock. */
+const WRONG_CLOCK_MS = 15 * MINUTE
 
 /** @param {PriceQuote} quote */
 const dateOf = ({ providerTime }) => Date.parse(providerTime)
 
-/** @type {(a: PriceQuote, b: PriceQuote) => boolean} */
-const isWild = (a, b) => isTimesOff(a.price, b.price, WILD_TIMES)
+/** @type {(a: string, b: string) => boolean} */
+const isWild = (a, b) => isTimesOff(a, b, WILD_TIMES)
 
 /** @type {(cached: PriceQuote | null, staleAfterSec: number) => Track} */
 export const cachedTrack = (cached, staleAfterSec) => ({
   quote: cached,
-  held: null,
+  suspect: null,
   newest: cached && arrivedFresh(cached, staleAfterSec) ? dateOf(cached) : 0,
-  inSession: false,
-  since: null,
+  run: null,
 })
 
-/** @type {(track: Track) => Track} */
-export const outOfSession = (track) => ({ ...track, inSession: false, since: null })
+/**
+ * A price is compared with the last one. The very first has only the anchor, or else the levels.
+ * @type {(price: string, last: PriceQuote | null, cycle: Cycle) => boolean}
+ */
+function isSuspect(price, last, { anchorPrice, levels }) {
+  const known = last?.price ?? anchorPrice
+  if (known) return isWild(price, known)
+  return levels.length > 0 && levels.every((level) => isWild(price, level.price))
+}
 
 /**
  * Takes a quote that has just arrived. It was accepted if it is the result's `quote`.
- * @type {(track: Track, quote: PriceQuote, staleAfterSec: number) => Track}
+ * @type {(track: Track, quote: PriceQuote, cycle: Cycle, staleAfterSec: number) => Track}
  */
-export function admit(track, quote, staleAfterSec) {
-  const { quote: last, held } = track
+export function admit(track, quote, cycle, staleAfterSec) {
+  const { quote: last, suspect, run } = track
   const now = Date.parse(quote.fetchedAt)
   const fresh = arrivedFresh(quote, staleAfterSec)
-  // A time seen under a clock that has since been set back would block every quote.
-  const newest = track.newest - now > staleAfterSec * 1000 ? 0 : track.newest
+  // Another source keeps other time, and a clock that was set back would block every quote.
+  const isComparable =
+    (suspect ?? last)?.source === quote.source && track.newest - now <= staleAfterSec * 1000
+  const newest = isComparable ? track.newest : 0
   if (fresh && dateOf(quote) < newest) return track
 
   const seen = { ...track, newest: fresh ? dateOf(quote) : newest }
-  const isConfirmed = held && dateOf(quote) > dateOf(held) && !isWild(quote, held)
-  if (last && isWild(quote, last) && !isConfirmed) return { ...seen, held: quote }
+  const isConfirmed =
+    suspect && dateOf(quote) > dateOf(suspect) && !isWild(quote.price, suspect.price)
+  if (!isConfirmed && isSuspect(quote.price, last, cycle)) return { ...seen, suspect: quote }
 
-  const isUnbroken = last && Math.abs(now - Date.parse(last.fetchedAt)) <= GAP_MS
-  const since = fresh ? ((isUnbroken ? track.since : null) ?? now) : null
-  return { ...seen, quote, held: null, inSession: true, since }
+  const accepted = { ...seen, quote, suspect: null }
+  const skipsTime = last && dateOf(quote) - dateOf(last) > GAP_MS
+  if (!run || skipsTime || Math.abs(now - run.lastAt) > GAP_MS) {
+    return { ...accepted, run: { since: Math.min(now, dateOf(quote)), lastAt: now } }
+  }
+  return fresh ? { ...accepted, run: { ...run, lastAt: now } } : accepted
 }
 
 /** @type {(track: Track, now: number, staleAfterSec: number) => PriceQuote | null} */
-export const freshQuote = ({ quote, inSession }, now, staleAfterSec) =>
-  inSession && quote && isFresh(quote, now, staleAfterSec) ? quote : null
+export const freshQuote = ({ quote, run }, now, staleAfterSec) =>
+  run && quote && isFresh(quote, now, staleAfterSec) ? quote : null
+
+/**
+ * The present by the provider's clock, as far as its quotes can tell. History is dated by that one.
+ * @type {(tracks: Track[], now: number) => number}
+ */
+export function providerNow(tracks, now) {
+  const leads = tracks.flatMap(({ quote, run }) =>
+    quote && run ? dateOf(quote) - Date.parse(quote.fetchedAt) : [],
+  )
+  if (leads.length === 0) return Math.max(now, ...tracks.map(({ newest }) => newest))
+  const lead = Math.max(...leads)
+  return lead > 0 || lead < -WRONG_CLOCK_MS ? now + lead : now
+}

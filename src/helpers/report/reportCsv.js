@@ -26,10 +26,14 @@ const COLUMNS = {
   level_trigger: ({ level }) => `at_or_${level.trigger}`,
   away_price: ({ level }) => level.reachedAway?.price,
   away_source: ({ level }) => quoted(level.reachedAway?.source),
-  away_price_time: ({ level }) => level.reachedAway && localTime(level.reachedAway.providerTime),
+  // A day's low or high has no time of its own.
+  away_price_time: ({ level: { reachedAway: mark } }) =>
+    mark && !mark.fromRange ? localTime(mark.providerTime) : null,
   earlier_outcomes: ({ level }) => level.corrections.map(({ outcome }) => outcome).join(' '),
   corrected_at: ({ level }) =>
     level.corrections.map(({ correctedAt }) => localTime(correctedAt)).join(' '),
+  missed_reason: ({ decision }) => decision.reason,
+  level_value: ({ level }) => level.value,
 }
 
 // The library's own pattern misses a formula that runs over several lines or follows a space.

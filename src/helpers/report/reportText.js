@@ -15,14 +15,14 @@ const INDENT = '\n'.padEnd(16)
  */
 export function reportText(rows, { from, to }, now) {
   const { followed, decided } = tallyDecisions(rows.map(({ decision }) => decision))
-  const moot = rows.length > decided ? `, ${rows.length - decided} did not apply` : ''
+  const others = rows.length > decided ? `, ${rows.length - decided} did not apply` : ''
   const range = [from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' ')
   const blocks = [
     [
       'Crypto Trading Journal',
       `Exported ${readable(now)}`,
       `Range: ${range || 'all time'}`,
-      `${formatCount(rows.length, 'decision')}: ${followed} followed, ${decided - followed} missed${moot}`,
+      `${formatCount(rows.length, 'decision')}: ${followed} followed, ${decided - followed} missed${others}`,
     ].join('\n'),
   ]
   rows.forEach((row, index) => {
@@ -56,8 +56,8 @@ const cycleHeading = ({ number, state, score }) =>
 function decisionBlock(row) {
   const { asset, level, decision } = row
   let block = `  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`
-  for (const { label, text, typed } of levelFacts(row, { time: readable, day: localDay })) {
-    const shown = typed ? text.replace(/.+/g, isolate) : text
+  for (const { label, text, isNote } of levelFacts(row, { time: readable, day: localDay })) {
+    const shown = isNote ? text.replace(/.+/g, isolate) : text
     block += `\n    ${label.padEnd(11)}${shown.replaceAll('\n', INDENT)}`
   }
   return block

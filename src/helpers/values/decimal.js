@@ -47,3 +47,18 @@ export const boundPrice = (price) =>
 /** @type {(a: Big.BigSource, b: Big.BigSource, times: number) => boolean} */
 export const isTimesOff = (a, b, times) =>
   Decimal(a).times(times).lte(b) || Decimal(b).times(times).lte(a)
+
+/**
+ * The coins that some money buys, rounded down. Null if that is too little or too much for a field.
+ * @type {(money: string, price: string) => string | null}
+ */
+export function coinsFor(money, price) {
+  const coins = Decimal(money).div(price).round(AMOUNT_DECIMALS, Decimal.roundDown)
+  return coins.gt(0) && coins.e < MAX_WHOLE_DIGITS ? coins.toFixed() : null
+}
+
+/**
+ * How far off a rounded figure can be: half a unit of its last digit.
+ * @param {string} rounded
+ */
+export const halfUnit = (rounded) => Decimal(`0.5e-${rounded.split('.')[1]?.length ?? 0}`)

@@ -17,7 +17,7 @@ const THOUSANDS = /^[1-9]\d{0,2}[.,]000$/
 // Price pages write 0.0000089 as 0.0₅89, with the number of zeros lowered.
 const LOWERED_ZEROS = /(?<=[.,])0(?:([₀-₉]{1,2})|<sub>(\d{1,2})<\/sub>)(?=[1-9])/
 // Groups of three, or India's groups of two before the last three.
-const GROUPED = /^[1-9]\d{0,2}([., ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/
+const GROUPED = /^[1-9](?:\d{0,2}([., ])(?:\d{3}\1)*|\d?([., ])(?:\d{2}\2)+)\d{3}$/
 
 /** @type {(error: string) => Reading} */
 const refuse = (error) => ({ value: null, error })
@@ -59,6 +59,7 @@ const normalize = (text) =>
     .replace(/\p{Nd}/gu, asciiDigit)
     .replace(/[٫．。｡]/g, '.')
     .replace(/，/g, ',')
+    .replace(/[％٪﹪]/g, '%')
     .replace(LOWERED_ZEROS, (_, low, tagged) => '0'.repeat(tagged ?? low.normalize('NFKC')))
     .replace(/[\s'’ʼ٬]+/g, ' ')
     .trim()

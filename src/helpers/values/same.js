@@ -2,7 +2,7 @@
  * Wraps a computation so that an equal result is the same object, and redraws nothing.
  * @template T
  * @param {() => T} compute
- * @returns {(before?: T) => T}
+ * @returns {(before: any) => T}
  */
 export const keepIfSame = (compute) => (before) => {
   const after = compute()

@@ -1,31 +1,32 @@
 import * as v from 'valibot'
+import { checksum } from '../../values/checksum.js'
 import { findTwin } from '../asset.js'
-import { decodeAsset } from './decode.js'
-import { cyclesOf, NO_PAST, withCycles } from '../past.js'
+import { requireSoundPast } from '../past.js'
 import { Refusal } from '../refusal.js'
 import { FORMAT, time } from '../schema.js'
-import { checksum } from '../../values/checksum.js'
+import { decodeAsset } from './decode.js'
 
 /** @import { AssetRecord } from '../schema.js' */
 
-/** @typedef {{ createdAt: string, records: AssetRecord[] }} Backup */
+/** @typedef {{ createdAt: string, records: AssetRecord[], damaged: string[] }} Backup */
+/** @typedef {{ symbol: string, raw: unknown }} Entry An asset's record as it is stored. */
 
 const KIND = 'crypto-trading-journal-backup'
 const MAX_BYTES = 100_000_000
 const REPORT = /^\s*("?asset"?[,;]|Crypto Trading Journal)/
 
-const file = v.object({
-  format: v.pipe(v.number(), v.minValue(2)),
-  createdAt: time,
-  checksum: v.number(),
-  records: v.array(v.unknown()),
-})
+const head = { createdAt: time, checksum: v.number(), records: v.array(v.any()) }
+const contents = v.array(v.object({ symbol: v.string(), checksum: v.number() }))
+const file = v.variant('format', [
+  v.object({ format: v.literal(2), ...head }),
+  v.object({ format: v.literal(3), ...head, contents }),
+])
 
 /**
  * A checksum of the values alone, so that other spacing or another order of fields keeps it.
  * @type {(value: any, before?: number) => number}
  */
-const fingerprint = (value, before) =>
+export const fingerprint = (value, before) =>
   value && typeof value === 'object'
     ? Object.keys(value)
         .sort()
@@ -37,70 +38,72 @@ export function requireBackupSize({ size }) {
   if (size > MAX_BYTES) throw new Refusal('A backup holds at most 100 MB, and this is larger.')
 }
 
-/** @type {(records: AssetRecord[], createdAt: string) => string} */
-export function writeBackup(records, createdAt) {
-  const sum = fingerprint([createdAt, records])
-  return JSON.stringify({ kind: KIND, format: FORMAT, createdAt, checksum: sum, records })
-}
+/**
+ * Each asset has its own checksum, so that damage to one spares the others.
+ * @type {(entries: Entry[], createdAt: string) => string}
+ */
+export const writeBackup = (entries, createdAt) =>
+  JSON.stringify({
+    kind: KIND,
+    format: FORMAT,
+    createdAt,
+    checksum: fingerprint([createdAt, entries.length]),
+    contents: entries.map(({ symbol, raw }) => ({ symbol, checksum: fingerprint(raw) })),
+    records: entries.map(({ raw }) => raw),
+  })
 
-const damaged = () => new Refusal('This backup is damaged or was edited. Try another copy of it.')
+export const damagedFile = () =>
+  new Refusal('This backup is damaged or was edited. Try another copy of it.')
 
 /** @param {string} text */
 function parse(text) {
   try {
     return JSON.parse(text)
   } catch {
-    if (text.includes(KIND))
-      throw new Refusal('This backup is cut off or damaged. Try another copy.')
-    return null
+    if (!text.includes(KIND)) return null
+    throw new Refusal('This backup is cut off or damaged. Try another copy.')
   }
 }
 
 /**
- * Checks a file as a whole. Each of its records then goes through `readRecord`.
- * @param {string} text
+ * Checks a file as a whole, and lists its assets. One that was changed is listed with no record.
+ * Format 2 has only one checksum: if that fails, `hasUnplacedDamage` is set.
+ * @type {(text: string) => { createdAt: string, entries: Entry[], hasUnplacedDamage: boolean }}
  */
 export function openBackup(text) {
   if (REPORT.test(text)) throw new Refusal('This is a report. Only a backup can be restored.')
   const sent = parse(text)
-  if (sent?.kind !== KIND) throw new Refusal('This file is not a backup of this app in UTF-8 JSON.')
+  if (sent?.kind !== KIND) throw new Refusal('This file is not a backup of this app.')
   if (sent.format > FORMAT) {
     throw new Refusal('A newer version of the app made this backup. Update the app to restore it.')
   }
-  if (!v.is(file, sent) || fingerprint([sent.createdAt, sent.records]) !== sent.checksum) {
-    throw damaged()
+  if (!v.is(file, sent)) throw damagedFile()
+  const { createdAt, records } = sent
+  if (sent.format === 2) {
+    const entries = records.map((raw) => ({ symbol: `${raw?.asset?.symbol ?? 'An asset'}`, raw }))
+    const hasUnplacedDamage = fingerprint([createdAt, records]) !== sent.checksum
+    return { createdAt, entries, hasUnplacedDamage }
   }
-  return sent
+  if (fingerprint([createdAt, sent.contents.length]) !== sent.checksum) throw damagedFile()
+  const whole = new Map(records.map((raw) => [fingerprint(raw), raw]))
+  const entries = sent.contents.map(({ symbol, checksum }) => ({
+    symbol,
+    raw: whole.get(checksum),
+  }))
+  return { createdAt, entries, hasUnplacedDamage: false }
 }
 
 /**
- * A file can come from anywhere, so its history must also unpack and pack to the same again.
- * @type {(raw: unknown, earlier: AssetRecord[]) => AssetRecord}
+ * A file can come from anywhere, so all of a record's history is checked too.
+ * @type {(raw: unknown, earlier: AssetRecord[]) => AssetRecord | undefined}
  */
 export function readRecord(raw, earlier) {
   const { record } = decodeAsset(raw)
-  if (!record || findTwin(earlier, record.asset) || !repacks(record)) throw damaged()
-  return record
-}
-
-/** @param {AssetRecord} record */
-function repacks(record) {
-  if (!/^(\n|$)/.test(record.past.packed)) return false
+  if (!record || findTwin(earlier, record.asset)) return
   try {
-    const past = withCycles(NO_PAST, [...cyclesOf(record)].slice(1).reverse())
-    return fingerprint(past) === fingerprint(record.past)
+    requireSoundPast(record)
+    return record
   } catch {
-    return false
+    return undefined
   }
-}
-
-/**
- * Whether two records hold the same journal. Revisions and cached prices aside.
- * @type {(a: AssetRecord, b: AssetRecord) => boolean}
- */
-export function holdSame(a, b) {
-  /** @param {AssetRecord} record */
-  const content = ({ asset, cycle, past }) =>
-    fingerprint([asset, { ...cycle, checkedTo: null }, past.checksum])
-  return content(a) === content(b)
 }

@@ -1,6 +1,8 @@
 import * as v from 'valibot'
-import { ASSET_MIGRATIONS, SETTINGS_MIGRATIONS } from './migrations.js'
+import { requireSoundPast } from '../past.js'
 import { assetRecord, FORMAT, settings } from '../schema.js'
+import { assetTo2, settingsTo2 } from './toFormat2.js'
+import { assetTo3, settingsTo3 } from './toFormat3.js'
 
 /**
  * @template T
@@ -13,19 +15,22 @@ import { assetRecord, FORMAT, settings } from '../schema.js'
  * @template T
  * @param {v.GenericSchema<unknown, T>} schema
  * @param {((older: any) => unknown)[]} migrations The first takes format 1 to 2, and so on.
+ * @param {(record: T) => void} [checkFormat1] Throws for damage that format 1 had no checksum for.
  * @returns {(raw: any) => Decoded<T>}
  */
-const decoder = (schema, migrations) => (raw) => {
+const decoder = (schema, migrations, checkFormat1) => (raw) => {
   const format = raw?.format
   if (!Number.isInteger(format) || format < 1) return { newer: false }
   if (format > FORMAT) return { newer: true }
   try {
     const latest = migrations.slice(format - 1).reduce((older, migrate) => migrate(older), raw)
-    return { record: v.parse(schema, latest), migrated: format < FORMAT }
+    const record = v.parse(schema, latest)
+    if (format === 1) checkFormat1?.(record)
+    return { record, migrated: format < FORMAT }
   } catch {
     return { newer: false }
   }
 }
 
-export const decodeAsset = decoder(assetRecord, ASSET_MIGRATIONS)
-export const decodeSettings = decoder(settings, SETTINGS_MIGRATIONS)
+export const decodeAsset = decoder(assetRecord, [assetTo2, assetTo3], requireSoundPast)
+export const decodeSettings = decoder(settings, [settingsTo2, settingsTo3])

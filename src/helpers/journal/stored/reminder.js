@@ -1,20 +1,22 @@
-import { cyclesOf } from '../past.js'
 import { DAY } from '../../values/time.js'
+import { cyclesOf } from '../past.js'
 
 /** @import { AssetRecord, Settings } from '../schema.js' */
 
 /**
- * Whether a decision has gone 30 days with no backup, and was made since the last dismissal.
+ * Whether a plan or a decision has gone 30 days with no backup. A dismissal lasts 30 days too.
  * @type {(records: AssetRecord[], settings: Settings, now: number) => boolean}
  */
 export function backupIsDue(records, { lastBackupAt, reminderDismissedAt }, now) {
-  const [, since] = [lastBackupAt ?? '', reminderDismissedAt ?? ''].sort()
+  const since = lastBackupAt ?? ''
   const until = new Date(now - 30 * DAY).toISOString()
-  if (since >= until) return false
+  if (since >= until || (reminderDismissedAt ?? '') > until) return false
+  const isOverdue = (/** @type {string | null} */ time) => time && time > since && time <= until
   return records.some((record) => {
-    for (const { closedAt, decisions } of cyclesOf(record)) {
+    for (const { createdAt, armedAt, closedAt, levels, decisions } of cyclesOf(record)) {
+      const times = [record.changedAt, createdAt, armedAt, ...decisions.map((d) => d.recordedAt)]
+      if (levels.length > 0 && times.some(isOverdue)) return true
       if (closedAt && closedAt <= since) break
-      if (decisions.some(({ recordedAt }) => recordedAt > since && recordedAt <= until)) return true
     }
     return false
   })

@@ -1,6 +1,6 @@
-import { nearestLevel } from '../level.js'
+import { nearestLevel, needsAnswer } from '../level.js'
 import { formatCount } from '../../values/format.js'
-import { formatBriefly, formatLevel, formatWayToGo } from './labels.js'
+import { formatBriefly, formatLevel, formatWayToGo, formatWithin, unitHint } from './labels.js'
 
 /** @import { AssetRecord, Level } from '../schema.js' */
 
@@ -15,9 +15,31 @@ export function cardSummary({ asset, cycle }, price) {
     return cycle.levels.length > 0 ? formatCount(cycle.levels.length, 'level') : 'No levels yet'
   }
   const next = nearestLevel(cycle.levels, price)
-  if (!next) return 'No further level'
+  if (!next) {
+    const isWaiting = cycle.levels.some(({ status }) => status === 'waiting')
+    return isWaiting ? 'The exits are waiting for an entry' : 'No level is pending'
+  }
   const parts = [formatLevel(next, asset.quoteCurrency), formatWayToGo(next, cycle.state, price)]
   return parts.filter(Boolean).join(' · ')
+}
+
+/**
+ * A card's quiet line: what the price came close to, or what else the user should know.
+ * @type {(record: AssetRecord, closest: AssetRecord['closest']) => string}
+ */
+export function cardRemark({ asset, cycle, unsavedPlan }, closest) {
+  if (unsavedPlan) return 'The plan has edits that are not saved.'
+  const hint = cycle.levels
+    .filter(needsAnswer)
+    .map((level) => unitHint(cycle, level))
+    .find(Boolean)
+  const close = cycle.levels
+    .filter(({ id }) => closest[id])
+    .map(
+      (level) =>
+        `${formatWithin(closest[level.id], level)} of ${formatBriefly(level, asset.quoteCurrency)}`,
+    )
+  return hint ?? close.join(' · ')
 }
 
 /**

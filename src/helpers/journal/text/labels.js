@@ -1,10 +1,12 @@
 import { distance, isPending, isReached, kindOf } from '../level.js'
 import { scoreOf, tallyDecisions } from '../score.js'
-import { Decimal } from '../../values/decimal.js'
-import { formatNumber, formatPrice, isolate } from '../../values/format.js'
+import { WILD_TIMES } from '../../market/quote.js'
+import { shortfall } from '../marks.js'
+import { Decimal, isTimesOff } from '../../values/decimal.js'
+import { formatCoins, formatNumber, formatPrice, isolate } from '../../values/format.js'
 
 /** @import { Kind, PlannedLevel } from '../level.js' */
-/** @import { Asset, Cycle, Level } from '../schema.js' */
+/** @import { Asset, Cycle, Level, Mark } from '../schema.js' */
 
 /** @type {Record<Kind, string>} */
 export const KIND_NAMES = { buy: 'Buy', sell: 'Sell', stop: 'Stop', breakout: 'Breakout' }
@@ -23,9 +25,18 @@ export const OUTCOME_LABELS = {
   did_not_apply: 'Did not apply',
 }
 
+export const REASON_LABELS = {
+  not_seen: "Didn't see it",
+  hesitated: 'Hesitated',
+  acted_early: 'Acted early',
+  acted_late: 'Acted late',
+  changed_mind: 'Changed my mind',
+}
+
 /** @type {Record<Level['status'] | Cycle['state'], string>} */
 export const STATUS_LABELS = {
   pending: 'Pending',
+  waiting: 'Waiting for entry',
   away: 'Reached while away',
   attention: 'Needs attention',
   ...OUTCOME_LABELS,
@@ -46,20 +57,34 @@ export const formatLevel = (level, currency) =>
 export const formatBriefly = (level, currency) =>
   `${KIND_NAMES[kindOf(level)]} ${formatPrice(level.price, currency)}`
 
+/**
+ * A level's amount as it was planned: in coins, or in money with the coins that it buys.
+ * @type {(level: PlannedLevel, asset: Asset) => string}
+ */
+export function formatAmount({ amount, value }, { symbol, quoteCurrency }) {
+  const coins = amount ? formatCoins(amount, symbol) : ''
+  return value ? `${formatPrice(value, quoteCurrency)}${coins && ` = ${coins}`}` : coins
+}
+
 /** @type {(levelPrice: string, price: string) => string} */
-function formatGap(levelPrice, price) {
+function formatPercent(levelPrice, price) {
   const percent = distance(levelPrice, price)
   return `${percent.eq(0) ? `under ${formatNumber(0.1)}` : formatNumber(percent.toFixed())}%`
 }
 
 /**
- * How far a level is from the price while planning, as in "7.6% below".
+ * How far one price is from another, as in "7.6% below".
+ * @type {(price: string, from: string) => string}
+ */
+export const formatPercentOff = (price, from) =>
+  `${formatPercent(price, from)} ${Decimal(price).lt(from) ? 'below' : 'above'}`
+
+/**
+ * How far a level is from the price while planning.
  * @type {(levelPrice: string, price: string) => string}
  */
-export function formatDistance(levelPrice, price) {
-  const side = Decimal(levelPrice).cmp(price)
-  return side ? `${formatGap(levelPrice, price)} ${side < 0 ? 'below' : 'above'}` : 'at the price'
-}
+export const formatDistance = (levelPrice, price) =>
+  Decimal(levelPrice).eq(price) ? 'at the price' : formatPercentOff(levelPrice, price)
 
 /**
  * A level's distance as its cycle tells it: "7.6% to go" once armed, and none once reached.
@@ -68,7 +93,24 @@ export function formatDistance(levelPrice, price) {
 export function formatWayToGo(level, state, price) {
   if (state === 'draft') return formatDistance(level.price, price)
   if (!isPending(level) || isReached(level, price)) return ''
-  return `${formatGap(level.price, price)} to go`
+  return `${formatPercent(level.price, price)} to go`
+}
+
+/**
+ * The figure is rounded up, so that it is always true.
+ * @type {(closest: Mark, level: Level) => string}
+ */
+export function formatWithin(closest, level) {
+  const percent = shortfall(level, closest).times(100).div(level.price).round(1, Decimal.roundUp)
+  return `Came within ${formatNumber(percent.toFixed())}%`
+}
+
+/** @type {(cycle: Cycle, level: Level) => string} */
+export function unitHint({ anchorPrice }, { reachedAway, flaggedBy }) {
+  const mark = reachedAway ?? flaggedBy
+  return mark && anchorPrice && isTimesOff(mark.price, anchorPrice, WILD_TIMES)
+    ? `The price is ${WILD_TIMES} times or more off the one at arming. The coin may have changed its unit.`
+    : ''
 }
 
 /** @param {import('../score.js').Tally} tally */

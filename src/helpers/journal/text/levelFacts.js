@@ -1,48 +1,117 @@
-import { formatCoins, formatMarketPrice, formatPrice } from '../../values/format.js'
-import { OUTCOME_LABELS } from './labels.js'
+import { formatCoins, formatMarketPrice, formatNumber, formatPrice } from '../../values/format.js'
+import {
+  formatAmount,
+  formatPercentOff,
+  formatWithin,
+  OUTCOME_LABELS,
+  REASON_LABELS,
+  unitHint,
+} from './labels.js'
 
-/** @import { Asset, Decision, Flag, Level } from '../schema.js' */
-
-/** @typedef {{ label: string, text: string, typed: boolean }} Fact `typed` is the user's own text. */
+/** @import { Asset, Cycle, Decision, Level, Mark } from '../schema.js' */
 
 /**
- * What is known about a level and its decision, in order.
- * @param {{ asset: Asset, level: Level, decision?: Decision }} subject
- * @param {Record<'time' | 'day', (time: string) => string>} format
+ * One line about a level. `isNote` is the user's own text.
+ * @typedef {{ label: string, text: string, isNote?: boolean }} Fact
  */
-export function levelFacts({ asset: { symbol, quoteCurrency }, level, decision }, format) {
-  /** @type {Fact[]} */
-  const facts = []
-  /** @type {(label: string, text: string | null | undefined, typed?: boolean) => unknown} */
-  const add = (label, text, typed = false) => text && facts.push({ label, text, typed })
+/** @typedef {{ asset: Asset, cycle: Cycle, level: Level, decision?: Decision }} Subject */
+/** @typedef {Record<'time' | 'day', (time: string) => string>} Format */
+/** @typedef {Pick<Decision, 'amount' | 'executedPrice'>} Trade */
 
-  /** @param {Flag | null} flag */
-  const seen = (flag) =>
-    flag &&
-    `${formatMarketPrice(flag.price, quoteCurrency, [level])} on ${flag.source}\n${format.time(flag.providerTime)}`
+/** @type {(label: string, text: string | null | undefined | false, isNote?: boolean) => Fact[]} */
+const fact = (label, text, isNote) => (text ? [{ label, text, isNote }] : [])
 
-  /** @param {Pick<Decision, 'amount' | 'executedPrice'>} answer */
-  function executed({ amount, executedPrice }) {
-    const traded = amount && formatCoins(amount, symbol)
-    const paid = executedPrice && formatPrice(executedPrice, quoteCurrency)
-    return traded && paid ? `${traded} at ${paid}` : (traded ?? paid)
+/** @type {(trade: Trade, asset: Asset) => string | null} */
+export function formatTrade({ amount, executedPrice }, { symbol, quoteCurrency }) {
+  const traded = amount && formatCoins(amount, symbol)
+  const paid = executedPrice && formatPrice(executedPrice, quoteCurrency)
+  return traded && paid ? `${traded} at ${paid}` : (traded ?? paid)
+}
+
+/**
+ * How a trade differs from its level, as in "14.3% below the level · 1 of 10 SOL". Empty if it
+ * does not.
+ * @type {(trade: Trade, level: Level, symbol: string) => string}
+ */
+export function formatGap({ amount, executedPrice }, level, symbol) {
+  const parts = []
+  if (executedPrice && executedPrice !== level.price) {
+    parts.push(`${formatPercentOff(executedPrice, level.price)} the level`)
   }
+  if (amount && level.amount && amount !== level.amount) {
+    parts.push(`${formatNumber(amount)} of ${formatCoins(level.amount, symbol)}`)
+  }
+  return parts.join(' · ')
+}
 
-  add('Planned', level.amount && formatCoins(level.amount, symbol))
-  add('Plan note', level.note, true)
-  add('While away', seen(level.reachedAway))
-  add('Flagged', seen(level.flaggedBy))
-  add('Executed', decision && executed(decision))
-  add('Note', decision?.note, true)
-  add('Recorded', decision && format.time(decision.recordedAt))
-  for (const earlier of level.corrections.toReversed()) {
+/** @type {(mark: Mark, level: Level, currency: string) => string} */
+function formatMarkPrice({ price, fromRange }, level, currency) {
+  if (!fromRange) return formatMarketPrice(price, currency, [level])
+  return `24-hour ${level.trigger === 'below' ? 'low' : 'high'} ${formatPrice(price, currency)}`
+}
+
+/** @type {(mark: Mark, subject: Subject, format: Format) => string} */
+const formatMark = (mark, { asset, level }, format) =>
+  `${formatMarkPrice(mark, level, asset.quoteCurrency)} on ${mark.source}\n` +
+  `${mark.fromRange ? 'up to ' : ''}${format.time(mark.providerTime)}`
+
+/**
+ * As in "Came within 0.2%: $1.245, 3:10 AM".
+ * @type {(closest: Mark, level: Level, currency: string, time: (time: string) => string) => string}
+ */
+export function formatClosest(closest, level, currency, time) {
+  const when = `${closest.fromRange ? ' up to' : ','} ${time(closest.providerTime)}`
+  return `${formatWithin(closest, level)}: ${formatMarkPrice(closest, level, currency)}${when}`
+}
+
+/** @type {(subject: Subject) => Fact[]} */
+export const noteFacts = ({ level }) => fact('Plan note', level.note, true)
+
+/** @type {(subject: Subject, format: Format) => Fact[]} */
+export function markFacts(subject, format) {
+  const { reachedAway, flaggedBy } = subject.level
+  return [
+    ...fact('While away', reachedAway && formatMark(reachedAway, subject, format)),
+    ...fact('Flagged', flaggedBy && formatMark(flaggedBy, subject, format)),
+    ...fact('Check', unitHint(subject.cycle, subject.level)),
+  ]
+}
+
+/** @type {(subject: Subject, format: Format) => Fact[]} */
+function decisionFacts({ asset, level, decision }, format) {
+  if (!decision) return []
+  return [
+    ...fact('Reason', decision.reason && REASON_LABELS[decision.reason]),
+    ...fact('Executed', formatTrade(decision, asset)),
+    ...fact('Gap', formatGap(decision, level, asset.symbol)),
+    ...fact('Note', decision.note, true),
+    ...fact('Recorded', format.time(decision.recordedAt)),
+  ]
+}
+
+/** @type {(subject: Subject, format: Format) => Fact[]} */
+export const correctionFacts = ({ asset, level }, format) =>
+  level.corrections.toReversed().flatMap((earlier) => {
     const was = [
       format.day(earlier.correctedAt),
       `was ${OUTCOME_LABELS[earlier.outcome]}`,
-      executed(earlier),
+      earlier.reason && REASON_LABELS[earlier.reason],
+      formatTrade(earlier, asset),
     ]
-    add(earlier.takenBack ? 'Taken back' : 'Corrected', was.filter(Boolean).join(', '))
-    add('Its note', earlier.note, true)
-  }
-  return facts
-}
+    return [
+      ...fact(earlier.takenBack ? 'Taken back' : 'Corrected', was.filter(Boolean).join(', ')),
+      ...fact('Its note', earlier.note, true),
+    ]
+  })
+
+/**
+ * All that is known about a level and its decision, in order.
+ * @type {(subject: Subject, format: Format) => Fact[]}
+ */
+export const levelFacts = (subject, format) => [
+  ...fact('Planned', formatAmount(subject.level, subject.asset)),
+  ...noteFacts(subject),
+  ...markFacts(subject, format),
+  ...decisionFacts(subject, format),
+  ...correctionFacts(subject, format),
+]

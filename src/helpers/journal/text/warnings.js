@@ -1,14 +1,20 @@
-import { isReached, kindOf } from '../level.js'
+import { canWaitForEntry, isEntry, isReached, kindOf } from '../level.js'
 import { Decimal, isTimesOff } from '../../values/decimal.js'
 import { formatCoins } from '../../values/format.js'
 import { formatLevel } from './labels.js'
 
 /** @import { Kind, PlannedLevel } from '../level.js' */
+/** @import { Plan } from '../cycle.js' */
 /** @import { Asset } from '../schema.js' */
 
-/** @type {(levels: PlannedLevel[], holdings: string) => boolean} */
-export const sellsWithNothingHeld = (levels, holdings) =>
-  Decimal(holdings).eq(0) && levels.some(({ side }) => side === 'sell')
+/**
+ * The spec's warning for a sale with no holdings, or an empty text. Exits that wait need none.
+ * @type {(plan: Omit<Plan, 'version'>, asset: Asset) => string}
+ */
+export const noHoldingsWarning = ({ levels, waitForEntry }, { holdings, symbol }) =>
+  Decimal(holdings).eq(0) && !levels.every(isEntry) && !(waitForEntry && canWaitForEntry(levels))
+    ? `This plan has a level that sells, and you hold no ${symbol}.`
+    : ''
 
 /** @type {(levels: PlannedLevel[], ...kinds: Kind[]) => Big} */
 const total = (levels, ...kinds) =>
@@ -18,12 +24,15 @@ const total = (levels, ...kinds) =>
 
 /**
  * What to look at again before a plan is locked.
- * @type {(levels: PlannedLevel[], asset: Asset, price: string | undefined) => string[]}
+ * @type {(plan: Omit<Plan, 'version'>, asset: Asset, price: string | undefined) => string[]}
  */
-export function planWarnings(levels, { symbol, quoteCurrency, holdings }, price) {
+export function planWarnings({ levels, waitForEntry }, { symbol, quoteCurrency, holdings }, price) {
   const names = levels.map((level) => formatLevel(level, quoteCurrency))
   const warnings = levels.flatMap((level, index) => [
-    price && isReached(level, price) && `Already reached: ${names[index]}.`,
+    price &&
+      (!waitForEntry || isEntry(level)) &&
+      isReached(level, price) &&
+      `Already reached: ${names[index]}.`,
     price &&
       isTimesOff(level.price, price, 10) &&
       `10 times or more off the price: ${names[index]}.`,

@@ -1,0 +1,44 @@
+<script setup>
+import { computed } from 'vue'
+import { REASON_LABELS } from '../../helpers/journal/text/labels.js'
+import { formatGap, formatTrade } from '../../helpers/journal/text/levelFacts.js'
+import { ASSET, LEVEL } from '../composables/props.js'
+
+/** @import { Decision } from '../../helpers/journal/schema.js' */
+
+const props = defineProps({
+  asset: ASSET,
+  level: LEVEL,
+  decision: { type: /** @type {import('vue').PropType<Decision>} */ (Object), default: undefined },
+  /** Shows only the start of the note, and the plan's if the decision has none. */
+  brief: Boolean,
+})
+
+const trade = computed(() => {
+  const { asset, level, decision } = props
+  const parts = decision && [formatTrade(decision, asset), formatGap(decision, level, asset.symbol)]
+  return parts?.filter(Boolean).join(' · ')
+})
+const note = computed(() => props.decision?.note ?? (props.brief ? props.level.note : null))
+</script>
+
+<template>
+  <p v-if="decision?.reason" class="reason">{{ REASON_LABELS[decision.reason] }}</p>
+  <p v-if="trade">{{ trade }}</p>
+  <p v-if="note" class="small note" :class="{ opening: brief }" dir="auto">{{ note }}</p>
+</template>
+
+<style scoped>
+p {
+  font-size: 0.875rem;
+}
+
+.reason {
+  font-weight: 600;
+}
+
+.note {
+  font-style: italic;
+  white-space: pre-wrap;
+}
+</style>

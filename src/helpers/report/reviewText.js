@@ -1,0 +1,32 @@
+import { scoreOf } from '../journal/score.js'
+import { formatTally, KIND_NAMES, REASON_LABELS } from '../journal/text/labels.js'
+import { formatNumber, isolate } from '../values/format.js'
+
+/** @import { Tally } from '../journal/score.js' */
+
+/** @type {(label: string, tally: Tally) => { label: string, text: string, percent: number | null }} */
+const bar = (label, tally) => ({ label, text: formatTally(tally), percent: scoreOf(tally) })
+
+/** @param {ReturnType<typeof import('./review.js').review>} counts */
+export const reviewBars = ({ months, kinds, assets, reasons, missed }) => ({
+  months: months.map((month) => bar(month.label, month)),
+  kinds: kinds.map((kind) => bar(KIND_NAMES[kind.kind], kind)),
+  assets: assets.map((asset) => bar(isolate(asset.symbol), asset)),
+  reasons: reasons.map(({ reason, count }) => ({
+    label: reason ? REASON_LABELS[reason] : 'No reason given',
+    text: `${formatNumber(count)} of ${formatNumber(missed.length)}`,
+    percent: Math.round((count * 100) / missed.length),
+  })),
+})
+
+/**
+ * What Review counts beyond the ring.
+ * @type {(total: Tally, ring: Tally) => string}
+ */
+export function reviewScope(total, ring) {
+  const all = `In all: ${formatTally(total)}.`
+  const leftOut = total.decided - ring.decided
+  return leftOut > 0
+    ? `${all} The ring leaves out ${formatNumber(leftOut)} of those, from open or replaced cycles. The lists below count them all.`
+    : all
+}
