@@ -4,13 +4,12 @@ import { useIntersectionObserver } from '@vueuse/core'
 import { computed, shallowRef, useTemplateRef } from 'vue'
 import MissingAsset from '../components/asset/MissingAsset.vue'
 import { assetPath } from '../components/composables/assetPath.js'
-import { useGradual } from '../components/composables/useGradual.js'
 import CycleEntry from '../components/cycle/CycleEntry.vue'
 import AppPage from '../components/ui/AppPage.vue'
 import { newestCycles } from '../helpers/journal/past.js'
 import { useJournal } from '../stores/journal.js'
 
-const PAGE = 5
+const PAGE = 2
 
 const props = defineProps({ symbol: { type: String, required: true } })
 
@@ -18,8 +17,6 @@ const journal = useJournal()
 const record = computed(() => journal.find(props.symbol))
 const shown = shallowRef(PAGE)
 const cycles = computed(() => (record.value ? newestCycles(record.value, shown.value) : []))
-
-const drawn = useGradual(() => cycles.value, 2)
 
 const showOlder = () => (shown.value += PAGE)
 useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting && showOlder())
@@ -29,10 +26,11 @@ useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting &&
   <AppPage :title="`${symbol} history`" :back="assetPath(symbol)">
     <IonContent v-if="record">
       <div class="stack" tabindex="0">
-        <CycleEntry v-for="cycle in drawn" :key="cycle.id" :asset="record.asset" :cycle />
+        <CycleEntry v-for="cycle in cycles" :key="cycle.id" :asset="record.asset" :cycle />
         <IonButton
-          v-if="drawn.length === shown && shown <= record.past.cycles"
+          v-if="shown <= record.past.cycles"
           ref="more"
+          :key="shown"
           fill="clear"
           @click="showOlder"
         >

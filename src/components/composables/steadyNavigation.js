@@ -1,3 +1,4 @@
+import { afterPaint } from '../ui/afterPaint.js'
 import { backIsTaken, mayLeave } from './backStack.js'
 
 /** @import { Router, RouterHistory } from 'vue-router' */
@@ -60,7 +61,10 @@ export function steadyNavigation(browser) {
 
     /** @param {Router} router */
     attach(router) {
-      router.beforeEach(() => transition.then(mayLeave))
+      // A tapped control shows as pressed before the next screen is built.
+      let tapPainted = Promise.resolve()
+      addEventListener('click', () => (tapPainted = afterPaint()), { capture: true })
+      router.beforeEach(() => Promise.all([transition, tapPainted]).then(mayLeave))
       router.afterEach((to, from, failure) => {
         if (failure) return
         shown = { position: position(), location: browser.location }

@@ -51,7 +51,7 @@ const dates = computed(() => {
           <LevelFacts
             :facts="
               levelFacts(
-                { asset, cycle, level, decision: decisionOn(cycle.decisions, level) },
+                { asset, level, decision: decisionOn(cycle.decisions, level) },
                 device.format,
               )
             "

@@ -36,7 +36,7 @@ const record = computed(() => journal.find(asset.symbol) ?? props.opened)
 const earlier = decisionOn(props.cycle.decisions, props.level)
 /** The level in the current cycle, which a price can reach while the sheet is open. */
 const current = computed(() => findLevel(record.value.cycle, props.level.id))
-const subject = computed(() => ({ asset, cycle: props.cycle, level: current.value ?? props.level }))
+const subject = computed(() => ({ asset, level: current.value ?? props.level }))
 const canTakeBack = computed(() => Boolean(earlier && current.value))
 
 const { outcome, reason, price, amount, note, choice, dirty, fillAsPlanned } = useDecisionForm(

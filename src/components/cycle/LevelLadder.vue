@@ -2,7 +2,7 @@
 import { computed, onMounted, useTemplateRef } from 'vue'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/status.js'
-import { formatAmount, formatWayToGo } from '../../helpers/journal/text/labels.js'
+import { formatAmount, formatWayToGo, unitHint } from '../../helpers/journal/text/labels.js'
 import {
   correctionFacts,
   formatClosest,
@@ -32,7 +32,7 @@ const market = usePrice(() => asset.value)
 const closest = computed(() => prices.closest(props.record))
 
 /** @param {Level} level */
-const subjectOf = (level) => ({ asset: asset.value, cycle: cycle.value, level })
+const subjectOf = (level) => ({ asset: asset.value, level })
 
 const rungs = computed(() => {
   const price = market.value?.quote?.price
@@ -79,6 +79,9 @@ onMounted(async () => {
         <p v-if="closest[level.id]" class="small">
           {{ formatClosest(closest[level.id], level, asset.quoteCurrency, device.format.nearTime) }}
         </p>
+        <p v-if="needsAnswer(level) && unitHint(cycle, level)" class="small">
+          {{ unitHint(cycle, level) }}
+        </p>
         <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" />
         <LevelFacts
           :facts="
@@ -100,20 +103,25 @@ onMounted(async () => {
 <style scoped>
 li {
   position: relative;
-  margin-inline-start: 5px;
-  padding: 7px 0 7px 16px;
-  border-inline-start: 2px solid var(--rule);
+  padding: 7px 0 7px 23px;
+  background: linear-gradient(var(--rule) 0 0) 5px 0 / 2px 100% no-repeat;
 
   &::before {
     content: '';
     position: absolute;
-    inset: calc(2px + 0.61rem) auto auto -7px;
+    inset: calc(2px + 0.61rem) auto auto 0;
     width: 8px;
     height: 8px;
     border: 2px solid var(--edge);
     border-radius: 50%;
     background: var(--paper);
   }
+}
+
+/* Levels out of view are not styled again each time a sheet or screen moves. */
+li:nth-child(n + 8):not(.reached, :has(~ .reached)) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 3rem;
 }
 
 :is(.followed, .missed, .did_not_apply)::before {
@@ -147,10 +155,11 @@ ol {
 }
 
 .market {
-  padding-inline-start: 10px;
+  padding-inline-start: 17px;
 
   &::before {
     top: calc(50% - 6px);
+    scale: 0.85;
     border-color: var(--accent);
     border-radius: 0;
     background: var(--accent);

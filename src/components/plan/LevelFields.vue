@@ -1,6 +1,6 @@
 <script setup>
 import { refDebounced } from '@vueuse/core'
-import { computed, nextTick, shallowRef, useTemplateRef } from 'vue'
+import { computed, nextTick, onMounted, shallowRef, useTemplateRef } from 'vue'
 import { distance as distanceOf, KINDS } from '../../helpers/journal/level.js'
 import {
   amountError,
@@ -32,6 +32,7 @@ const props = defineProps({
   fresh: Boolean,
   readonly: Boolean,
   waitForEntry: Boolean,
+  isAdded: Boolean,
   /** Its amount repeats an earlier level's, which is asked about there. */
   repeatsQuestion: Boolean,
 })
@@ -79,6 +80,15 @@ const offer = computed(() => {
   // A Sell that waits for a lower entry may well lie below today's price.
   if (props.readonly || (props.waitForEntry && kind === 'stop')) return undefined
   return kind === likelierKind(afterPause.value, props.marketPrice) ? kind : undefined
+})
+
+onMounted(() => {
+  if (!props.isAdded) return
+  const name = props.entry.by === 'distance' && props.fresh ? 'percent' : 'price'
+  group.value
+    ?.querySelector(/** @type {'input'} */ (`[name=${name}]`))
+    ?.focus({ preventScroll: true })
+  group.value?.scrollIntoView({ block: 'end' })
 })
 
 async function addNote() {
@@ -181,7 +191,7 @@ async function addNote() {
 }
 
 /* Levels out of view are not styled again each time a sheet or screen moves. */
-.level:nth-child(n + 6) {
+.level:nth-child(n + 5) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 9rem;
 }

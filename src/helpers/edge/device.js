@@ -8,7 +8,7 @@ const ignore = () => {}
 
 export const tapLightly = () => void Haptics.impact({ style: ImpactStyle.Light }).catch(ignore)
 
-export const isBrowser = () => !Capacitor.isNativePlatform()
+const isBrowser = () => !Capacitor.isNativePlatform()
 
 /** @param {boolean} dark */
 export function matchSystemBars(dark) {

@@ -43,7 +43,7 @@ export const directionOf = ({ trigger }) => (trigger === 'above' ? 1 : -1)
  * How far the price certainly went towards a level. A range's edges are rounded.
  * @type {(level: Level, mark: Mark) => Big}
  */
-export const certainPrice = (level, { price, fromRange }) =>
+const certainPrice = (level, { price, fromRange }) =>
   Decimal(price).minus(fromRange ? halfUnit(price).times(directionOf(level)) : 0)
 
 /** @type {(level: Level, mark: Mark) => Big} */

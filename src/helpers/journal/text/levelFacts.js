@@ -5,16 +5,15 @@ import {
   formatWithin,
   OUTCOME_LABELS,
   REASON_LABELS,
-  unitHint,
 } from './labels.js'
 
-/** @import { Asset, Cycle, Decision, Level, Mark } from '../schema.js' */
+/** @import { Asset, Decision, Level, Mark } from '../schema.js' */
 
 /**
  * One line about a level. `isNote` is the user's own text.
  * @typedef {{ label: string, text: string, isNote?: boolean }} Fact
  */
-/** @typedef {{ asset: Asset, cycle: Cycle, level: Level, decision?: Decision }} Subject */
+/** @typedef {{ asset: Asset, level: Level, decision?: Decision }} Subject */
 /** @typedef {Record<'time' | 'day', (time: string) => string>} Format */
 /** @typedef {Pick<Decision, 'amount' | 'executedPrice'>} Trade */
 
@@ -73,7 +72,6 @@ export function markFacts(subject, format) {
   return [
     ...fact('While away', reachedAway && formatMark(reachedAway, subject, format)),
     ...fact('Flagged', flaggedBy && formatMark(flaggedBy, subject, format)),
-    ...fact('Check', unitHint(subject.cycle, subject.level)),
   ]
 }
 
