@@ -12,6 +12,7 @@ import {
 import { applyChart, applyRange } from '../helpers/market/away/replies.js'
 import { awayStatus, awaySummary, awayText, NO_HISTORY } from '../helpers/market/away/status.js'
 import { isLimit } from '../helpers/market/quote.js'
+import { DAY } from '../helpers/values/time.js'
 import { useBudget } from './budget.js'
 import { useCharts } from './charts.js'
 import { useDevice } from './device.js'
@@ -103,8 +104,10 @@ export const useAway = defineStore('away', () => {
     const watched = journal.records.filter(({ cycle }) => isWatched(cycle))
     if (watched.length > 0 && !feed.isCoinGecko) return NO_HISTORY
     const all = watched.map(statusOf)
-    const left = watched.filter(
-      (record, index) => all[index].state === 'checking' && subjectOf(record)?.check,
+    // The range that is still to come may answer for the last day, but for nothing older.
+    const left = all.filter(
+      ({ state, upTo }, index) =>
+        state === 'checking' && (subjectOf(watched[index])?.check ?? device.now - upTo > DAY),
     )
     const waits = [budget.waitForAll(left.length, device.now), budget.waitMs('visible', device.now)]
     return awaySummary(all, { waitMs: Math.max(...waits), hasKey: budget.hasKey }, device.now)

@@ -89,7 +89,7 @@ export const useFeed = defineStore('feed', () => {
     const quotes = new Map()
     answers.forEach((one, index) => typeof one === 'object' && quotes.set(asked[index].id, one))
     const sent = request.value
-    const isStored = await prices.take(quotes, !after.failure)
+    const isStored = await prices.take(quotes, !after.failure && journal.lost.length === 0)
     if (sent !== request.value) return
     if (!isStored) polling.value = afterFailure(before, { cause: 'storage', asked }, Date.now())
     else if (polling.value === before) polling.value = after
@@ -161,7 +161,9 @@ export const useFeed = defineStore('feed', () => {
     return Math.ceil(Math.max(backoffMs.value, budgetMs) / 1000)
   })
   /** Whether a fresh price may flag a level. */
-  const isWatching = computed(() => active.value && !polling.value.failure)
+  const isWatching = computed(
+    () => active.value && !polling.value.failure && journal.lost.length === 0,
+  )
 
   return {
     state,

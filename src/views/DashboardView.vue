@@ -30,17 +30,20 @@ onIonViewDidLeave(() => (wasEmpty.value = isEmpty.value))
 <template>
   <AppPage title="Journal">
     <template #tools>
+      <button type="button" class="link" @click="$router.push('/review')">Review</button>
       <button type="button" class="link" @click="$router.push('/export')">Export</button>
       <button type="button" class="link" @click="$router.push('/help')">Help</button>
     </template>
     <IonContent>
       <div class="stack page">
         <div class="row head">
-          <DisciplineRing v-if="isWhole" label="Discipline" v-bind="journal.tally" compact>
-            <button type="button" class="link review" @click="$router.push('/review')">
-              Review
-            </button>
-          </DisciplineRing>
+          <DisciplineRing
+            v-if="isWhole"
+            label="Discipline"
+            v-bind="journal.tally"
+            compact
+            @click="$router.push('/review')"
+          />
           <FeedChip />
         </div>
         <FeedAlert />
@@ -78,19 +81,8 @@ ion-content {
 }
 
 .discipline {
-  flex: 1 1 11rem;
-}
-
-/* The whole ring opens Review. */
-.review {
-  margin-block: -10px;
-  font-size: 0.875rem;
-
-  &::after {
-    content: '';
-    position: absolute;
-    inset: 0;
-  }
+  flex: 1 1 10rem;
+  cursor: pointer;
 }
 
 /* An unwritten page, with the words on its first lines. */

@@ -344,6 +344,12 @@ describe('a wrong clock at arming', () => {
   })
 })
 
+test('a long session says that prices have been live since its check', async () => {
+  const { away } = await startWithHistory([since(HOUR)])
+  await pass(20 * 60)
+  expect(away.summary).toMatch(/^Prices checked up to .*, and live since$/)
+})
+
 test('a gap of more than five minutes in an open app is checked', async () => {
   const { level } = await startWithHistory([since(HOUR)])
   await pass(10)

@@ -27,9 +27,7 @@ export function useKeptFocus() {
       focused = null
       if (document.activeElement !== document.body) return
       const nearest = [...trails.sheet, ...trails.screen].find((part) => part.isConnected)
-      // A new screen puts the focus on its own heading.
-      if (!(nearest instanceof HTMLElement) || !nearest.closest('.ion-page, footer')?.parentElement)
-        return
+      if (!(nearest instanceof HTMLElement)) return
       if (nearest.tabIndex < 0) nearest.tabIndex = -1
       nearest.focus({ preventScroll: true })
     },

@@ -51,7 +51,7 @@ const about = computed(() => {
     return 'For a level that the price never came to, or that another trade made unnecessary. It counts in no score.'
   }
   return reachedAt(subject.value.level)
-    ? 'Missed means that you did not do what the level said.'
+    ? 'Missed: you did not do what the level said.'
     : 'Traded early, such as a panic sale or chasing the price? That is Missed.'
 })
 

@@ -42,7 +42,17 @@ const price = computed(() => formatPrice(props.level.price, props.currency))
 }
 
 .head {
-  gap: 0 8px;
+  gap: 0 6px;
+
+  .small {
+    flex-basis: 2.5em;
+    font-size: 0.8125rem;
+    overflow-wrap: break-word;
+  }
+
+  .pending {
+    font-weight: 400;
+  }
 }
 
 .amounts {

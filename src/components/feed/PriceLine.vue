@@ -34,6 +34,10 @@ const origin = computed(() => {
   align-items: center;
   justify-content: space-between;
   gap: 0 8px;
+
+  > .small {
+    flex: 1 1 8rem;
+  }
 }
 
 .small {

@@ -1,4 +1,13 @@
+let isOpen = false
+
+/** On a slow first visit the sheet's code can take a while, and more taps must not queue it again. */
 export async function openFeedSheet() {
-  const { FeedSheet, openSheet } = await import('../../later.js')
-  return openSheet(FeedSheet, { title: 'Price feed' })
+  if (isOpen) return
+  isOpen = true
+  try {
+    const { FeedSheet, openSheet } = await import('../../later.js')
+    await openSheet(FeedSheet, { title: 'Price feed' })
+  } finally {
+    isOpen = false
+  }
 }

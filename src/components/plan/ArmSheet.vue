@@ -48,7 +48,7 @@ const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.
     <p class="small">
       {{
         price?.quote
-          ? `Distances are from ${price.text}: ${price.origin}`
+          ? `Distances are from ${price.text} (${price.origin}).`
           : 'There is no price to measure these levels from.'
       }}
     </p>

@@ -54,7 +54,7 @@ const distance = computed(() => {
 })
 const distanceHint = computed(() => {
   if (isMeasured.value) return formatDistance(props.entry.price.value ?? '', props.marketPrice)
-  return props.fresh || props.readonly ? '' : 'No live price'
+  return props.fresh || props.readonly ? '' : 'Needs price'
 })
 
 const amount = computed(() => {

@@ -126,7 +126,7 @@ const armPlan = () =>
       class="about"
     />
     <p v-if="!locked && rows.length > 0 && !price?.freshPrice" class="small about">
-      Distance can be typed once there is a live price.
+      Distance can be typed once there is a fresh price.
     </p>
     <p v-if="!locked && rows.length >= MAX_LEVELS" class="small about">
       A plan holds {{ MAX_LEVELS }} levels.

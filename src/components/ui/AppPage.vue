@@ -57,8 +57,9 @@ h1 {
 
 .tools {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 16px;
+  gap: 0 14px;
 }
 
 .tools :slotted(.link) {

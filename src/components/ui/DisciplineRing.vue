@@ -39,10 +39,7 @@ const about = computed(() => {
       <span>{{ figure }}</span>
     </div>
     <div class="words">
-      <div class="title">
-        <h2>{{ label }}</h2>
-        <slot />
-      </div>
+      <h2>{{ label }}</h2>
       <p class="small">{{ about }}</p>
     </div>
   </div>
@@ -50,7 +47,6 @@ const about = computed(() => {
 
 <style scoped>
 .discipline {
-  position: relative;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -68,13 +64,6 @@ const about = computed(() => {
 
 .words {
   flex: 1 1 6rem;
-}
-
-.title {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 0 8px;
 }
 
 .compact {

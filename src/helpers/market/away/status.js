@@ -14,6 +14,7 @@ import { isBehind } from './check.js'
  * @property {'checked' | 'checking' | 'unchecked'} state
  * @property {string} symbol
  * @property {number} upTo
+ * @property {boolean} isLive Fresh prices have come without a break since then.
  * @property {string} problem What is not checked, and why.
  */
 
@@ -37,7 +38,13 @@ function holeText(cycle, now) {
 export function awayStatus({ record: { asset, cycle }, subject, feed }, now) {
   const upTo = unreadFrom(cycle)
   /** @type {(state: AwayStatus['state'], problem?: string) => AwayStatus} */
-  const status = (state, problem = '') => ({ state, symbol: asset.symbol, upTo, problem })
+  const status = (state, problem = '') => ({
+    state,
+    symbol: asset.symbol,
+    upTo,
+    isLive: feed === 'live',
+    problem,
+  })
   /** @param {string} cause */
   const stopped = (cause) =>
     status('unchecked', `Not checked since ${formatNearTime(upTo, now)}: ${cause}.`)
@@ -55,9 +62,11 @@ export function awayStatus({ record: { asset, cycle }, subject, feed }, now) {
   return subject || feed === 'warming' ? status('checking') : stopped('it has no current price')
 }
 
-/** @type {(upTo: number, now: number) => string} */
-const checkedText = (upTo, now) =>
-  `Prices checked up to ${formatNearTime(Math.min(upTo, now), now)}`
+/** @type {(status: AwayStatus, now: number) => string} */
+function checkedText({ upTo, isLive }, now) {
+  const since = isLive && now - upTo > 10 * MINUTE ? ', and live since' : ''
+  return `Prices checked up to ${formatNearTime(Math.min(upTo, now), now)}${since}`
+}
 
 /** @param {number} ms */
 const formatWait = (ms) =>
@@ -67,8 +76,9 @@ const formatWait = (ms) =>
  * An asset's own line.
  * @type {(status: AwayStatus, waitMs: number, now: number) => string}
  */
-export function awayText({ state, upTo, problem }, waitMs, now) {
-  if (state !== 'checking') return problem || checkedText(upTo, now)
+export function awayText(status, waitMs, now) {
+  const { state, upTo, problem } = status
+  if (state !== 'checking') return problem || checkedText(status, now)
   const wait = ` CoinGecko’s request limit allows it in ${Math.ceil(waitMs / 1000)} s.`
   return `Checking prices since ${formatNearTime(upTo, now)}…${waitMs > 0 ? wait : ''}`
 }
@@ -81,7 +91,7 @@ export function awaySummary(all, { waitMs, hasKey }, now) {
   if (all.length === 0) return ''
   const checked = all.filter(({ state }) => state === 'checked').length
   const [oldest] = all.toSorted((a, b) => a.upTo - b.upTo)
-  if (checked === all.length) return checkedText(oldest.upTo, now)
+  if (checked === all.length) return checkedText(oldest, now)
 
   const progress = `Checked ${formatNumber(checked)} of ${formatNumber(all.length)}`
   if (all.some(({ state }) => state === 'checking')) {
