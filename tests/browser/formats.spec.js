@@ -88,3 +88,36 @@ for (const [way, open] of Object.entries({
     ])
   })
 }
+
+for (const [way, open] of Object.entries({
+  journal: (app) =>
+    app.launch([], { raw: JSON.parse(readFileSync('tests/fixtures/format-3.json', 'utf8')) }),
+  async backup(app) {
+    await app.launch()
+    await app.chooseBackup(readFileSync('tests/fixtures/format-3-backup.json', 'utf8'))
+    await app.confirm('Restore')
+  },
+})) {
+  test(`a format 3 ${way} opens whole`, async ({ app }) => {
+    await open(app)
+    await expect(app.card('SOL')).toContainText('Came within 0.2% of Buy $140')
+    await app.open('SOL')
+    await expect(app.rung('$145')).toContainText('24-hour low $140.21 on CoinGecko')
+    await app.back('Journal')
+    await app.open('BTC')
+    await expect(app.rung('Waiting for entry')).toHaveCount(2)
+    await expect(app.field('Holdings')).toHaveValue('0.60294117')
+    await app.back('Journal')
+
+    await app.tap('Export')
+    expect(Papa.parse(await app.download(), { header: true }).data).toMatchObject([
+      { level_amount: '0.00294117', level_value: '250', level_note: 'First "third", größer' },
+      {
+        missed_reason: 'acted_early',
+        decision_note: "'=panic\nsecond line 🙂",
+        earlier_outcomes: 'followed',
+      },
+      { outcome: 'did_not_apply' },
+    ])
+  })
+}

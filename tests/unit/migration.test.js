@@ -6,6 +6,7 @@ import { assetTo2 } from '../../src/helpers/journal/stored/toFormat2.js'
 import { checksum } from '../../src/helpers/values/checksum.js'
 import { toFileName } from '../../src/helpers/values/fileName.js'
 import { allCycles } from '../support/builders.js'
+import { byKey } from '../support/database.js'
 
 // The app itself wrote these fixtures. They never change: every later release must open them.
 const fixture = (name) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8'))
@@ -106,6 +107,17 @@ test.each(['database', 'copies'])('format 2 opens whole from the %s', async (pla
       past: { ...past, checksum: expect.any(Number) },
     })
   }
+})
+
+test('format 3 opens as it was stored, and its history is sound', async () => {
+  const { settings: before, ...records } = fixture('format-3')
+  const { journal, settings } = await launch(fixture('format-3'))
+  expect([settings.current, byKey(journal.records)]).toEqual([before, records])
+  expect(allCycles(journal.find('BTC'))[0]).toMatchObject({
+    waitForEntry: true,
+    levels: [{ value: '250' }, { holdingsChange: '-0.4' }, { status: 'did_not_apply' }],
+    decisions: [{ reason: null }, { reason: 'acted_early' }, {}],
+  })
 })
 
 test('only a level that format 2 had never answered is known not to be in the holdings', () => {
