@@ -1,3 +1,4 @@
+import { objectOmit } from '@vueuse/core'
 import { computed, shallowRef, watch } from 'vue'
 import { planVersion } from '../../helpers/journal/cycle.js'
 import { canWaitForEntry } from '../../helpers/journal/level.js'
@@ -88,7 +89,8 @@ export function usePlanEntries(record, freshPrice) {
   watch(
     () => device.foreground,
     (open) => {
-      const typed = { version: version.value, waitForEntry: waitForEntry.value, levels: rows.value }
+      const levels = rows.value.map((row) => objectOmit(row, ['key']))
+      const typed = { version: version.value, waitForEntry: waitForEntry.value, levels }
       if (!open && dirty.value) planning.keepTyping(record().asset, typed)
     },
   )
