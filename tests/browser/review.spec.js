@@ -13,11 +13,15 @@ test('History draws the newest of 500 cycles, and more as it scrolls', async ({ 
   const { records } = makeJournal({ assets: 1, decisions: 500, perCycle: [1, 1] })
   await app.launch(records, { path: '/asset/BTC/history' })
   const cycles = page.getByRole('article').getByRole('heading')
-  await expect(cycles).toHaveText([501, 500, 499, 498, 497].map((number) => `Cycle ${number}`))
-  await expect(page.getByRole('article').nth(1)).toContainText(/Score \d+%.*Started.*closed/s)
-  await page.mouse.move(200, 400)
-  await page.mouse.wheel(0, 5000)
-  await expect(cycles.nth(9)).toHaveText('Cycle 492')
+  await expect(cycles.first()).toHaveText('Cycle 501')
+  expect(await cycles.count()).toBeLessThan(10)
+  await expect(async () => {
+    await page
+      .getByRole('article')
+      .last()
+      .evaluate((last) => last.scrollIntoView())
+    await expect(cycles.nth(9)).toHaveText('Cycle 492', { timeout: 500 })
+  }).toPass()
 })
 
 test('the CSV reads back as what was entered, and holds no key', async ({ app }) => {

@@ -59,11 +59,16 @@ h1 {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 14px;
+  gap: 0 20px;
 }
 
 .tools :slotted(.link) {
   justify-content: flex-end;
+}
+
+/* A short word's target is wider than it looks. */
+.tools :slotted(.link + .link:last-child) {
+  margin-inline-start: -8px;
 }
 
 .back {

@@ -28,5 +28,5 @@ export function reviewScope(total, ring) {
   const leftOut = total.decided - ring.decided
   return leftOut > 0
     ? `${all} The ring leaves out ${formatNumber(leftOut)} of those, from open or replaced cycles. The lists below count them all.`
-    : all
+    : 'The ring and the lists below count the same decisions.'
 }
