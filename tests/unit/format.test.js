@@ -63,6 +63,8 @@ test.each([
   ['btcusdt', 'BTC'],
   ['BTCUSDT.P', 'BTC'],
   ['SOL-PERP', 'SOL'],
+  ['BNBUSD', 'BNB'],
+  ['ETHBTC', 'ETH'],
   ['XBT-USD', 'BTC'],
   ['SOL / TRY', 'SOL'],
   ['ＥＴＨ', 'ETH'],

@@ -60,11 +60,11 @@ const COINS = [
   names: [symbol, name, ...others].map((known) => known.toUpperCase()),
 }))
 
-const STABLECOINS = 'USDT|USDC|BUSD|FDUSD'
-const QUOTES = `${CURRENCIES.join('|')}|${STABLECOINS}|BTC|ETH`
+const STABLECOINS = 'USDT|USDC|FDUSD'
+const QUOTES = `${CURRENCIES.join('|')}|${STABLECOINS}|BUSD|BTC|ETH`
 const PERPETUAL = /(\.P|[ _-]?PERP|[_-]SWAP)$/
-/** Such as SOLETH. STETH is a coin, so these are tried on the built-in list alone. */
-const POSSIBLE_PAIR = RegExp(`^(.+?) ?(?:${QUOTES})$`)
+/** The end of SOLETH. STETH is a coin, so this is tried after built-in names alone. */
+const POSSIBLE_QUOTE = RegExp(`^ ?(?:${QUOTES})$`)
 const CLEAR_PAIR = RegExp(`^(?:(.+?)\\s*/.*|(.+?)[_:-](?:${QUOTES})|(\\S{2,}?)(?:${STABLECOINS}))$`)
 
 /** @param {string} symbol */
@@ -93,10 +93,10 @@ export function searchTerm(text) {
  */
 export function exactCoins(text) {
   const term = tidy(searchTerm(text))
-  const wanted = [tidy(text), term, term.match(POSSIBLE_PAIR)?.[1]]
-  return wanted
-    .flatMap((name) => COINS.filter(({ names }) => name && names.includes(name)))
-    .map(({ coin }) => coin)
+  /** @param {string} name */
+  const isNamed = (name) =>
+    name === term || (term.startsWith(name) && POSSIBLE_QUOTE.test(term.slice(name.length)))
+  return COINS.filter(({ names }) => names.some(isNamed)).map(({ coin }) => coin)
 }
 
 /**
