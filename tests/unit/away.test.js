@@ -269,6 +269,19 @@ describe('time that the replies do not cover', () => {
     },
   )
 
+  test('is asked about once in each session, also where it reaches into the last day', async () => {
+    net.standIn.holes = [{ from: NOW - 30 * HOUR, to: NOW - 10 * HOUR }]
+    net.standIn.mode = ({ pathname }) => (pathname.endsWith('markets') ? 'drop' : 'ok')
+    const app = await startWithHistory([since(3 * DAY)])
+    await pass(200)
+    await leave(app, HOUR)
+    await pass(600)
+    expect([app.awayText(), chartsAskedFor().length]).toEqual([
+      expect.stringMatching(/^No prices for .* today\.$/),
+      5,
+    ])
+  })
+
   test('is no hole up to three hours', async () => {
     net.standIn.holes = [{ from: NOW - 5 * DAY, to: NOW - 5 * DAY + 111 * MINUTE }]
     const { isChecked } = await startWithHistory([since(10 * DAY)])

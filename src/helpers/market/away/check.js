@@ -82,15 +82,14 @@ export function chartNeeded(subject, now) {
   if (isBehind(subject)) return { start: unreadFrom(cycle), rank: 1 }
   const [untimed] = gapsOf(cycle, 'untimed')
   if (untimed) return { start: Date.parse(untimed.from), rank: 2 }
-  const hole = gapsOf(cycle, 'noPrices').find(({ to }) => {
-    const end = Date.parse(to)
-    const wasAsked = subject.check?.charts.some(
-      (one) => one.checksFrom < end && end <= one.checksTo,
-    )
-    return !wasAsked && now - end < HISTORY_MS
-  })
-  if (hole && isWatched(cycle)) {
-    return { start: Math.max(Date.parse(hole.from), Date.parse(hole.to) - HOURLY_MS), rank: 3 }
+  const asked = subject.check?.charts.toSorted((a, b) => a.checksFrom - b.checksFrom) ?? []
+  for (const hole of isWatched(cycle) ? gapsOf(cycle, 'noPrices') : []) {
+    // A long hole takes several charts, and each part of it is asked about once.
+    let start = Math.max(Date.parse(hole.from), now - HISTORY_MS)
+    for (const { checksFrom, checksTo } of asked) {
+      if (checksFrom <= start && start < checksTo) start = checksTo
+    }
+    if (start < Date.parse(hole.to)) return { start, rank: 3 }
   }
 }
 

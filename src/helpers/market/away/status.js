@@ -1,7 +1,7 @@
 import { gapsOf, unreadFrom } from '../../journal/gaps.js'
 import { formatNumber, isolate } from '../../values/format.js'
 import { formatNearDay, formatNearTime } from '../../values/formatTime.js'
-import { DAY, MINUTE } from '../../values/time.js'
+import { DAY, localDay, MINUTE } from '../../values/time.js'
 import { isBehind } from './check.js'
 
 /** @import { AssetRecord, Cycle } from '../../journal/schema.js' */
@@ -23,8 +23,12 @@ export const NO_HISTORY = 'Time away is not checked with Alpha Vantage.'
 /** @type {(cycle: Cycle, now: number) => string} */
 function holeText(cycle, now) {
   const spans = gapsOf(cycle, 'noPrices').map(({ from, to }) => {
-    const format = Date.parse(to) - Date.parse(from) < 2 * DAY ? formatNearTime : formatNearDay
-    return `${format(from, now)} to ${format(to, now)}`
+    if (Date.parse(to) - Date.parse(from) >= 2 * DAY) {
+      return `${formatNearDay(from, now)} to ${formatNearDay(to, now)}`
+    }
+    // A time with no day would read as one on the day before it.
+    const endsToday = localDay(to) === localDay(now) && localDay(from) !== localDay(now)
+    return `${formatNearTime(from, now)} to ${formatNearTime(to, now)}${endsToday ? ' today' : ''}`
   })
   const more = spans.length > 2 ? `, and ${formatNumber(spans.length - 2)} more` : ''
   return spans.length > 0 ? `No prices for ${spans.slice(0, 2).join(' and ')}${more}.` : ''
