@@ -3,10 +3,9 @@ import { computed, shallowRef, watch } from 'vue'
 import { dayRanges } from '../helpers/edge/coinGecko.js'
 import {
   afterStep,
-  chartNeeded,
+  chartIsNext,
   dueUntil,
   isWatched,
-  mustWait,
   nextStep,
 } from '../helpers/market/away/check.js'
 import { applyChart, applyRange } from '../helpers/market/away/replies.js'
@@ -131,8 +130,7 @@ export const useAway = defineStore('away', () => {
      */
     willFetch(record) {
       const subject = subjectOf(record)
-      const need = subject && chartNeeded(subject, Date.now())
-      return Boolean(need && need.rank < 3 && !mustWait(subject.check?.failures, Date.now()))
+      return Boolean(subject && chartIsNext(subject, Date.now()))
     },
   }
 })

@@ -34,6 +34,8 @@ export const HISTORY_MS = 364 * DAY
 export const HOURLY_MS = 90 * DAY - HOUR
 /** The newest of the five-minute points can be this old. */
 const NEWEST_POINT_MS = 6 * MINUTE
+/** The order in which charts are asked for. */
+const RANK = { onScreen: 0, unread: 1, untimed: 2, hole: 3 }
 
 /** @param {Cycle} cycle */
 export const isWatched = ({ state, levels }) => state === 'armed' && levels.some(isPending)
@@ -74,14 +76,14 @@ export function chartFrom(start, now) {
 }
 
 /**
- * Where an asset's next chart starts, and its rank: unread time, then the time of a mark, then holes.
+ * Where an asset's next chart starts, and how soon it is wanted.
  * @type {(subject: Subject, now: number) => { start: number, rank: number } | undefined}
  */
-export function chartNeeded(subject, now) {
+function chartNeeded(subject, now) {
   const { cycle } = subject.record
-  if (isBehind(subject)) return { start: unreadFrom(cycle), rank: 1 }
+  if (isBehind(subject)) return { start: unreadFrom(cycle), rank: RANK.unread }
   const [untimed] = gapsOf(cycle, 'untimed')
-  if (untimed) return { start: Date.parse(untimed.from), rank: 2 }
+  if (untimed) return { start: Date.parse(untimed.from), rank: RANK.untimed }
   const asked = subject.check?.charts.toSorted((a, b) => a.checksFrom - b.checksFrom) ?? []
   for (const hole of isWatched(cycle) ? gapsOf(cycle, 'noPrices') : []) {
     // A long hole takes several charts, and each part of it is asked about once.
@@ -89,7 +91,7 @@ export function chartNeeded(subject, now) {
     for (const { checksFrom, checksTo } of asked) {
       if (checksFrom <= start && start < checksTo) start = checksTo
     }
-    if (start < Date.parse(hole.to)) return { start, rank: 3 }
+    if (start < Date.parse(hole.to)) return { start, rank: RANK.hole }
   }
 }
 
@@ -103,6 +105,14 @@ function needsRange(subject) {
 /** @type {(failures: Check['failures'] | undefined, now: number) => boolean} */
 export const mustWait = (failures, now) =>
   Boolean(failures && timeLeft(failures.at, Math.max(backoffMs(failures.count), MINUTE), now))
+
+/**
+ * Whether this asset's chart would go next if it were on screen.
+ * @type {(subject: Subject, now: number) => boolean}
+ */
+export const chartIsNext = (subject, now) =>
+  (chartNeeded(subject, now)?.rank ?? RANK.hole) < RANK.hole &&
+  !mustWait(subject.check?.failures, now)
 
 /**
  * One range answers for every asset of a currency, so it goes first. Then comes the chart of the
@@ -124,7 +134,13 @@ export function nextStep(subjects, symbolOnScreen, now) {
     .flatMap((subject) => {
       const need = chartNeeded(subject, now)
       const isOnScreen = subject.record.asset.symbol === symbolOnScreen
-      return need ? { subject, ...need, ...(isOnScreen && need.rank < 3 && { rank: 0 }) } : []
+      return need
+        ? {
+            subject,
+            ...need,
+            rank: isOnScreen && need.rank < RANK.hole ? RANK.onScreen : need.rank,
+          }
+        : []
     })
     .sort((a, b) => a.rank - b.rank || a.start - b.start)
   return first && { subjects: [first.subject], chart: chartFrom(first.start, now) }
