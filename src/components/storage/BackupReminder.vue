@@ -1,6 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { isSafariTab } from '../../helpers/edge/safari.js'
+import { isSafariTab } from '../../helpers/edge/device.js'
 import { backupIsDue } from '../../helpers/journal/stored/reminder.js'
 import { useDevice } from '../../stores/device.js'
 import { useJournal } from '../../stores/journal.js'

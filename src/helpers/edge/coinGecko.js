@@ -1,6 +1,6 @@
 import { createQuote, readPrice } from '../market/quote.js'
 import { MAX_ASSETS } from '../journal/schema.js'
-import { MINUTE } from '../values/time.js'
+import { CLOCKS_DIFFER_MS, MINUTE } from '../values/time.js'
 import { requestJson } from './request.js'
 
 /** @import { Coin } from '../market/coins.js' */
@@ -17,8 +17,6 @@ import { requestJson } from './request.js'
 const NAME = 'CoinGecko'
 const LONGEST_SYMBOL = 30
 const LONGEST_NAME = 100
-/** History dated further ahead of the device than this is not believed. */
-const CLOCKS_DIFFER_MS = 5 * MINUTE
 
 /** @param {Pair[]} pairs */
 const idsOf = (pairs) => pairs.map(({ coinId }) => encodeURIComponent(coinId)).join()

@@ -33,6 +33,13 @@ export function askToPersist() {
   if (isBrowser()) navigator.storage?.persist().catch(ignore)
 }
 
+/** Safari deletes a site's data after seven days unused, unless it is on the home screen. */
+export const isSafariTab = () =>
+  isBrowser() &&
+  /iPhone|iPad|Macintosh.*Version\/.*Safari/.test(navigator.userAgent) &&
+  !matchMedia('(display-mode: standalone)').matches &&
+  !Reflect.get(navigator, 'standalone')
+
 /**
  * Lets a browser open the app with no network. A phone has its files already. The worker takes
  * over without a reload, so a new version shows at the next launch.

@@ -1,4 +1,4 @@
-import { MINUTE } from '../values/time.js'
+import { CLOCKS_DIFFER_MS } from '../values/time.js'
 
 /** @import { Cycle, Gap } from './schema.js' */
 
@@ -64,7 +64,8 @@ export const unreadFrom = (cycle) =>
  * @type {(cycle: Cycle, now: number) => Cycle}
  */
 export function withinClock(cycle, now) {
-  if (cycle.state !== 'armed' || Date.parse(cycle.checkedTo ?? '') <= now + 5 * MINUTE) return cycle
+  if (cycle.state !== 'armed' || Date.parse(cycle.checkedTo ?? '') <= now + CLOCKS_DIFFER_MS)
+    return cycle
   const armedAt = new Date(Math.min(Date.parse(cycle.armedAt ?? ''), now)).toISOString()
   return reopenFrom({ ...cycle, armedAt }, armedAt)
 }

@@ -29,7 +29,7 @@ export function firstEntry({ levels, decisions }) {
   return entered.sort((a, b) => Date.parse(a.at) - Date.parse(b.at))[0]
 }
 
-/** @type {(cycle: Pick<Cycle, 'waitForEntry'>, level: Level) => boolean} */
+/** @type {(cycle: Pick<Cycle, 'waitForEntry'>, level: Pick<Level, 'side'>) => boolean} */
 export const dependsOnEntry = ({ waitForEntry }, level) => waitForEntry && !isEntry(level)
 
 /**

@@ -2,6 +2,9 @@ export const MINUTE = 60_000
 export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
+/** A time dated further ahead of the device than this is not believed. */
+export const CLOCKS_DIFFER_MS = 5 * MINUTE
+
 /**
  * What is left of a wait. A clock that was set back further than the wait ends it.
  * @type {(since: number, ms: number, now: number) => number}

@@ -1,6 +1,7 @@
 import { formatCoins, formatCount } from '../../values/format.js'
 import { reachedAt } from '../level.js'
 import { countDecisions } from '../past.js'
+import { decisionOn } from '../status.js'
 import { fingerprint } from '../stored/backup.js'
 import { planVersion } from '../cycle.js'
 import { formatBriefly, formatCoin, formatTally, STATUS_LABELS } from './labels.js'
@@ -35,7 +36,7 @@ const PARTS = {
     ]
   },
   Decisions: ({ asset, cycle }) => {
-    const answered = cycle.levels.filter(({ id }) => cycle.decisions.some((d) => d.levelId === id))
+    const answered = cycle.levels.filter((level) => decisionOn(cycle.decisions, level))
     const texts = answered.map(
       (level) => `${formatBriefly(level, asset.quoteCurrency)} ${STATUS_LABELS[level.status]}`,
     )

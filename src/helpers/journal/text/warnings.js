@@ -1,4 +1,5 @@
 import { canWaitForEntry, isEntry, isReached, kindOf } from '../level.js'
+import { dependsOnEntry } from '../status.js'
 import { Decimal, isTimesOff } from '../../values/decimal.js'
 import { formatCoins } from '../../values/format.js'
 import { formatLevel } from './labels.js'
@@ -30,7 +31,7 @@ export function planWarnings({ levels, waitForEntry }, { symbol, quoteCurrency, 
   const names = levels.map((level) => formatLevel(level, quoteCurrency))
   const warnings = levels.flatMap((level, index) => [
     price &&
-      (!waitForEntry || isEntry(level)) &&
+      !dependsOnEntry({ waitForEntry }, level) &&
       isReached(level, price) &&
       `Already reached: ${names[index]}.`,
     price &&

@@ -1,7 +1,7 @@
 import { gapsOf, unreadFrom } from '../../journal/gaps.js'
 import { formatNumber, isolate } from '../../values/format.js'
 import { formatNearDay, formatNearTime } from '../../values/formatTime.js'
-import { DAY, localDay, MINUTE } from '../../values/time.js'
+import { CLOCKS_DIFFER_MS, DAY, localDay, MINUTE } from '../../values/time.js'
 import { isBehind } from './check.js'
 
 /** @import { AssetRecord, Cycle } from '../../journal/schema.js' */
@@ -53,7 +53,7 @@ export function awayStatus({ record: { asset, cycle }, subject, feed }, now) {
   const stopped = (cause) =>
     status('unchecked', `Not checked since ${formatNearTime(upTo, now)}: ${cause}.`)
 
-  if (upTo > now + 5 * MINUTE) {
+  if (upTo > now + CLOCKS_DIFFER_MS) {
     return status('unchecked', 'Time away is not checked: this device’s clock seems to be wrong.')
   }
   if (subject && !isBehind(subject)) {
