@@ -75,6 +75,7 @@
     </style>
     <!-- From the root: under a fallback page at /asset/BTC, no relative address finds a file. -->
     <script async vite-ignore src="/old-address.js"></script>
+    <script async src="/warm-up.js"></script>
     <script defer src="/guard.js"></script>
     <script type="module" src="/src/main.js"></script>
   </head>

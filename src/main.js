@@ -6,7 +6,6 @@ import { afterScreenPaint } from './components/ui/afterPaint.js'
 import { installWorker } from './helpers/edge/device.js'
 import { logUnexpected } from './helpers/edge/faults.js'
 import { deleteShared } from './helpers/edge/sharing.js'
-import { decimalMark } from './helpers/values/format.js'
 import { createAppRouter } from './router.js'
 import { useJournal } from './stores/journal.js'
 import { useSettings } from './stores/settings.js'
@@ -37,8 +36,6 @@ async function start() {
 
   const router = createAppRouter(Promise.all([useSettings().load(), useJournal().load()]))
   app.use(router)
-  // The first use of Intl loads its locale data, which can happen while the database opens.
-  decimalMark()
   await router.isReady()
   app.mount('#app')
   deleteShared()
