@@ -10,7 +10,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
     <meta name="format-detection" content="telephone=no" />
-    <link rel="icon" href="/icon.svg" />
+    <!-- An SVG would be drawn on the main thread, in the middle of the start. -->
+    <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-180.png" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#11151f" />
     <meta name="theme-color" content="#fdfdff" />
@@ -75,7 +76,7 @@
     </style>
     <!-- From the root: under a fallback page at /asset/BTC, no relative address finds a file. -->
     <script async vite-ignore src="/old-address.js"></script>
-    <script async src="/warm-up.js"></script>
+    <script async fetchpriority="high" src="/warm-up.js"></script>
     <script defer src="/guard.js"></script>
     <script type="module" src="/src/main.js"></script>
   </head>

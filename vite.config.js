@@ -5,6 +5,12 @@ import { checkPrecachedFiles } from './scripts/precache.js'
 
 const WEB_COMPONENTS = /[\\/](@ionic[\\/]core|ionicons)[\\/]components[\\/]/
 
+const vueOptions = {
+  // Ionic's slide between screens finds the bars by these names. Its components of the same
+  // names would add nothing to the app's own bars but the time that they take to start.
+  template: { compilerOptions: { isCustomElement: (tag) => /^ion-(header|footer)$/.test(tag) } },
+}
+
 /** Two settings that shorten a cold start in Chromium and Android's web view. */
 const fastStart = {
   name: 'fast-start',
@@ -69,7 +75,7 @@ const homeScreen = VitePWA({
 
 export default defineConfig({
   base: './',
-  plugins: [vue(), fastStart, homeScreen],
+  plugins: [vue(vueOptions), fastStart, homeScreen],
   // The package ships its icons as plain SVG files, but does not export them.
   resolve: { alias: { 'ionicons/svg': '/node_modules/ionicons/dist/svg' } },
   build: {

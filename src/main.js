@@ -2,6 +2,7 @@ import { IonicVue } from '@ionic/vue'
 import { createPinia } from 'pinia'
 import { createApp } from 'vue'
 import App from './App.vue'
+import { loadLater } from './components/composables/laterPart.js'
 import { afterScreenPaint } from './components/ui/afterPaint.js'
 import { installWorker } from './helpers/edge/device.js'
 import { logUnexpected } from './helpers/edge/faults.js'
@@ -41,7 +42,7 @@ async function start() {
   deleteShared()
   // A background tab paints nothing, and a new build may delete these files before it is shown.
   if (!document.hidden) await afterScreenPaint()
-  const { useAway, usePicture, useStorageAudit } = await import('./later.js')
+  const { useAway, usePicture, useStorageAudit } = await loadLater()
   for (const startStore of [useAway, usePicture, useStorageAudit]) startStore()
   app.config.errorHandler = logUnexpected
   installWorker()

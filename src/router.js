@@ -1,4 +1,5 @@
 import { createRouter, createWebHashHistory } from '@ionic/vue-router'
+import { loadLater } from './components/composables/laterPart.js'
 import { steadyNavigation } from './components/composables/steadyNavigation.js'
 import { useSettings } from './stores/settings.js'
 import DashboardView from './views/DashboardView.vue'
@@ -12,7 +13,7 @@ export function createAppRouter(loaded) {
   const later = (path, view) => ({
     path,
     props: true,
-    component: async () => screen((await import('./later.js'))[view]),
+    component: async () => screen((await loadLater())[view]),
   })
 
   const router = createRouter({

@@ -1,6 +1,5 @@
 <script setup>
 import { computed } from 'vue'
-import { RouterLink } from 'vue-router'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { badgesOf, cardRemark, cardSummary } from '../../helpers/journal/text/card.js'
 import { isolate } from '../../helpers/values/format.js'
@@ -15,6 +14,7 @@ const props = defineProps({ record: RECORD })
 
 const prices = usePrices()
 const asset = computed(() => props.record.asset)
+const path = computed(() => assetPath(asset.value.symbol))
 const price = usePrice(() => asset.value)
 const summary = computed(() => cardSummary(props.record, price.value?.quote?.price))
 const reached = computed(() => highestFirst(props.record.cycle.levels.filter(needsAnswer)))
@@ -22,7 +22,13 @@ const remark = computed(() => cardRemark(props.record, prices.closest(props.reco
 </script>
 
 <template>
-  <RouterLink :to="assetPath(asset.symbol)" class="leaf" :class="{ flagged: reached.length }">
+  <!-- A RouterLink would resolve its route again, on every card, at each change of screen. -->
+  <a
+    :href="`#${path}`"
+    class="leaf"
+    :class="{ flagged: reached.length }"
+    @click.prevent="$router.push(path)"
+  >
     <div class="row">
       <h3>
         <bdi>{{ asset.symbol }}</bdi>
@@ -45,7 +51,7 @@ const remark = computed(() => cardRemark(props.record, prices.closest(props.reco
       :detail="text"
       class="badge"
     />
-  </RouterLink>
+  </a>
 </template>
 
 <style scoped>

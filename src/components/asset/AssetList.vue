@@ -81,12 +81,16 @@ const records = useGradual(() => answersFirst(journal.records, placed.value), 6)
 }
 
 .cards {
+  position: relative;
   display: flex;
   flex-direction: column;
   gap: 8px;
 }
 
-.moved {
-  pointer-events: none;
+/* A cover, since turning off pointer events would style every card again. */
+.moved::after {
+  content: '';
+  position: absolute;
+  inset: 0;
 }
 </style>

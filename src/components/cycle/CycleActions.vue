@@ -5,20 +5,17 @@ import { useRouter } from 'vue-router'
 import { assetPath } from '../composables/assetPath.js'
 import { CYCLE } from '../composables/props.js'
 import ActionBar from '../ui/ActionBar.vue'
-import { finishCycle, newCycle } from './flows.js'
+import { finishCycle } from './flows.js'
 
 const props = defineProps({
   symbol: { type: String, required: true },
   cycle: CYCLE,
 })
+defineEmits(['renew'])
 
 const router = useRouter()
 const state = computed(() => props.cycle.state)
 const openPlan = () => router.push(assetPath(props.symbol, 'plan'))
-
-async function renew() {
-  if (await newCycle(props.symbol)) openPlan()
-}
 </script>
 
 <template>
@@ -32,7 +29,7 @@ async function renew() {
     <IonButton
       v-if="cycle.levels.length > 0"
       :fill="state === 'completed' ? 'solid' : 'outline'"
-      @click="renew"
+      @click="$emit('renew')"
     >
       New cycle
     </IonButton>

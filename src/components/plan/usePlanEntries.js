@@ -89,18 +89,17 @@ export function usePlanEntries(record, freshPrice) {
   watch(
     () => device.foreground,
     (open) => {
+      if (open || !dirty.value) return
       const levels = rows.value.map((row) => objectOmit(row, ['key']))
       const typed = { version: version.value, waitForEntry: waitForEntry.value, levels }
-      if (!open && dirty.value) planning.keepTyping(record().asset, typed)
+      planning.keepTyping(record().asset, typed)
     },
   )
 
   watch(
     freshPrice,
     (price) => price && (rows.value = rows.value.map((row) => followPrice(row, price))),
-    {
-      immediate: true,
-    },
+    { immediate: true },
   )
 
   return {

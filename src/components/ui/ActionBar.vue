@@ -1,17 +1,15 @@
 <script setup>
-import { IonFooter } from '@ionic/vue'
-
 defineProps({ error: { type: String, default: '' }, status: { type: String, default: '' } })
 </script>
 
 <template>
-  <IonFooter class="ion-no-border" role="none">
+  <ion-footer>
     <div class="bar">
       <p v-if="error" class="fault" role="alert">{{ error }}</p>
       <p v-else-if="status" class="small" role="status">{{ status }}</p>
       <div class="actions"><slot /></div>
     </div>
-  </IonFooter>
+  </ion-footer>
 </template>
 
 <style scoped>

@@ -1,5 +1,5 @@
 <script setup>
-import { IonHeader, IonPage, isPlatform } from '@ionic/vue'
+import { IonPage, isPlatform } from '@ionic/vue'
 import { useRouter } from 'vue-router'
 import { isolate } from '../../helpers/values/format.js'
 import { mayLeave } from '../composables/backStack.js'
@@ -21,7 +21,7 @@ async function goBack() {
 
 <template>
   <IonPage>
-    <IonHeader class="ion-no-border">
+    <ion-header role="banner">
       <div class="bar">
         <button v-if="back" type="button" class="link glyph back" aria-label="Back" @click="goBack">
           <AppIcon :name="isPlatform('ios') ? 'chevronBack' : 'arrowBack'" />
@@ -29,7 +29,7 @@ async function goBack() {
         <h1>{{ isolate(title) }}</h1>
         <div v-if="$slots.tools" class="tools"><slot name="tools" /></div>
       </div>
-    </IonHeader>
+    </ion-header>
     <slot />
   </IonPage>
 </template>

@@ -55,8 +55,8 @@ export async function shareFile({ name, type, text }) {
   // The plugin's web part drops files, so this calls the browser itself.
   const file = new File([text], name, { type })
   // Chrome shares text files, but no JSON.
-  const asText = new File([file], name.replace(/\.json$/, '.txt'), { type: 'text/plain' })
-  const files = [type === 'application/json' ? asText : file]
+  const asText = () => new File([file], name.replace(/\.json$/, '.txt'), { type: 'text/plain' })
+  const files = [type === 'application/json' ? asText() : file]
   if (!navigator.canShare?.({ files })) return download(file)
   return outcomeOf(navigator.share({ files })).then(unlessAndroid, () => download(file))
 }

@@ -89,12 +89,18 @@ export const distance = (levelPrice, price) =>
  * @type {(levels: Level[], price: string) => Level | undefined}
  */
 export function nearestLevel(levels, price) {
-  const gap = (/** @type {Level} */ level) => Decimal(level.price).minus(price).abs()
-  return levels.filter(isPending).sort((a, b) => gap(a).cmp(gap(b)))[0]
+  return levels
+    .filter(isPending)
+    .map((level) => ({ level, gap: Decimal(level.price).minus(price).abs() }))
+    .sort((a, b) => a.gap.cmp(b.gap))[0]?.level
 }
 
-/** @type {<T extends { price: string }>(levels: T[]) => T[]} */
-export const highestFirst = (levels) => levels.toSorted((a, b) => Decimal(b.price).cmp(a.price))
+/**
+ * Floats order two prices quickly, unless they cannot tell them apart.
+ * @type {<T extends { price: string }>(levels: T[]) => T[]}
+ */
+export const highestFirst = (levels) =>
+  levels.toSorted((a, b) => Number(b.price) - Number(a.price) || Decimal(b.price).cmp(a.price))
 
 /**
  * The levels that need an answer, in the order in which they were reached. Of those that one price

@@ -55,7 +55,8 @@ function pricesFor(cycle, level, { kind, lows, highs }) {
   // The spec judges a plan by the fresh price at arming, which is dated a little before it.
   if (kind === 'live' && !dependsOnEntry(cycle, level)) return prices
   const from = Date.parse(watchedFrom(cycle, level) ?? '') + (kind === 'range' ? RANGE_NEEDS_MS : 0)
-  return prices.filter(([time]) => time >= from)
+  const first = prices.findIndex(([time]) => time >= from)
+  return first < 0 ? [] : prices.slice(first)
 }
 
 /**
@@ -136,10 +137,10 @@ export const closestOf = (cycle, candidates) =>
 
 /** @type {(cycle: Cycle, level: Level, sighting: Sighting) => Mark | undefined} */
 function furthestSeen(cycle, level, sighting) {
-  const prices = pricesFor(cycle, level, sighting)
-  const reach = (/** @type {SeenPrice} */ [, price]) => directionOf(level) * Number(price)
+  const prices = isPending(level) ? pricesFor(cycle, level, sighting) : []
   if (prices.length === 0) return
-  const furthest = prices.reduce((a, b) => (reach(b) > reach(a) ? b : a))
+  const direction = directionOf(level)
+  const furthest = prices.reduce((a, b) => (direction * (+b[1] - +a[1]) > 0 ? b : a))
   return toMark(sighting, furthest)
 }
 

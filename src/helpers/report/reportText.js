@@ -37,10 +37,7 @@ export function reportText(rows, { from, to }, now) {
 }
 
 /** @param {string | number} time */
-function readable(time) {
-  const iso = localTime(time)
-  return `${iso.slice(0, 10)} ${iso.slice(11, 19)} ${iso.slice(19)}`
-}
+const readable = (time) => localTime(time, ' ')
 
 /** @param {Asset} asset */
 function assetHeading(asset) {

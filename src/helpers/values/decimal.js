@@ -30,10 +30,10 @@ export const roundPrice = (price) => roundApart(price, [])
  */
 export function roundApart(price, levels) {
   const exact = Decimal(price)
+  const limits = levels.map((level) => Decimal(level.price))
   for (let places = usualPlaces(exact); ; places++) {
     const rounded = exact.round(places, Decimal.roundHalfUp)
-    const agrees = levels.every((level) => rounded.cmp(level.price) === exact.cmp(level.price))
-    if (agrees) return rounded.toFixed()
+    if (limits.every((limit) => rounded.cmp(limit) === exact.cmp(limit))) return rounded.toFixed()
   }
 }
 

@@ -51,7 +51,7 @@ export const formatCoins = (amount, symbol) => `${formatNumber(amount)} ${isolat
  * A narrow line may break beside a code such as CHF, or it would break inside it.
  * @param {string} price
  */
-const breakable = (price) => price.replace(/(?<=[A-Z]{3})\u00a0|\u00a0(?=\u200f?[A-Z]{3})/, ' ')
+const breakable = (price) => price.replace(/\u00a0((?<=[A-Z]{3}.)|(?=\u200f?[A-Z]{3}))/, ' ')
 
 /** @type {(price: string, currency: string) => string} */
 export const formatPrice = (price, currency) =>

@@ -17,14 +17,16 @@ const pad = (value) => (value < 10 ? `0${value}` : `${value}`)
 /**
  * An ISO time on the device's clock, with its offset: 2027-03-01T00:30:00+01:00.
  * @param {string | number} time
+ * @param {string} [gap] Stands before the clock and the offset, for a person to read.
  */
-export function localTime(time) {
+export function localTime(time, gap = '') {
   const date = new Date(time)
   const offset = -date.getTimezoneOffset()
   const size = Math.abs(offset)
   const day = `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`
   const clock = `${pad(date.getHours())}:${pad(date.getMinutes())}:${pad(date.getSeconds())}`
-  return `${day}T${clock}${offset < 0 ? '-' : '+'}${pad(Math.floor(size / 60))}:${pad(size % 60)}`
+  const zone = `${offset < 0 ? '-' : '+'}${pad(Math.floor(size / 60))}:${pad(size % 60)}`
+  return `${day}${gap || 'T'}${clock}${gap}${zone}`
 }
 
 /** @param {string | number} time */
