@@ -3,7 +3,7 @@
 if (self.document) {
   new Worker(document.currentScript.src)
 } else {
-  new Intl.NumberFormat()
-  new Intl.DateTimeFormat()
+  new self.Intl.NumberFormat()
+  new self.Intl.DateTimeFormat()
   close()
 }

@@ -9,6 +9,7 @@ import { Refusal } from '../helpers/journal/refusal.js'
 import { MAX_ASSETS } from '../helpers/journal/schema.js'
 import { hasCompleted, pool, tallyRecord } from '../helpers/journal/score.js'
 import { formatCoin } from '../helpers/journal/text/labels.js'
+import { keepIfSame } from '../helpers/values/same.js'
 
 /** @import { Stored } from '../helpers/edge/writePath.js' */
 /** @import { Proposal } from '../helpers/journal/cycle.js' */
@@ -36,15 +37,21 @@ export const useJournal = defineStore('journal', () => {
       .flatMap(({ record }) => record ?? [])
       .sort((a, b) => a.asset.sortOrder - b.asset.sortOrder),
   )
-  const damaged = computed(() =>
-    slots.value.flatMap(({ symbol, damage }) => (damage ? { symbol, ...damage } : [])),
+  const damaged = computed(
+    keepIfSame(() =>
+      slots.value.flatMap(({ symbol, damage }) => (damage ? { symbol, ...damage } : [])),
+    ),
   )
-  const lost = computed(() => slots.value.flatMap(({ symbol, lost }) => (lost ? symbol : [])))
+  const lost = computed(
+    keepIfSame(() => slots.value.flatMap(({ symbol, lost }) => (lost ? symbol : []))),
+  )
   const isPartlyRead = computed(() => damaged.value.length > 0 || stored.value.state === 'failed')
-  const tally = computed(() => ({
-    ...pool(records.value.map(tallyRecord)),
-    hasCompleted: records.value.some(hasCompleted),
-  }))
+  const tally = computed(
+    keepIfSame(() => ({
+      ...pool(records.value.map(tallyRecord)),
+      hasCompleted: records.value.some(hasCompleted),
+    })),
+  )
 
   /** @type {(symbol: string) => AssetRecord | undefined} */
   const find = (symbol) => stored.value.slots[PREFIX + symbol]?.record

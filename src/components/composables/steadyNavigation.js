@@ -1,3 +1,4 @@
+import { h } from 'vue'
 import { afterPaint } from '../ui/afterPaint.js'
 import { backIsTaken, mayLeave } from './backStack.js'
 
@@ -56,8 +57,16 @@ export function steadyNavigation(browser) {
       },
     }),
 
-    /** @type {<View>(view: View) => View} */
-    screen: (view) => ({ ...view, ionViewDidEnter: () => arrive() }),
+    /** @type {(view: any) => import('vue').ComponentOptions} */
+    screen: (view) => ({
+      inheritAttrs: false,
+      ionViewDidEnter: () => arrive(),
+      setup(_, { attrs }) {
+        // Ionic makes this callback anew at each move, which would redraw every screen in its stack.
+        const { registerIonPage } = attrs
+        return () => h(view, { ...attrs, registerIonPage })
+      },
+    }),
 
     /** @param {Router} router */
     attach(router) {
