@@ -46,7 +46,7 @@ const BOM = '\uFEFF'
  * @param {string | null | undefined} text
  */
 const quoted = (text) =>
-  text && (/^\w+$/.test(text) ? text : Papa.unparse([[text]], { escapeFormulae: FORMULA }))
+  text && (/^\w+( \w+)*$/.test(text) ? text : Papa.unparse([[text]], { escapeFormulae: FORMULA }))
 
 /** @param {Row[]} rows */
 export function reportCsv(rows) {

@@ -1,5 +1,5 @@
 import { tallyDecisions } from '../journal/score.js'
-import { formatCount, isolate } from '../values/format.js'
+import { cached, formatCount, isolate } from '../values/format.js'
 import { localDay, localTime } from '../values/time.js'
 import { formatCoin, formatLevel, STATUS_LABELS } from '../journal/text/labels.js'
 import { levelFacts } from '../journal/text/levelFacts.js'
@@ -39,6 +39,9 @@ export function reportText(rows, { from, to }, now) {
 /** @param {string | number} time */
 const readable = (time) => localTime(time, ' ')
 
+const TIMES = { time: readable, day: localDay }
+const margin = cached((label) => `    ${label.padEnd(11)}`)
+
 /** @param {Asset} asset */
 function assetHeading(asset) {
   const title = `${formatCoin(asset)}, in ${asset.quoteCurrency}`
@@ -52,10 +55,10 @@ const cycleHeading = ({ number, state, score }) =>
 /** @param {Row} row */
 function decisionBlock(row) {
   const { asset, level, decision } = row
-  let block = `  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`
-  for (const { label, text, isNote } of levelFacts(row, { time: readable, day: localDay })) {
+  const lines = [`  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`]
+  for (const { label, text, isNote } of levelFacts(row, TIMES)) {
     const shown = isNote ? text.replace(/.+/g, isolate) : text
-    block += `\n    ${label.padEnd(11)}${shown.replaceAll('\n', INDENT)}`
+    lines.push(margin(label) + (shown.includes('\n') ? shown.replaceAll('\n', INDENT) : shown))
   }
-  return block
+  return lines.join('\n')
 }
