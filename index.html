@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'self'; script-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data:; connect-src 'self' https://api.coingecko.com https://www.alphavantage.co; object-src 'none'; base-uri 'none'; form-action 'none'"
+      content="default-src 'self'; script-src 'self' 'sha256-PzGCJ9VDvAA4tfi4/H0pjMon7sBQJDgFrrzSkJa8XP4='; style-src 'self' 'unsafe-inline'; img-src 'self' data:; connect-src 'self' https://api.coingecko.com https://www.alphavantage.co; object-src 'none'; base-uri 'none'; form-action 'none'"
     />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
@@ -74,9 +74,15 @@
         }
       }
     </style>
-    <!-- From the root: under a fallback page at /asset/BTC, no relative address finds a file. -->
-    <script async vite-ignore src="/old-address.js"></script>
-    <script async fetchpriority="high" src="/warm-up.js"></script>
+    <!-- Inline, to run before any file arrives. The policy above allows it by its hash. -->
+    <script>
+      // Version 1.0 had addresses with no #.
+      if (/^\/(asset\/.+|add|export|help|introduction)$/.test(location.pathname)) {
+        location.replace('/#' + location.pathname)
+      } else {
+        new Worker('warm-up.js')
+      }
+    </script>
     <script defer src="/guard.js"></script>
     <script type="module" src="/src/main.js"></script>
   </head>

@@ -64,7 +64,7 @@ const homeScreen = VitePWA({
   workbox: {
     globPatterns: ['**/*.{html,js,css,woff2,svg,png,webmanifest}'],
     ignoreURLParametersMatching: [/./],
-    // Only for the addresses of version 1.0, which public/old-address.js then corrects.
+    // Only for the addresses of version 1.0, which index.html then corrects.
     navigateFallbackAllowlist: [/^\/(asset\/.+|add|export|help|introduction)(\?|$)/],
     inlineWorkboxRuntime: true,
     // An open tab has loaded all that it needs, so a new version takes over without a reload.

@@ -66,8 +66,18 @@ test('the message leaves a running app in sight, and passes axe', async ({ app, 
 })
 
 test('an error in a script that is not the app’s gets no message', async ({ app, page }) => {
-  // As for an app in a sub-path, on a host whose root has a fallback page. The app comes second.
-  await page.route('/old-address.js', script('<!doctype html>'))
+  // As one that an extension adds to the page. The app comes second.
+  await page.route('/extension.js', script('<!doctype html>'))
+  await page.addInitScript(() =>
+    document.addEventListener(
+      'readystatechange',
+      () =>
+        document.head?.append(
+          Object.assign(document.createElement('script'), { src: '/extension.js' }),
+        ),
+      { once: true },
+    ),
+  )
   const thrown = page.waitForEvent('pageerror')
   await page.route(/index-.*\.js/, (route) => thrown.then(() => route.continue()))
   await openWithJournal(page)
