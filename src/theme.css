@@ -109,7 +109,8 @@ h3 {
 }
 
 h3,
-b {
+b,
+.strong {
   font-weight: 600;
 }
 
@@ -252,7 +253,6 @@ ion-modal::part(content) {
 /* A notebook page with its margin line. */
 .leaf {
   --margin-line: var(--rule);
-  display: block;
   padding: 12px 14px 14px 26px;
   border: 1px solid var(--rule);
   border-radius: var(--radius);
@@ -261,9 +261,23 @@ ion-modal::part(content) {
   text-decoration: none;
 }
 
-.small {
+.minor,
+.small,
+.fault {
   font-size: 0.875rem;
+}
+
+.fine {
+  font-size: 0.8125rem;
+}
+
+.small,
+.fine {
   color: var(--faint-ink);
+}
+
+.major {
+  font-size: 1.125rem;
 }
 
 /* The start of a long note. */
@@ -275,7 +289,6 @@ ion-modal::part(content) {
 }
 
 .fault {
-  font-size: 0.875rem;
   font-weight: 500;
   color: var(--fault);
 }

@@ -116,9 +116,3 @@ const save = () =>
     </ActionBar>
   </AppPage>
 </template>
-
-<style scoped>
-.leaf {
-  display: flex;
-}
-</style>

@@ -27,7 +27,7 @@ const remark = computed(() => cardRemark(props.record, prices.closest(props.reco
     :href="`#${path}`"
     class="leaf"
     :class="{ flagged: reached.length }"
-    @click.prevent="$router.push(path)"
+    @click.exact.prevent="$router.push(path)"
   >
     <div class="row">
       <h3>
@@ -42,8 +42,8 @@ const remark = computed(() => cardRemark(props.record, prices.closest(props.reco
       <StatusTag :status="record.cycle.state" class="state" />
       <p class="small origin">{{ price?.origin }}</p>
     </div>
-    <p class="summary">{{ summary }}</p>
-    <p v-if="remark" class="small remark">{{ remark }}</p>
+    <p class="minor summary">{{ summary }}</p>
+    <p v-if="remark" class="fine">{{ remark }}</p>
     <StatusTag
       v-for="{ status, text } in badgesOf(reached, asset.quoteCurrency)"
       :key="status"
@@ -93,11 +93,6 @@ h3 {
 .summary {
   margin-top: 2px;
   padding-block: 1px;
-  font-size: 0.875rem;
-}
-
-.remark {
-  font-size: 0.8125rem;
 }
 
 .tag.badge {

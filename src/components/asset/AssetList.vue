@@ -20,9 +20,9 @@ const records = useGradual(() => answersFirst(journal.records, placed.value), 6)
 <template>
   <div>
     <div ref="top" />
-    <div class="status" :class="{ counted: count > 0 }">
+    <div class="fine status" :class="{ counted: count > 0 }">
       <div>
-        <b v-if="count > 0"
+        <b v-if="count > 0" class="minor"
           >{{ formatCount(count, 'level') }} {{ count === 1 ? 'needs' : 'need' }} an answer</b
         >
         <slot />
@@ -30,13 +30,13 @@ const records = useGradual(() => answersFirst(journal.records, placed.value), 6)
       <button
         v-if="count > 0 && !(isArranged && isAtTop)"
         type="button"
-        class="link"
+        class="link minor"
         @click="showFirst"
       >
         Show
       </button>
     </div>
-    <div class="cards" :class="{ moved: justMoved }">
+    <div class="stack cards" :class="{ moved: justMoved }">
       <AssetCard v-for="record in records" :key="record.asset.id" :record />
     </div>
     <SourceCredit />
@@ -54,14 +54,7 @@ const records = useGradual(() => answersFirst(journal.records, placed.value), 6)
   min-height: 44px;
   padding-block: 2px;
   background: var(--paper);
-  font-size: 0.8125rem;
   line-height: 1.25;
-  color: var(--faint-ink);
-
-  b,
-  .link {
-    font-size: 0.875rem;
-  }
 
   b {
     color: var(--amber);
@@ -82,8 +75,6 @@ const records = useGradual(() => answersFirst(journal.records, placed.value), 6)
 
 .cards {
   position: relative;
-  display: flex;
-  flex-direction: column;
   gap: 8px;
 }
 

@@ -21,7 +21,7 @@ function remark({ coinId, rank }) {
 <template>
   <ul>
     <li v-for="coin in coins" :key="coin.coinId">
-      <button type="button" @click="$emit('pick', coin)">
+      <button type="button" class="row" @click="$emit('pick', coin)">
         <b dir="auto">{{ coin.symbol }}</b> <bdi class="name">{{ coin.name }}</bdi>
         <span v-if="remark(coin)" class="small">{{ remark(coin) }}</span>
       </button>
@@ -36,9 +36,6 @@ li:nth-child(n + 16) {
 }
 
 button {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
   gap: 0 12px;
   width: 100%;
   min-height: 48px;

@@ -23,20 +23,12 @@ const note = computed(() => props.decision?.note ?? (props.brief ? props.level.n
 </script>
 
 <template>
-  <p v-if="decision?.reason" class="reason">{{ REASON_LABELS[decision.reason] }}</p>
-  <p v-if="trade">{{ trade }}</p>
+  <p v-if="decision?.reason" class="minor strong">{{ REASON_LABELS[decision.reason] }}</p>
+  <p v-if="trade" class="minor">{{ trade }}</p>
   <p v-if="note" class="small note" :class="{ opening: brief }" dir="auto">{{ note }}</p>
 </template>
 
 <style scoped>
-p {
-  font-size: 0.875rem;
-}
-
-.reason {
-  font-weight: 600;
-}
-
 .note {
   font-style: italic;
   white-space: pre-wrap;

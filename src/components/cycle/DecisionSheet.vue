@@ -93,7 +93,7 @@ async function save(made) {
         />
         <DecimalInput v-model="amount" label="Amount" kind="amount" :unit="asset.symbol" />
       </div>
-      <p class="gap" aria-live="polite">{{ gap }}</p>
+      <p class="minor strong" aria-live="polite">{{ gap }}</p>
     </div>
     <HoldingsSwitch
       v-model="updateHoldings"
@@ -113,10 +113,3 @@ async function save(made) {
     </template>
   </AppSheet>
 </template>
-
-<style scoped>
-.gap {
-  font-size: 0.875rem;
-  font-weight: 600;
-}
-</style>

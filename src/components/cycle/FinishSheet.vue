@@ -73,7 +73,7 @@ const unchecked = computed(() => {
       <h3>{{ title }}</h3>
       <p class="small">{{ about }}</p>
       <ul>
-        <li v-for="level in levels" :key="level.id">
+        <li v-for="level in levels" :key="level.id" class="row">
           <div>
             <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
             <p v-if="closest[level.id]" class="small">
@@ -84,7 +84,7 @@ const unchecked = computed(() => {
           </div>
           <button
             type="button"
-            class="link"
+            class="link minor"
             :aria-description="formatLevel(level, asset.quoteCurrency)"
             @click="finish(() => ({ cycle, level }))"
           >
@@ -93,7 +93,7 @@ const unchecked = computed(() => {
         </li>
       </ul>
     </section>
-    <p v-if="reached.length === 0" class="figure">{{ formatScore(cycle) }}</p>
+    <p v-if="reached.length === 0" class="figure major">{{ formatScore(cycle) }}</p>
   </AppSheet>
 </template>
 
@@ -103,9 +103,6 @@ ul {
 }
 
 li {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
   gap: 0 8px;
   padding-block: 2px;
   border-top: 1px solid var(--rule);
@@ -113,13 +110,5 @@ li {
   div {
     flex: 1 1 9rem;
   }
-}
-
-.link {
-  font-size: 0.875rem;
-}
-
-.figure {
-  font-size: 1.125rem;
 }
 </style>

@@ -9,7 +9,7 @@ defineProps({
 </script>
 
 <template>
-  <p v-for="({ label, text, isNote }, index) in facts" :key="index" class="fact">
+  <p v-for="({ label, text, isNote }, index) in facts" :key="index" class="minor fact">
     <span class="label">{{ `${label} ` }}</span>
     <span class="text" :class="{ opening: brief && isNote }" :dir="isNote ? 'auto' : undefined">{{
       text
@@ -22,7 +22,6 @@ defineProps({
   display: flex;
   flex-wrap: wrap;
   margin-top: 2px;
-  font-size: 0.875rem;
 
   .label {
     min-width: 5.9em;

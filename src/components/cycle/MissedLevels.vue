@@ -5,15 +5,12 @@ import { isolate } from '../../helpers/values/format.js'
 import { useDevice } from '../../stores/device.js'
 import DecisionLines from './DecisionLines.vue'
 
+/** @import { Row } from '../../helpers/report/report.js' */
+
 const PAGE = 10
 
 defineProps({
-  rows: {
-    type: /** @type {import('vue').PropType<import('../../helpers/report/report.js').Row[]>} */ (
-      Array
-    ),
-    required: true,
-  },
+  rows: { type: /** @type {import('vue').PropType<Row[]>} */ (Array), required: true },
 })
 
 const device = useDevice()
@@ -22,7 +19,7 @@ const shown = shallowRef(PAGE)
 
 <template>
   <section aria-label="Missed levels">
-    <h2>Missed levels</h2>
+    <h2 class="major">Missed levels</h2>
     <p v-if="rows.length === 0" class="small">No level is recorded as Missed.</p>
     <ul class="ruled">
       <li v-for="{ asset, level, decision } in rows.slice(0, shown)" :key="decision.id">
@@ -43,6 +40,5 @@ const shown = shallowRef(PAGE)
 <style scoped>
 h2 {
   margin-bottom: 8px;
-  font-size: 1.125rem;
 }
 </style>

@@ -18,12 +18,5 @@ const text = computed(() => {
 </script>
 
 <template>
-  <p v-if="text" class="away">{{ text }}</p>
+  <p v-if="text" class="fine">{{ text }}</p>
 </template>
-
-<style scoped>
-.away {
-  font-size: 0.8125rem;
-  color: var(--faint-ink);
-}
-</style>

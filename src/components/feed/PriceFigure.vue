@@ -1,11 +1,8 @@
 <script setup>
+/** @import { ShownPrice } from '../../helpers/market/shownPrice.js' */
+
 defineProps({
-  price: {
-    type: /** @type {import('vue').PropType<import('../../helpers/market/shownPrice.js').ShownPrice>} */ (
-      Object
-    ),
-    default: undefined,
-  },
+  price: { type: /** @type {import('vue').PropType<ShownPrice>} */ (Object), default: undefined },
 })
 </script>
 

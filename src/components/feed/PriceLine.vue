@@ -22,25 +22,18 @@ const origin = computed(() => {
 
 <template>
   <div class="price-line">
-    <div class="top"><PriceFigure :price /><slot /></div>
-    <p class="small">{{ origin }}</p>
+    <div class="row"><PriceFigure :price /><slot /></div>
+    <p class="fine">{{ origin }}</p>
   </div>
 </template>
 
 <style scoped>
-.top {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
+.row {
   gap: 0 8px;
 
   > .small {
+    font-size: 0.8125rem;
     flex: 1 1 8rem;
   }
-}
-
-.small {
-  font-size: 0.8125rem;
 }
 </style>

@@ -7,6 +7,7 @@ import { pasteNumber } from './pasteNumber.js'
 import { typedText } from './typedText.js'
 
 /** @import { PropType } from 'vue' */
+/** @import { NumberKind } from '../../helpers/values/parseNumber.js' */
 
 const entry = defineModel({
   type: /** @type {PropType<import('../../helpers/values/entry.js').Entry>} */ (Object),
@@ -14,12 +15,7 @@ const entry = defineModel({
 })
 const props = defineProps({
   label: { type: String, required: true },
-  kind: {
-    type: /** @type {PropType<import('../../helpers/values/parseNumber.js').NumberKind>} */ (
-      String
-    ),
-    required: true,
-  },
+  kind: { type: /** @type {PropType<NumberKind>} */ (String), required: true },
   unit: { type: String, required: true },
   /** Stands under the field in place of the number as it was read. */
   hint: { type: String, default: '' },

@@ -3,10 +3,10 @@ import { noteEntry } from '../../helpers/values/entry.js'
 import FormField from './FormField.vue'
 import { typedText } from './typedText.js'
 
+/** @import { Entry } from '../../helpers/values/entry.js' */
+
 const entry = defineModel({
-  type: /** @type {import('vue').PropType<import('../../helpers/values/entry.js').Entry>} */ (
-    Object
-  ),
+  type: /** @type {import('vue').PropType<Entry>} */ (Object),
   required: true,
 })
 defineProps({

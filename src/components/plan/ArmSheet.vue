@@ -38,7 +38,7 @@ const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.
     final
   >
     <AppNotice v-if="warnings.length > 0" fault>
-      <p v-for="warning in warnings" :key="warning" class="warning">{{ warning }}</p>
+      <p v-for="warning in warnings" :key="warning" class="strong">{{ warning }}</p>
     </AppNotice>
     <WaitForEntry
       v-if="showsWaiting"
@@ -65,12 +65,8 @@ const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.
 </template>
 
 <style scoped>
-.warning {
-  font-weight: 600;
-
-  + .warning {
-    margin-top: 6px;
-  }
+.strong + .strong {
+  margin-top: 6px;
 }
 
 .ruled > li {

@@ -38,9 +38,9 @@ const dismiss = () => run(() => reminder.value && settings.remember(reminder.val
 </script>
 
 <template>
-  <div v-if="reminder" class="reminder">
-    <p class="small">{{ error || reminder.text }}</p>
-    <button type="button" class="link" @click="$router.push('/export')">Back up</button>
+  <div v-if="reminder" class="row reminder">
+    <p class="fine">{{ error || reminder.text }}</p>
+    <button type="button" class="link minor" @click="$router.push('/export')">Back up</button>
     <button type="button" class="link glyph" aria-label="Dismiss" @click="dismiss">
       <AppIcon name="close" />
     </button>
@@ -49,9 +49,6 @@ const dismiss = () => run(() => reminder.value && settings.remember(reminder.val
 
 <style scoped>
 .reminder {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
   justify-content: end;
   gap: 0 8px;
   max-height: 30cqh;
@@ -60,13 +57,8 @@ const dismiss = () => run(() => reminder.value && settings.remember(reminder.val
   background: var(--wash);
 }
 
-.small {
+.fine {
   flex: 1 1 10rem;
-  font-size: 0.8125rem;
   line-height: 1.25;
-}
-
-.link:not(.glyph) {
-  font-size: 0.875rem;
 }
 </style>

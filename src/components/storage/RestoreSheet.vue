@@ -87,7 +87,7 @@ const restore = () =>
         <div
           v-for="{ label, mine, backup: theirs } in pairing.differences"
           :key="label"
-          class="difference"
+          class="minor"
         >
           <b>{{ label }}</b>
           <p>Mine: {{ mine }}</p>
@@ -107,9 +107,3 @@ const restore = () =>
     </ul>
   </AppSheet>
 </template>
-
-<style scoped>
-.difference {
-  font-size: 0.875rem;
-}
-</style>

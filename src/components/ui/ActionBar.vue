@@ -1,12 +1,13 @@
 <script setup>
+import ActionResult from './ActionResult.vue'
+
 defineProps({ error: { type: String, default: '' }, status: { type: String, default: '' } })
 </script>
 
 <template>
   <ion-footer>
     <div class="bar">
-      <p v-if="error" class="fault" role="alert">{{ error }}</p>
-      <p v-else-if="status" class="small" role="status">{{ status }}</p>
+      <ActionResult :error :status />
       <div class="actions"><slot /></div>
     </div>
   </ion-footer>

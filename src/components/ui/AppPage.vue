@@ -22,12 +22,12 @@ async function goBack() {
 <template>
   <IonPage>
     <ion-header role="banner">
-      <div class="bar">
+      <div class="row bar">
         <button v-if="back" type="button" class="link glyph back" aria-label="Back" @click="goBack">
           <AppIcon :name="isPlatform('ios') ? 'chevronBack' : 'arrowBack'" />
         </button>
         <h1>{{ isolate(title) }}</h1>
-        <div v-if="$slots.tools" class="tools"><slot name="tools" /></div>
+        <div v-if="$slots.tools" class="row tools"><slot name="tools" /></div>
       </div>
     </ion-header>
     <slot />
@@ -36,9 +36,7 @@ async function goBack() {
 
 <style scoped>
 .bar {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
+  justify-content: start;
   gap: 0 16px;
   min-height: calc(56px + var(--ion-safe-area-top));
   padding: var(--ion-safe-area-top) var(--gutter) 0;
@@ -56,9 +54,7 @@ h1 {
 }
 
 .tools {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
+  justify-content: start;
   gap: 0 20px;
 }
 

@@ -16,7 +16,7 @@ const shown = shallowRef(props.first)
 
 <template>
   <section :aria-label="title">
-    <h2>{{ title }}</h2>
+    <h2 class="major">{{ title }}</h2>
     <ul>
       <li
         v-for="{ label, text, percent } in bars.slice(0, shown)"
@@ -28,17 +28,13 @@ const shown = shallowRef(props.first)
         <b>{{ percent }}%</b>
       </li>
     </ul>
-    <button v-if="shown < bars.length" type="button" class="link" @click="shown += 12">
+    <button v-if="shown < bars.length" type="button" class="link minor" @click="shown += 12">
       {{ more }}
     </button>
   </section>
 </template>
 
 <style scoped>
-h2 {
-  font-size: 1.125rem;
-}
-
 /* The bar is the row's underline, so the words are its text equivalent. */
 li {
   display: flex;
@@ -61,6 +57,5 @@ b {
 
 .link {
   margin-bottom: -12px;
-  font-size: 0.875rem;
 }
 </style>

@@ -74,6 +74,9 @@ export function dueAssets(polling, assets, now) {
     .sort((a, b) => failed(a) - failed(b) || (asks[a.id]?.at ?? 0) - (asks[b.id]?.at ?? 0))
 }
 
+/** @type {(at: number) => Ask} */
+const dueAfterBackoff = (at) => ({ at, outcome: 'failed', failures: 0 })
+
 /**
  * The whole feed backs off. The assets that were asked for are due as soon as that is over.
  * @param {Polling} polling
@@ -85,7 +88,7 @@ export function afterFailure(polling, { cause, asked, leastWaitMs = 0 }, now) {
   const failedRounds = polling.failedRounds + 1
   const failure = { cause, at: now, waitMs: Math.max(backoffMs(failedRounds), leastWaitMs) }
   const asks = { ...polling.asks }
-  for (const { id } of asked) asks[id] = { at: now, outcome: 'failed', failures: 0 }
+  for (const { id } of asked) asks[id] = dueAfterBackoff(now)
   return { ...polling, asks, failedRounds, failure }
 }
 
@@ -111,11 +114,9 @@ export function afterAnswers(polling, { assets, asked, askedAt, answers }, now) 
     ask?.outcome === 'failed' || ask?.outcome === 'bad'
   const hasFaults = asked.some(({ id }) => isFaulty(asks[id]))
   if (hasFaults && round.every((ask) => ask && ask.outcome !== 'quote')) {
-    const faulty = assets.filter(({ id }) => isFaulty(asks[id]))
-    const failed = afterFailure({ ...polling, asks }, { cause: 'failure', asked: faulty }, now)
     // Each keeps its own time, so that they are tried in turn.
-    for (const { id } of faulty) failed.asks[id].at = asks[id].at
-    return failed
+    for (const { id } of assets) if (isFaulty(asks[id])) asks[id] = dueAfterBackoff(asks[id].at)
+    return afterFailure({ ...polling, asks }, { cause: 'failure', asked: [] }, now)
   }
 
   // A limit that another request met meanwhile is still waited out.
