@@ -42,9 +42,13 @@ const record = computed((shown) => {
 
 async function renew() {
   isRenewing.value = true
-  if (await newCycle(props.symbol))
-    await router.push(assetPath(props.symbol, 'plan')).then(afterScreenPaint)
-  isRenewing.value = false
+  try {
+    if (!(await newCycle(props.symbol))) return
+    await router.push(assetPath(props.symbol, 'plan'))
+    await afterScreenPaint()
+  } finally {
+    isRenewing.value = false
+  }
 }
 
 async function remove() {

@@ -77,6 +77,46 @@ for (const [mode, device] of Object.entries({ md: {}, ios: { userAgent: IPHONE_A
   })
 }
 
+test.describe('on an iPhone with motion', () => {
+  test.use({ userAgent: IPHONE_AGENT, contextOptions: { reducedMotion: 'no-preference' } })
+
+  test('a screen slides in with its title and its buttons', async ({ app, page }) => {
+    await app.launch(journal())
+    await page.evaluate(() => {
+      const { animate } = Element.prototype
+      window.slid = []
+      Element.prototype.animate = function (frames, timing) {
+        if (/translateX\(99/.test(JSON.stringify(frames))) window.slid.push(this.textContent)
+        return animate.call(this, frames, timing)
+      }
+    })
+    await app.open('AVAX')
+    const slid = (await page.evaluate(() => window.slid)).join()
+    for (const text of ['History', 'Cycle 1', 'View plan']) expect(slid).toContain(text)
+  })
+})
+
+test('a card opens in a new tab with Control held, as any link does', async ({ app, context }) => {
+  await app.launch(journal())
+  const opened = context.waitForEvent('page')
+  await app.card('ETH').click({ modifiers: ['Control'] })
+  await expect((await opened).getByRole('heading', { level: 1 })).toHaveText('ETH')
+  await app.at('Journal')
+})
+
+test('Asset Detail shows each new cycle, also after one that was called off', async ({ app }) => {
+  await app.launch(journal())
+  await app.open('BTC')
+  await app.tap('New cycle')
+  await app.confirm('Close')
+  for (const number of [2, 3]) {
+    await app.tap('New cycle')
+    await app.startCycle()
+    await app.back('BTC')
+    await expect(app.screen).toContainText(RegExp(`Cycle ${number}\\s*Draft`))
+  }
+})
+
 for (const way of ['Discard', 'Save plan']) {
   test(`after Back twice in an edited plan, ${way} still leaves`, async ({ app, page }) => {
     await app.launch([draft([buy('1')])])

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { startCycle } from '../../src/helpers/journal/asset.js'
 import { planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
 import { decide } from '../../src/helpers/journal/decisions.js'
-import { nearestLevel } from '../../src/helpers/journal/level.js'
+import { highestFirst, nearestLevel } from '../../src/helpers/journal/level.js'
 import { pool, scoreOf, tallyRecord } from '../../src/helpers/journal/score.js'
 import {
   allCycles,
@@ -249,4 +249,10 @@ describe('decisions and scores', () => {
     const four = decided(armed(levels(4)), ['followed', 'missed', 'missed', 'missed'])
     expect(scoreOf(pool([one, four].map(tallyRecord)))).toBe(40)
   })
+})
+
+test('levels stand highest first, also where a float cannot tell two prices apart', () => {
+  const prices = ['100000', '85000.000000000000000002', '85000.000000000000000001', '9000', '0.5']
+  const shuffled = [4, 2, 0, 1, 3].map((index) => ({ price: prices[index] }))
+  expect(highestFirst(shuffled).map(({ price }) => price)).toEqual(prices)
 })
