@@ -52,6 +52,19 @@ for (const [name, [files, reply, cause]] of Object.entries(BAD_FILES)) {
   })
 }
 
+test('the app starts and formats its prices without the worker that warms it up', async ({
+  app,
+  page,
+}) => {
+  let dropped = 0
+  app.standIn.prices.BTC = '1.2'
+  await page.route(/warm-up/, (route) => drop(route).then(() => dropped++))
+  await openWithJournal(page)
+  await expect(app.card('BTC')).toContainText('$1.20')
+  await expect(reload(page)).toBeHidden()
+  expect(dropped).toBe(1)
+})
+
 test('the message leaves a running app in sight, and passes axe', async ({ app, page }) => {
   await page.route(/later-/, drop)
   await openWithJournal(page)
