@@ -80,7 +80,7 @@ for (const [mode, device] of Object.entries({ md: {}, ios: { userAgent: IPHONE_A
 test.describe('on an iPhone with motion', () => {
   test.use({ userAgent: IPHONE_AGENT, contextOptions: { reducedMotion: 'no-preference' } })
 
-  test('a screen slides in with its title and its buttons', async ({ app, page }) => {
+  test('a screen slides in with its title, its reminder and its buttons', async ({ app, page }) => {
     await app.launch(journal())
     await page.evaluate(() => {
       const { animate } = Element.prototype
@@ -92,7 +92,7 @@ test.describe('on an iPhone with motion', () => {
     })
     await app.open('AVAX')
     const slid = (await page.evaluate(() => window.slid)).join()
-    for (const text of ['History', 'Cycle 1', 'View plan']) expect(slid).toContain(text)
+    for (const text of ['History', 'Cycle 1', 'Back up', 'View plan']) expect(slid).toContain(text)
   })
 })
 

@@ -38,13 +38,14 @@ const dismiss = () => run(() => reminder.value && settings.remember(reminder.val
 </script>
 
 <template>
-  <div v-if="reminder" class="row reminder">
-    <p class="fine">{{ error || reminder.text }}</p>
-    <button type="button" class="link minor" @click="$router.push('/export')">Back up</button>
-    <button type="button" class="link glyph" aria-label="Dismiss" @click="dismiss">
-      <AppIcon name="close" />
-    </button>
-  </div>
+  <ion-footer v-if="reminder"
+    ><div class="row reminder">
+      <p class="fine">{{ error || reminder.text }}</p>
+      <button type="button" class="link minor" @click="$router.push('/export')">Back up</button>
+      <button type="button" class="link glyph" aria-label="Dismiss" @click="dismiss">
+        <AppIcon name="close" />
+      </button></div
+  ></ion-footer>
 </template>
 
 <style scoped>
