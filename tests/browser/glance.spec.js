@@ -39,7 +39,8 @@ test('a flag that lands while the list is in use hides nothing, and reorders not
   clock,
 }) => {
   await app.launch(ten(app))
-  await expect(app.chip).toHaveText('Live')
+  // A jump of the clock would time out a request that is still on its way.
+  await expect(app.screen).toContainText('Prices checked up to')
   await cards(app).last().scrollIntoViewIfNeeded()
   dip(app)
   await clock.pass(60)

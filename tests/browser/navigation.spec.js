@@ -81,7 +81,7 @@ test.describe('on an iPhone with motion', () => {
   test.use({ userAgent: IPHONE_AGENT, contextOptions: { reducedMotion: 'no-preference' } })
 
   test('a screen slides in with its title, its reminder and its buttons', async ({ app, page }) => {
-    await app.launch(journal())
+    await app.launch(journal(), { safariNoticeSeen: false })
     await page.evaluate(() => {
       const { animate } = Element.prototype
       window.slid = []
