@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import Papa from 'papaparse'
 import { expect, test } from '../support/app.js'
+import { armed, buy, decided } from '../support/builders.js'
 import { fakeBridge } from '../support/bridge.js'
 
 // The app itself wrote the fixtures. They never change: every later release must open them.
@@ -121,3 +122,16 @@ for (const [way, open] of Object.entries({
     ])
   })
 }
+
+test('a Did not apply that release 1.1 stored with an amount offers no change of holdings', async ({
+  app,
+  page,
+}) => {
+  const record = decided(armed([buy('50000'), buy('1')]), ['did_not_apply'])
+  record.cycle.decisions[0].amount = '0.2'
+  record.cycle.levels[0].holdingsChange = null
+  await app.launch([record], { path: '/asset/BTC' })
+  await app.tap('Correct')
+  await expect(app.sheet.getByRole('radio', { name: 'Did not apply' })).toBeChecked()
+  await expect(page.getByRole('switch', { name: 'Update holdings' })).toHaveCount(0)
+})

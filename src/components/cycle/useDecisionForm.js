@@ -34,16 +34,17 @@ export function useDecisionForm(level, earlier) {
     if (level.amount) amount.value = numberEntry(level.amount)
   }
 
-  const choice = computed(
-    () =>
-      /** @type {Choice} */ ({
-        outcome: outcome.value,
-        reason: reason.value || null,
-        executedPrice: price.value.value,
-        amount: amount.value.value,
-        note: note.value.value,
-      }),
-  )
+  const choice = computed(() => {
+    // Release 1.1 could store figures with a Did not apply, and they are no trade.
+    const isTrade = outcome.value !== 'did_not_apply'
+    return /** @type {Choice} */ ({
+      outcome: outcome.value,
+      reason: reason.value || null,
+      executedPrice: isTrade ? price.value.value : null,
+      amount: isTrade ? amount.value.value : null,
+      note: note.value.value,
+    })
+  })
   const dirty = computed(() => asTyped() !== untouched)
 
   return { outcome, reason, price, amount, note, choice, dirty, fillAsPlanned }
