@@ -38,14 +38,15 @@ const dismiss = () => run(() => reminder.value && settings.remember(reminder.val
 </script>
 
 <template>
-  <ion-footer v-if="reminder"
-    ><div class="row reminder">
+  <ion-footer v-if="reminder">
+    <div class="row reminder">
       <p class="fine">{{ error || reminder.text }}</p>
       <button type="button" class="link minor" @click="$router.push('/export')">Back up</button>
       <button type="button" class="link glyph" aria-label="Dismiss" @click="dismiss">
         <AppIcon name="close" />
-      </button></div
-  ></ion-footer>
+      </button>
+    </div>
+  </ion-footer>
 </template>
 
 <style scoped>

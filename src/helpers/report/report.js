@@ -27,15 +27,14 @@ export function reportRows(records, { symbol, from, to }) {
   if (from && to && from > to) throw new Refusal('The From date is after the To date.')
   const start = from ? startOfDay(from) : -Infinity
   const end = to ? startOfDay(to, 1) : Infinity
-  /** @param {Decision} decision */
-  const isInRange = ({ recordedAt }) =>
-    Date.parse(recordedAt) >= start && Date.parse(recordedAt) < end
   /** @type {Row[]} */
   const rows = []
   for (const record of records.filter(({ asset }) => !symbol || asset.symbol === symbol)) {
     for (const cycle of [...cyclesOf(record)].reverse()) {
-      const decisions = from || to ? cycle.decisions.filter(isInRange) : cycle.decisions
-      for (const decision of decisions) rows.push(rowOf(record.asset, cycle, decision))
+      for (const decision of cycle.decisions) {
+        const time = Date.parse(decision.recordedAt)
+        if (time >= start && time < end) rows.push(rowOf(record.asset, cycle, decision))
+      }
     }
   }
   if (rows.length > 0) return rows
