@@ -184,6 +184,7 @@ test('a restore from the empty Dashboard is confirmed there', async ({ app, page
   await app.chooseBackup(backupOf([draft()]))
   await app.confirm('Restore')
   await expect(page.getByRole('status')).toHaveText('Restored BTC.')
+  await expect(app.card('BTC')).toBeVisible()
   await app.open('BTC')
   await app.back('Journal')
   await expect(page.getByText('Restored BTC.')).toBeHidden()

@@ -1,8 +1,8 @@
 import { searchCoins } from '../../src/helpers/market/coins.js'
+import { HOUR } from '../../src/helpers/values/time.js'
 import { expect, SOURCES, test } from '../support/app.js'
 import { armed, buy, NOW, sell } from '../support/builders.js'
 
-const HOUR = 3_600_000
 const SYMBOLS = searchCoins('')
   .slice(0, 10)
   .map(({ symbol }) => symbol)
@@ -39,6 +39,7 @@ test('a flag that lands while the list is in use hides nothing, and reorders not
   clock,
 }) => {
   await app.launch(ten(app))
+  await expect(app.chip).toHaveText('Live')
   // A jump of the clock would time out a request that is still on its way.
   await expect(app.screen).toContainText('Prices checked up to')
   await cards(app).last().scrollIntoViewIfNeeded()

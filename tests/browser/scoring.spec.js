@@ -1,3 +1,4 @@
+import { HOUR } from '../../src/helpers/values/time.js'
 import { expect, test } from '../support/app.js'
 import {
   armed,
@@ -162,7 +163,6 @@ test('a cycle of only Did not apply has nothing to score yet', async ({ app }) =
 test('Finish cycle leads to a Buy before the Sell that followed it, and holdings end at 0', async ({
   app,
 }) => {
-  const HOUR = 3_600_000
   app.standIn.prices.BTC = '150'
   app.standIn.spikes.push(
     { symbol: 'BTC', time: NOW - 5 * HOUR, price: 144 },

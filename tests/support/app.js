@@ -63,6 +63,8 @@ export function drive(page) {
     },
 
     async back(title) {
+      // For a frame of each move both screens are there, each with its Back.
+      await expect(page.getByRole('heading', { level: 1 })).toHaveCount(1)
       await app.tap('Back')
       await app.at(title)
     },

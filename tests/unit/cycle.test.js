@@ -5,6 +5,7 @@ import { planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/c
 import { decide } from '../../src/helpers/journal/decisions.js'
 import { highestFirst, nearestLevel } from '../../src/helpers/journal/level.js'
 import { pool, scoreOf, tallyRecord } from '../../src/helpers/journal/score.js'
+import { MINUTE } from '../../src/helpers/values/time.js'
 import {
   allCycles,
   armed,
@@ -23,7 +24,6 @@ import {
   withPlan,
 } from '../support/builders.js'
 
-const MINUTE = 60_000
 const currentCycle = ({ cycle }) => cycle
 const statuses = (record) => currentCycle(record).levels.map(({ status }) => status)
 const anchor = (record) => currentCycle(record).anchorPrice
