@@ -3,10 +3,10 @@
 import { parseArgs } from 'node:util'
 import * as alphaVantage from '../src/helpers/edge/alphaVantage.js'
 import * as coinGecko from '../src/helpers/edge/coinGecko.js'
+import { halfUnit } from '../src/helpers/journal/sighting.js'
 import { findCoin } from '../src/helpers/market/coins.js'
 import { isFresh } from '../src/helpers/market/quote.js'
-import { halfUnit } from '../src/helpers/values/decimal.js'
-import { DAY, MINUTE } from '../src/helpers/values/time.js'
+import { DAY, HOUR, MINUTE } from '../src/helpers/values/time.js'
 
 const { origin } = parseArgs({ options: { origin: { type: 'string' } } }).values
 const { COINGECKO_KEY = '', ALPHA_VANTAGE_KEY } = process.env
@@ -33,15 +33,27 @@ const chartFacts = (days, stepMinutes) => (points) => {
 
 let range = null
 
-/** A range marks levels, so it must hold no more and no less than the chart does. */
-function agreesWithRange(points) {
-  const prices = points.filter(([time]) => time <= range?.end).map(([, price]) => price)
-  const isRounded = (edge, price) => edge && halfUnit(edge).gte(Math.abs(edge - price))
-  return (
-    prices.length > 0 &&
-    isRounded(range.low, Math.min(...prices)) &&
-    isRounded(range.high, Math.max(...prices))
-  )
+/**
+ * A range marks levels, so its edges must be prices of its own day. It may end up to two hours
+ * before its date, and begin up to two hours before this chart does.
+ */
+function rangeFacts(points) {
+  const fact = 'the range’s low and high are this chart’s, rounded'
+  if (!range?.low || !range.high) return { [fact]: false }
+  const isInside = (price) =>
+    halfUnit(range.low).gte(range.low - price) && halfUnit(range.high).gte(price - range.high)
+  const left = points.find(([time, price]) => time > now - 22 * HOUR && !isInside(price))
+  const lagMs = Math.max(range.end - (left?.[0] ?? Infinity), 0)
+  const isSeen = (edge) => points.some(([, price]) => halfUnit(edge).gte(Math.abs(edge - price)))
+  // An edge from just before the chart lies near the chart's first price.
+  const isEarlier = (edge) => Math.abs(edge / points[0]?.[1] - 1) < 0.02
+  const lag = left
+    ? `the range lags its date by at least ${Math.round(lagMs / MINUTE)} min`
+    : 'the range shows no lag, since no later price lies outside it'
+  return {
+    [fact]: [range.low, range.high].every((edge) => isSeen(edge) || isEarlier(edge)),
+    [lag]: lagMs <= 2 * HOUR,
+  }
 }
 
 const fromCoinGecko = (name, endpoint, facts) => ({
@@ -61,9 +73,9 @@ const checks = [
       'they are under ten minutes old': range?.end > now - 10 * MINUTE,
     }
   }),
-  fromCoinGecko('last day', coinGecko.chart(BTC, { kind: 'day' }), (points) => ({
+  fromCoinGecko('last day', coinGecko.chart(BTC, { kind: 'day', to: now }), (points) => ({
     ...chartFacts(1, 5)(points),
-    'the range’s low and high are this chart’s, rounded': agreesWithRange(points),
+    ...rangeFacts(points),
   })),
   fromCoinGecko(
     '30 days',

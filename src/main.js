@@ -42,8 +42,9 @@ async function start() {
   deleteShared()
   // A background tab paints nothing, and a new build may delete these files before it is shown.
   if (!document.hidden) await afterScreenPaint()
-  const { useAway, usePicture, useStorageAudit } = await loadLater()
-  for (const startStore of [useAway, usePicture, useStorageAudit]) startStore()
+  const { useAway, useStorageAudit } = await loadLater()
+  useAway()
+  useStorageAudit()
   app.config.errorHandler = logUnexpected
   installWorker()
 }

@@ -27,15 +27,15 @@ function points(symbol, from, to, now, standIn) {
 
 /** A range is rounded more coarsely than a chart, as in CoinGecko's recorded replies. */
 function roundEdge(price) {
-  if (price < 1e-6) return Number(price.toPrecision(6))
-  const places = [10_000, 1.1, 1, 0.05, 0].findIndex((least) => price >= least)
-  return Number(price.toFixed([0, 2, 3, 6, 8][places]))
+  const places = [10_000, 1.1, 1, 0.05, 1e-6, 0].findIndex((least) => price >= least)
+  return Number(price.toFixed([0, 2, 3, 6, 8, 12][places]))
 }
 
-/** The extremes of the last day's five-minute points. */
+/** The extremes of 23 hours of five-minute points. They are renewed on the hour, the row's date is not. */
 function dayRange({ coinId: id, symbol }, now, standIn) {
-  const prices = points(symbol, now - DAY, now, now, standIn).map(([, price]) => price)
-  const end = now - standIn.historyLagMs
+  const hour = Math.floor(now / HOUR) * HOUR
+  const prices = points(symbol, hour - 23 * HOUR, hour, now, standIn).map(([, price]) => price)
+  const end = now - standIn.quoteLagMs
   const edge = (pick) => (prices.length > 0 ? roundEdge(pick(...prices)) : null)
   return {
     id,
@@ -47,12 +47,14 @@ function dayRange({ coinId: id, symbol }, now, standIn) {
 }
 
 /** Answers one of CoinGecko's addresses from the stand-in's price path. */
-export function coinGecko({ pathname, searchParams: query }, standIn) {
+export function coinGecko({ href, pathname, searchParams: query }, standIn) {
   const now = standIn.time()
   const ok = (body) => ({ status: 200, body })
   const priced = (ids) =>
     standIn.coins.filter(({ coinId, symbol }) => ids.includes(coinId) && symbol in standIn.prices)
   const asked = priced(query.get('ids')?.split(',') ?? [])
+
+  if (href.length > 2000) return { status: 403, body: '<html>Forbidden</html>' }
 
   if (pathname.endsWith('/simple/price')) {
     const currencies = query.get('vs_currencies').split(',')

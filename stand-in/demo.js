@@ -16,7 +16,8 @@ const page = readFileSync(path('../dist/index.html'), 'utf8').replace(
   '<script type="module" src="/demo.js"></script><script',
 )
 
-const standIn = createStandIn()
+// Its prices swing within minutes, and a typed one should show at once.
+const standIn = Object.assign(createStandIn(), { quoteLagMs: 0 })
 const centres = { BTC: 50000, ETH: 3000, SOL: 150, DOGE: 0.1, PEPE: 0.0000089, SHIB: 0.000012 }
 /** The prices that were typed, each with its time. */
 const typed = []

@@ -1,4 +1,5 @@
 import { findCoin } from '../src/helpers/market/coins.js'
+import { MINUTE } from '../src/helpers/values/time.js'
 import { coinGecko, COINS } from './coinGecko.js'
 
 export const PROVIDERS = ['https://api.coingecko.com', 'https://www.alphavantage.co']
@@ -27,7 +28,7 @@ export function createStandIn() {
     spikes: [],
     holes: [],
     historyLagMs: 0,
-    quoteLagMs: 0,
+    quoteLagMs: 3 * MINUTE,
     coins: COINS,
     time: () => Date.now(),
     limited: false,

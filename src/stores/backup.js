@@ -11,6 +11,7 @@ import {
   writeBackup,
 } from '../helpers/journal/stored/backup.js'
 import { differences } from '../helpers/journal/text/differences.js'
+import { NO_TYPING } from '../helpers/journal/typing.js'
 import { localDay } from '../helpers/values/time.js'
 import { useJournal } from './journal.js'
 import { useSettings } from './settings.js'
@@ -48,7 +49,7 @@ export const useBackup = defineStore('backup', () => {
     /** @type {Entry[]} */
     const entries = journal.records.map((record) => ({
       symbol: record.asset.symbol,
-      raw: { ...record, unsavedPlan: null },
+      raw: { ...record, ...NO_TYPING },
     }))
     for (const { symbol } of journal.damaged) {
       entries.push({ symbol, raw: JSON.parse(JSON.stringify(await journal.readRaw(symbol))) })

@@ -1,7 +1,7 @@
 import { useStorage } from '@vueuse/core'
 import { defineStore } from 'pinia'
 import { computed } from 'vue'
-import { budgetWait, readSent, recent, waitForAll } from '../helpers/market/budget.js'
+import { budgetWait, freeRequests, readSent, recent, waitForAll } from '../helpers/market/budget.js'
 import { useSettings } from './settings.js'
 
 /** @import { Priority, Sent } from '../helpers/market/budget.js' */
@@ -38,6 +38,7 @@ export const useBudget = defineStore('budget', () => {
     hasKey,
     waitMs,
     spend,
+    freeRequests: () => freeRequests(sent.value, hasKey.value, Date.now()),
     /** @type {(count: number, now: number) => number} */
     waitForAll: (count, now) => waitForAll(sent.value, { count, hasKey: hasKey.value }, now),
   }

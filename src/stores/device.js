@@ -2,7 +2,12 @@ import { useDocumentVisibility, useIntervalFn, useOnline } from '@vueuse/core'
 import { defineStore } from 'pinia'
 import { shallowRef, watch } from 'vue'
 import { onForegroundChange } from '../helpers/edge/device.js'
-import { formatNearDay, formatNearTime, formatTime } from '../helpers/values/formatTime.js'
+import {
+  formatNearDay,
+  formatNearTime,
+  formatTime,
+  formatTimeOrDay,
+} from '../helpers/values/formatTime.js'
 
 /** The device's clock, time zone and connection, and what is in front of the user. */
 export const useDevice = defineStore('device', () => {
@@ -36,6 +41,7 @@ export const useDevice = defineStore('device', () => {
     time: inZone(formatTime),
     nearTime: inZone(formatNearTime),
     day: inZone(formatNearDay),
+    timeOrDay: inZone(formatTimeOrDay),
   }
 
   return { foreground, now, zone, online, symbolOnScreen, tick, format }

@@ -1,6 +1,7 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef, watch } from 'vue'
 import { ask } from '../helpers/edge/coinGecko.js'
+import { logUnexpected } from '../helpers/edge/faults.js'
 import { SOURCES } from '../helpers/edge/sources.js'
 import { feedState } from '../helpers/market/feedStatus.js'
 import {
@@ -52,23 +53,30 @@ export const useFeed = defineStore('feed', () => {
     return sorted.map(({ asset }) => asset).filter(source.value.covers)
   })
 
+  const dueNow = () => dueAssets(polling.value, assets.value, Date.now())
+
   /** Sends the next request if one is due. The clock calls it, so no timer can be left behind. */
   async function poll() {
     if (request.value || !active.value) return
-    const due = dueAssets(polling.value, assets.value, Date.now())
+    const due = dueNow()
     if (due.length === 0 || (isCoinGecko.value && !budget.spend('live'))) return
-    const { pairsPerRequest: most, fetchQuotes } = source.value
-    const asked = assets.value.length > most ? due.slice(0, most) : assets.value
+    const { pairsPerRequest, fetchQuotes } = source.value
+    const fitting = (/** @type {Asset[]} */ some) => some.slice(0, pairsPerRequest(some, key.value))
+    const asked = fitting(assets.value).length < assets.value.length ? fitting(due) : assets.value
     const { signal } = (request.value = new AbortController())
     askedAt = Date.now()
-
-    const reply = await fetchQuotes(asked, key.value, signal)
-    if (signal.aborted) return
-    device.tick()
-    await takeReply(asked, reply)
-    if (signal.aborted) return
-    request.value = null
-    prices.cache(CACHE_EVERY_MS)
+    try {
+      const reply = await fetchQuotes(asked, key.value, signal)
+      if (signal.aborted) return
+      device.tick()
+      await takeReply(asked, reply)
+      prices.cache(CACHE_EVERY_MS)
+    } catch (cause) {
+      logUnexpected(cause)
+      if (!signal.aborted) fail('failure', asked)
+    } finally {
+      if (!signal.aborted) request.value = null
+    }
   }
 
   /** @type {(asked: Asset[], reply: Reply) => Promise<void>} */
@@ -101,19 +109,22 @@ export const useFeed = defineStore('feed', () => {
     polling.value = afterFailure(polling.value, { cause, asked, leastWaitMs }, Date.now())
   }
 
-  /** Starts a new session, by default with no backoff. The budget is never reset. */
-  function restart(from = NEW_POLLING) {
+  /**
+   * Starts a new session. A return to the app keeps the backoff, and checks the time away only if
+   * that was long. Nothing resets the budget.
+   */
+  function restart({ isReturn = false } = {}) {
     request.value?.abort()
     request.value = null
-    prices.endSession()
-    polling.value = { ...from }
+    prices.endSession({ keepRuns: isReturn })
+    polling.value = isReturn ? newSession(polling.value) : { ...NEW_POLLING }
   }
 
   watch(
     () => device.foreground,
     (open) => {
       if (!open) prices.cache(0)
-      else if (!timeLeft(askedAt, SAME_SESSION_MS, Date.now())) restart(newSession(polling.value))
+      else if (!timeLeft(askedAt, SAME_SESSION_MS, Date.now())) restart({ isReturn: true })
     },
     { flush: 'sync' },
   )
@@ -176,9 +187,10 @@ export const useFeed = defineStore('feed', () => {
      * Asks for history or a search. Their failure leaves the live feed alone, unless it is a limit.
      * @template T
      * @param {import('../helpers/edge/coinGecko.js').Endpoint<T>} endpoint
+     * @param {AbortSignal} [signal]
      */
-    async askCoinGecko(endpoint) {
-      const reply = await ask(endpoint, settings.current.keys.coinGecko)
+    async askCoinGecko(endpoint, signal) {
+      const reply = await ask(endpoint, settings.current.keys.coinGecko, signal)
       if ('failure' in reply && isLimit(reply.failure) && isCoinGecko.value) fail(reply.failure, [])
       return reply
     },
@@ -187,7 +199,8 @@ export const useFeed = defineStore('feed', () => {
     isAsking: computed(() => request.value !== null),
 
     /** Live prices go first, and are judged before the history behind them. */
-    mayAskHistory: () => isCoinGecko.value && isWatching.value && !request.value,
+    mayAskHistory: () =>
+      isCoinGecko.value && isWatching.value && !request.value && dueNow().length === 0,
 
     /** @param {Asset} asset */
     priceOf({ symbol }) {

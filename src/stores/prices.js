@@ -1,8 +1,10 @@
 import { defineStore } from 'pinia'
 import { computed, shallowRef } from 'vue'
 import { changeCycle } from '../helpers/journal/asset.js'
-import { withinClock } from '../helpers/journal/gaps.js'
-import { closestOf, liveSighting, markLevels } from '../helpers/journal/marks.js'
+import { withinClock } from '../helpers/journal/checkedTime.js'
+import { markLevels } from '../helpers/journal/marks.js'
+import { closestOf } from '../helpers/journal/nearMiss.js'
+import { liveSighting } from '../helpers/journal/sighting.js'
 import { admit, cachedTrack, freshQuote, providerNow } from '../helpers/market/track.js'
 import { timeLeft } from '../helpers/values/time.js'
 import { useJournal } from './journal.js'
@@ -30,8 +32,7 @@ export const usePrices = defineStore('prices', () => {
     freshQuote(trackOf({ asset, quote: null }), Date.now(), staleAfterSec.value)
 
   /** @param {AssetRecord} record */
-  const closest = (record) =>
-    closestOf(record.cycle, ({ id }) => [record.closest[id], closestLive.value[id]])
+  const closest = (record) => closestOf(record.cycle, [record.closest, closestLive.value])
 
   /** @type {(record: AssetRecord, quote: PriceQuote, now: number) => AssetRecord} */
   function judge(record, quote, now) {
@@ -67,7 +68,7 @@ export const usePrices = defineStore('prices', () => {
         asset,
         (latest, now) =>
           latest.revision === revision
-            ? { ...judged, unsavedPlan: latest.unsavedPlan }
+            ? { ...latest, cycle: judged.cycle, quote, closest: judged.closest }
             : judge(latest, quote, now),
       ])
     }
@@ -91,8 +92,12 @@ export const usePrices = defineStore('prices', () => {
       }),
     )
 
-  function endSession() {
-    const ended = Object.entries(tracks.value).map(([id, track]) => [id, { ...track, run: null }])
+  /** @param {{ keepRuns: boolean }} options Without its run, an asset's next price makes a check due. */
+  function endSession({ keepRuns }) {
+    const ended = Object.entries(tracks.value).map(([id, track]) => [
+      id,
+      { ...track, isCached: true, run: keepRuns ? track.run : null },
+    ])
     tracks.value = Object.fromEntries(ended)
   }
 

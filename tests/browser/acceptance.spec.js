@@ -60,7 +60,10 @@ for (const [name, source] of Object.entries(SOURCES)) {
         const rung = app.rung('$50,000')
         await expect(rung).toContainText('Needs attention')
         await expect(rung).toContainText(`$49,900.00 on ${name}`)
-        const local = new Date(stamp).toLocaleTimeString('en-US', { timeZone: timezoneId })
+        const local = new Date(stamp).toLocaleTimeString('en-US', {
+          timeZone: timezoneId,
+          timeStyle: 'short',
+        })
         await expect(rung).toContainText(local)
       })
 

@@ -38,7 +38,7 @@ test('a flag that lands while the list is in use hides nothing, and reorders not
   app,
   clock,
 }) => {
-  await app.launch(ten(app))
+  await app.launch(ten(app), { keys: { coinGecko: 'CG-key', alphaVantage: '' } })
   await expect(app.chip).toHaveText('Live')
   // A jump of the clock would time out a request that is still on its way.
   await expect(app.screen).toContainText('Prices checked up to')

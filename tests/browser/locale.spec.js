@@ -52,9 +52,9 @@ test.describe('on a device that travels', () => {
     )
     await app.tap('History')
     await page.getByRole('button', { name: /Missed/ }).click()
-    await expect(app.rung('Recorded')).toContainText('Jan 2, 2027, 3:30:00 PM')
+    await expect(app.rung('Recorded')).toContainText('Jan 2, 2027, 3:30 PM')
     await moveTo('Asia/Tokyo')
-    await expect(app.rung('Recorded')).toContainText('Jan 3, 2027, 5:30:00 AM')
+    await expect(app.rung('Recorded')).toContainText('Jan 3, 2027, 5:30 AM')
   })
 })
 

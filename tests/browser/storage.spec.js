@@ -77,7 +77,7 @@ test('a record that the browser has lost for good is named', async ({ app, page 
 test('a corrupt record and a newer one are named and left alone', async ({ app, page }) => {
   const raw = {
     'asset-ETH': { ...draft([], { symbol: 'ETH' }), cycle: 'lost' },
-    'asset-SOL': { ...draft([], { symbol: 'SOL' }), format: 4 },
+    'asset-SOL': { ...draft([], { symbol: 'SOL' }), format: 5 },
   }
   await app.launch([draft()], { raw })
   const report = (symbol) =>

@@ -170,6 +170,7 @@ export const test = base.extend({
 
   standIn: async ({ context }, use) => {
     const standIn = await startStandIn()
+    standIn.quoteLagMs = 0
     standIn.prices = { BTC: '51000', ETH: '3000' }
     await routeProviders(context, standIn)
     await use(standIn)

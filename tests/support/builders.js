@@ -1,12 +1,13 @@
 import { changeCycle, createRecord, startCycle } from '../../src/helpers/journal/asset.js'
 import { arm, planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
-import { decide } from '../../src/helpers/journal/decisions.js'
+import { answerLevel } from '../../src/helpers/journal/decisions.js'
 import { KINDS } from '../../src/helpers/journal/level.js'
-import { liveSighting, markLevels } from '../../src/helpers/journal/marks.js'
+import { markLevels } from '../../src/helpers/journal/marks.js'
 import { cyclesOf } from '../../src/helpers/journal/past.js'
 import { FORMAT } from '../../src/helpers/journal/schema.js'
+import { liveSighting } from '../../src/helpers/journal/sighting.js'
 import { writeBackup } from '../../src/helpers/journal/stored/backup.js'
-import { markByChart } from '../../src/helpers/market/away/replies.js'
+import { applyChart, applyRange } from '../../src/helpers/market/away/replies.js'
 import { findCoin } from '../../src/helpers/market/coins.js'
 
 /** Unit tests run on a simulated clock, and browsers on the real one. */
@@ -85,14 +86,20 @@ export function priced(record, price, at = NOW) {
 }
 
 /** Judges a record by `[time, price]` points of history. */
-export const charted = (record, points) => markByChart(record, { points, source: 'CoinGecko' }, NOW)
+export const charted = (record, points) =>
+  applyChart(record, { points, source: 'CoinGecko', answersFrom: 0 }, NOW)
+
+/** Judges a record by a day's range. */
+export const ranged = (record, low, high, end = NOW) =>
+  applyRange(record, { low, high, end, source: 'CoinGecko' }, end)
 
 /** What the decision sheet sends. A null choice takes the decision back. */
-export const answer = (cycle, level, choice, updateHoldings = true) => ({
+export const answer = (cycle, level, choice, updateHoldings = true, at = Date.now()) => ({
   cycleNumber: cycle.number,
   level,
   choice,
   updateHoldings,
+  providerNow: at,
 })
 
 export const backupOf = (records, at = NOW) =>
@@ -101,15 +108,14 @@ export const backupOf = (records, at = NOW) =>
     new Date(at).toISOString(),
   )
 
-/** Decides the current cycle's levels in order. Each is an outcome or a whole choice. */
+/** Decides the current cycle's levels in order, and leaves the holdings. Each is an outcome or a choice. */
 export const decided = (record, choices, at = NOW) =>
-  choices.reduce(
-    (result, made, index) =>
-      changeCycle(result, (cycle) =>
-        decide(cycle, cycle.levels[index].id, typeof made === 'string' ? choice(made) : made, at),
-      ),
-    record,
-  )
+  choices.reduce((result, made, index) => {
+    const { cycle } = result
+    const seen = { ...cycle.levels[index], status: 'pending' }
+    const whole = typeof made === 'string' ? choice(made) : made
+    return answerLevel(result, answer(cycle, seen, whole, false, at), at)
+  }, record)
 
 export const renewed = (record, price = null, at = NOW) =>
   startCycle(record, proposeCycle(record.cycle, price), at)

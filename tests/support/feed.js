@@ -3,18 +3,19 @@ import { launch } from './stores.js'
 import { useAway } from '../../src/stores/away.js'
 import { useFeed } from '../../src/stores/feed.js'
 import { useDevice } from '../../src/stores/device.js'
-import { usePicture } from '../../src/stores/picture.js'
 import { usePlanning } from '../../src/stores/planning.js'
 import { useStorageAudit } from '../../src/stores/storageAudit.js'
 import { createStandIn } from '../../stand-in/standIn.js'
 import { armed, buy, NOW, planOf, settings } from './builders.js'
 import { byKey } from './database.js'
 
-/** Connects the stores to the stand-in, with no socket. `onReply` sees what it answers. */
+/** Connects the stores to the stand-in, with no socket. `onReply` sees each answer that arrives. */
 export const net = { standIn: null, requests: [], onReply() {} }
 
 beforeEach(() => {
   Object.assign(net, { standIn: createStandIn(), requests: [], onReply() {} })
+  // A test that is about late quotes sets their lag itself.
+  net.standIn.quoteLagMs = 0
   net.standIn.prices = { BTC: '51000', ETH: '3000', SOL: '150' }
   vi.stubGlobal('fetch', (url, { signal }) => {
     const query = new URL(url).searchParams
@@ -23,7 +24,7 @@ beforeEach(() => {
       signal.onabort = reject
       const writeHead = (status) => (response.status = status)
       function end(body) {
-        net.onReply(url, body)
+        if (!signal.aborted) net.onReply(url, body)
         resolve({ status: response.status, json: async () => JSON.parse(body) })
       }
       const response = { writeHead, end }
@@ -54,9 +55,8 @@ export async function start(source, records = [armed([buy('50000')])]) {
 export async function startWithHistory(records, source = 'coinGecko') {
   const app = await start(source, records)
   const away = useAway(app.pinia)
-  const picture = usePicture(app.pinia)
   const isChecked = (symbol = 'BTC') => away.isChecked(app.journal.find(symbol))
   const awayText = (symbol = 'BTC') => away.textOf(app.journal.find(symbol))
   const show = (symbol) => (useDevice(app.pinia).symbolOnScreen = symbol)
-  return { ...app, away, picture, isChecked, awayText, show }
+  return { ...app, away, isChecked, awayText, show }
 }

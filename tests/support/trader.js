@@ -26,8 +26,23 @@ function walk(random, start, days) {
   return (time) => prices[Math.floor((time - BEGINS) / MINUTE)]
 }
 
+/** How often a trader opens the app, where their levels lie in %, and how many visits a plan lasts. */
+export const HABITS = {
+  daily: {
+    absence: (random) => (DAY / (2 + Math.floor(random() * 4))) * (0.5 + random()),
+    offsets: [-3, 3, -6, 6, -10, 10, -15, 15],
+    visitsPerPlan: 25,
+  },
+  weekly: {
+    absence: (random) => (6.5 + random()) * DAY,
+    offsets: [-15, -25, 20, 35],
+    visitsPerPlan: 8,
+  },
+}
+
 /** A seeded market under the keyless limit, and a trader with a ladder on each of its assets. */
-export async function startTrader({ assets, days, seed, waitForEntry = () => false }) {
+export async function startTrader({ assets, days, seed, habit = HABITS.daily, ...more }) {
+  const { waitForEntry = () => false, currencies = ['USD'] } = more
   const random = seeded(seed * 7919)
   const symbols = searchCoins('')
     .slice(0, assets)
@@ -37,6 +52,7 @@ export async function startTrader({ assets, days, seed, waitForEntry = () => fal
   )
   Object.assign(net.standIn, {
     limited: true,
+    quoteLagMs: 3 * MINUTE,
     prices: paths,
     path: (symbol, time) => paths[symbol](time),
   })
@@ -44,8 +60,12 @@ export async function startTrader({ assets, days, seed, waitForEntry = () => fal
   const trader = {
     random,
     symbols,
+    /** When each asset's plan was armed, by the true time. */
+    armedAt: {},
     app: await startWithHistory(
-      symbols.map((symbol, sortOrder) => draft([], { symbol, sortOrder })),
+      symbols.map((symbol, sortOrder) =>
+        draft([], { symbol, sortOrder, quoteCurrency: currencies[sortOrder % currencies.length] }),
+      ),
     ),
 
     /** The path's first price that reaches a level, among those at whole steps of time. */
@@ -57,7 +77,7 @@ export async function startTrader({ assets, days, seed, waitForEntry = () => fal
 
     closest: (record) => usePrices(trader.app.pinia).closest(record),
 
-    /** Answers what was reached, finishes the cycle and arms levels at ±3, 6, 10 and 15%. */
+    /** Answers what was reached, finishes the cycle and arms new levels. */
     async replan(symbol) {
       const { journal, planning, asset, cycle } = trader.app
       if (cycle(symbol).state !== 'draft') {
@@ -68,15 +88,18 @@ export async function startTrader({ assets, days, seed, waitForEntry = () => fal
         }
         await journal.startCycle(asset(symbol), proposeCycle(cycle(symbol), null))
       }
-      const at = (percent) => roundPrice(paths[symbol](Date.now()) * (1 + percent / 100))
-      const levels = [3, 6, 10, 15].flatMap((percent) => [buy(at(-percent)), sell(at(percent))])
+      const now = (trader.armedAt[symbol] = net.standIn.time())
+      const levels = habit.offsets.map((percent) =>
+        (percent < 0 ? buy : sell)(roundPrice(paths[symbol](now) * (1 + percent / 100))),
+      )
       await planning.armPlan(asset(symbol), planOf(cycle(symbol), levels, waitForEntry(symbol)))
     },
 
-    async stayAway(ms) {
+    async stayAway(ms, meanwhile) {
       trader.app.device.setForeground(false)
       await pass(11)
       vi.setSystemTime(Date.now() + ms)
+      meanwhile?.()
       if (random() < 0.4) trader.app = await startWithHistory(null)
       else trader.app.device.setForeground(true)
     },
@@ -87,25 +110,25 @@ export async function startTrader({ assets, days, seed, waitForEntry = () => fal
 }
 
 /**
- * Opens the app 2 to 5 times a day for 20 to 60 s, and renews each plan after about a week. Counts
- * the crossings since the last opening that show by the end of the next, and the false marks.
+ * Opens the app for 20 to 60 s at a time. Counts the crossings since the last opening that show by
+ * the end of the next, and the false marks.
  */
-export async function countCrossings({ assets, days, seed }) {
-  const trader = await startTrader({ assets, days, seed })
+export async function countCrossings({ assets, days, seed, habit = HABITS.daily }) {
+  const trader = await startTrader({ assets, days, seed, habit })
   const { random } = trader
   const counts = { sampled: 0, shown: 0, real: 0, shownOrClose: 0, falseMarks: 0 }
   const counted = new Set()
   const isNew = (key) => !counted.has(key) && counted.add(key)
 
   while (Date.now() < NOW + days * DAY) {
-    await trader.stayAway((DAY / (2 + Math.floor(random() * 4))) * (0.5 + random()))
+    await trader.stayAway(habit.absence(random))
     const openedAt = Date.now()
     await pass(20 + Math.floor(random() * 41))
     for (const record of trader.app.journal.records) {
       const { asset, cycle } = record
       for (const level of cycle.levels) {
-        const crossed = (step, to) =>
-          trader.crossing(asset.symbol, level, { from: Date.parse(cycle.armedAt), to, step })
+        const crossed = (step, to, from = trader.armedAt[asset.symbol]) =>
+          trader.crossing(asset.symbol, level, { from, to, step })
         const isMarked = needsAnswer(level)
         if (crossed(5 * MINUTE, openedAt) && isNew(`sampled ${level.id}`)) {
           counts.sampled++
@@ -115,10 +138,12 @@ export async function countCrossings({ assets, days, seed }) {
           counts.real++
           counts.shownOrClose += isMarked || level.id in trader.closest(record)
         }
-        if (isMarked && !crossed(MINUTE, Date.now()) && isNew(`false ${level.id}`))
+        // The fresh price at arming counts too, and is a few minutes old.
+        const from = trader.armedAt[asset.symbol] - 5 * MINUTE
+        if (isMarked && isNew(`mark ${level.id}`) && !crossed(MINUTE, Date.now(), from))
           counts.falseMarks++
       }
-      if (random() < 1 / 25) await trader.replan(asset.symbol)
+      if (random() < 1 / habit.visitsPerPlan) await trader.replan(asset.symbol)
     }
   }
   return { ...counts, refused: net.standIn.refused }

@@ -127,7 +127,7 @@ const withPast = (change) =>
 test.each([
   ['a report', reportCsv(reportRows([one('missed')], {})), /is a report/],
   ['a cut-off file', FILE.slice(0, -20), /cut off/],
-  ['a newer format', FILE.replace('"format":3', '"format":4'), /newer version/],
+  ['a newer format', FILE.replace('"format":4', '"format":5'), /newer version/],
   ['other JSON', '[1, 2]', /not a backup/],
   ['an empty file', '', /not a backup/],
 ])('%s is named', async (_, text, cause) => {
@@ -266,11 +266,11 @@ describe('an asset that the journal has', () => {
   })
 
   test('is replaced if unreadable, and never if newer', async () => {
-    const { restore, disk } = await open({ 'asset-BTC': 'garbled', 'asset-ETH': { format: 4 } })
+    const { restore, disk } = await open({ 'asset-BTC': 'garbled', 'asset-ETH': { format: 5 } })
     await expect(restore(FILE, ['unreadable', 'newer'])).rejects.toThrow(/Restored so far: BTC\./)
     expect([disk.values.get('asset-BTC').format, disk.values.get('asset-ETH')]).toEqual([
-      3,
-      { format: 4 },
+      4,
+      { format: 5 },
     ])
   })
 

@@ -40,11 +40,29 @@ test('a difference is named and fails the check, and no key is printed', async (
   expect(output).not.toContain('SECRET1')
 })
 
-test('a range that its chart does not bear out is named', async () => {
-  const row = { id: 'bitcoin', low_24h: 50000, high_24h: 51000, last_updated: new Date() }
+const withRange = (range) => {
+  const row = { id: 'bitcoin', low_24h: 51000, high_24h: 51000, last_updated: new Date(), ...range }
   standIn.mode = ({ pathname }) =>
     pathname.endsWith('markets') ? { status: 200, body: [row] } : 'ok'
+}
+
+test('a range that its chart does not bear out is named', async () => {
+  withRange({ low_24h: 49000 })
   expect((await check()).output.match(/DIFFERS.*/g)).toEqual([
     'DIFFERS  the range’s low and high are this chart’s, rounded',
   ])
 })
+
+test.each([
+  [40, 'agrees '],
+  [180, 'DIFFERS'],
+])(
+  'a range that lacks a price of %i minutes ago has its lag reported: %s',
+  async (minutes, verdict) => {
+    withRange()
+    standIn.spikes.push({ symbol: 'BTC', time: Date.now() - minutes * 60_000, price: 52000 })
+    expect((await check()).output).toContain(
+      `${verdict}  the range lags its date by at least ${minutes} min`,
+    )
+  },
+)

@@ -2,7 +2,6 @@ import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { startCycle } from '../../src/helpers/journal/asset.js'
 import { planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
-import { decide } from '../../src/helpers/journal/decisions.js'
 import { highestFirst, nearestLevel } from '../../src/helpers/journal/level.js'
 import { pool, scoreOf, tallyRecord } from '../../src/helpers/journal/score.js'
 import { MINUTE } from '../../src/helpers/values/time.js'
@@ -13,7 +12,6 @@ import {
   breakout,
   buy,
   charted,
-  choice,
   decided,
   draft,
   NOW,
@@ -231,8 +229,7 @@ describe('a new cycle', () => {
 describe('decisions and scores', () => {
   test('only an armed cycle takes decisions, one per level', () => {
     expect(() => decided(draft(levels(1)), ['followed'])).toThrow(/armed plan/)
-    const cycle = currentCycle(decided(armed(levels(2)), ['followed']))
-    expect(() => decide(cycle, cycle.levels[0].id, choice('missed'), NOW)).toThrow(/already/)
+    expect(() => decided(decided(armed(levels(2)), ['followed']), ['missed'])).toThrow(/already/)
   })
 
   test('scores round half up, and 0 is a score', () => {

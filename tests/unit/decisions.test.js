@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { launch } from '../support/stores.js'
 import { changeCycle } from '../../src/helpers/journal/asset.js'
-import { correct, finish } from '../../src/helpers/journal/decisions.js'
+import { answerLevel, finish } from '../../src/helpers/journal/decisions.js'
 import { formatScore } from '../../src/helpers/journal/text/labels.js'
 import {
   allCycles,
@@ -12,9 +12,11 @@ import {
   charted,
   choice,
   decided,
+  draft,
   NOW,
   priced,
   renewed,
+  sell,
 } from '../support/builders.js'
 
 const LATER = NOW + 86_400_000
@@ -23,7 +25,7 @@ const finished = (record) => changeCycle(record, (cycle) => finish(cycle, cycle.
 const flagged = (record) => priced(record, '2')
 const away = (record) => charted(record, [[NOW, 2]])
 const corrected = (record, made, index = 0) =>
-  changeCycle(record, (cycle) => correct(cycle, cycle.levels[index], made, LATER))
+  answerLevel(record, answer(record.cycle, record.cycle.levels[index], made, false), LATER)
 
 describe('Did not apply', () => {
   test('completes a cycle, which then has nothing to score', () => {
@@ -44,6 +46,38 @@ describe('Did not apply', () => {
     expect(decided(record, [choice('did_not_apply', { note: 'Stopped out' })]).cycle.state).toBe(
       'completed',
     )
+  })
+})
+
+test.each([
+  ['0', 'completed'],
+  ['-4', 'completed'],
+  ['0.1', 'refused'],
+])('Did not apply with no note, on a reached exit with holdings of %s, is %s', (holdings, end) => {
+  const answered = () => decided(flagged(armed([sell('1')], { holdings })), ['did_not_apply'])
+  if (end === 'refused') expect(answered).toThrow(/Note why/)
+  else expect(answered().cycle.state).toBe(end)
+})
+
+describe('a replaced cycle', () => {
+  const inFirst = (record, made) => {
+    const [cycle] = allCycles(record)
+    return answerLevel(record, answer(cycle, cycle.levels[0], made), LATER)
+  }
+
+  test('takes a decision and Take back, and keeps no score', () => {
+    const record = inFirst(renewed(flagged(armed([buy('2')]))), choice('followed', { amount: '3' }))
+    expect(allCycles(record)[0]).toMatchObject({ state: 'replaced', score: null })
+    expect(record).toMatchObject({ asset: { holdings: '3' }, past: { decisions: 1, decided: 0 } })
+    const undone = inFirst(record, null)
+    expect([allCycles(undone)[0].levels[0].status, undone.asset.holdings]).toEqual([
+      'attention',
+      '0',
+    ])
+  })
+
+  test('takes none if it was never armed', () => {
+    expect(() => inFirst(renewed(draft([buy('2')])), choice('missed'))).toThrow(/armed plan/)
   })
 })
 

@@ -98,8 +98,8 @@ test.each([
 test('a time follows the device from New York to Tokyo', () => {
   const inZone = (zone) =>
     vi.stubEnv('TZ', zone) && formatTime('2027-01-02T20:30Z').replace(/\s/g, ' ')
-  expect(inZone('America/New_York')).toBe('Jan 2, 2027, 3:30:00 PM')
-  expect(inZone('Asia/Tokyo')).toBe('Jan 3, 2027, 5:30:00 AM')
+  expect(inZone('America/New_York')).toBe('Jan 2, 2027, 3:30 PM')
+  expect(inZone('Asia/Tokyo')).toBe('Jan 3, 2027, 5:30 AM')
   vi.unstubAllEnvs()
 })
 

@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest'
-import { net, pass, start } from '../support/feed.js'
+import { net, pass, start, startWithHistory } from '../support/feed.js'
 import { armed, buy, draft, NOW, quote } from '../support/builders.js'
 
 const ETH = { symbol: 'ETH', sortOrder: 2 }
@@ -243,10 +243,33 @@ test('a journal takes 200 assets, and a larger one is priced in parts', async ()
     coins.map((coin) => draft([], coin)),
   )
   await pass(2)
-  expect(net.requests.map(({ url }) => url.match(/coin-/g).length)).toEqual([200, 50])
+  expect(net.requests.map(({ url }) => url.match(/coin-/g).length)).toEqual([100, 100, 50])
   expect(feed.state.label).toBe('Live')
   await expect(journal.addAsset(draft().asset)).rejects.toThrow('takes 200 assets')
 })
+
+test.each(['', 'k'.repeat(200)])(
+  '200 long ids go in requests of at most 2,000 characters, with the key %.5s',
+  async (key) => {
+    const coins = Array.from({ length: 200 }, (_, i) => ({
+      symbol: `C${i}`,
+      name: 'Coin',
+      coinId: `a-wrapped-coin-[${i}]`,
+    }))
+    Object.assign(net.standIn, {
+      coins,
+      prices: Object.fromEntries(coins.map(({ symbol }) => [symbol, 5])),
+    })
+    const { feed } = await startWithHistory(
+      coins.map((coin) => armed([buy('1')], { ...coin, at: NOW - 2e8 })),
+    )
+    if (key) await feed.saveSource('coinGecko', key)
+    await pass(130)
+    expect(feed.state.label).toBe('Live')
+    expect(net.requests.filter(({ url }) => url.includes('markets')).length).toBeGreaterThan(1)
+    expect(Math.max(...net.requests.map(({ url }) => url.length))).toBeLessThanOrEqual(2000)
+  },
+)
 
 test('restarts and relaunches share one budget: 5 a minute, or 25 with a key', async () => {
   for (let launch = 0; launch < 4; launch++) {

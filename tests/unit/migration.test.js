@@ -1,12 +1,11 @@
-import { readFileSync } from 'node:fs'
-import { expect, test } from 'vitest'
+import { readdirSync, readFileSync } from 'node:fs'
+import { describe, expect, test } from 'vitest'
 import { launch, onPhone } from '../support/stores.js'
 import { decodeAsset, decodeSettings } from '../../src/helpers/journal/stored/decode.js'
 import { assetTo2 } from '../../src/helpers/journal/stored/toFormat2.js'
 import { checksum } from '../../src/helpers/values/checksum.js'
 import { toFileName } from '../../src/helpers/values/fileName.js'
-import { allCycles } from '../support/builders.js'
-import { byKey } from '../support/database.js'
+import { allCycles, choice } from '../support/builders.js'
 
 // The app itself wrote these fixtures. They never change: every later release must open them.
 const fixture = (name) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8'))
@@ -25,11 +24,11 @@ function expectWhole(journal) {
   }
 }
 
-test('format 1 opens whole, and is stored as format 3', async () => {
+test('format 1 opens whole, and is stored as format 4', async () => {
   const { journal, settings, disk } = await launch(format1())
   expectWhole(journal)
-  expect(settings.current).toMatchObject({ ...format1().settings, format: 3 })
-  expect([...disk.values.values()].map(({ format }) => format)).toEqual([3, 3, 3])
+  expect(settings.current).toMatchObject({ ...format1().settings, format: 4 })
+  expect([...disk.values.values()].map(({ format }) => format)).toEqual([4, 4, 4])
   expectWhole((await launch()).journal)
 })
 
@@ -90,41 +89,134 @@ test('the step to format 2 packs as release 1.1 did', () => {
   expect(checksum(assetTo2(format1()['asset-BTC']).past.packed)).toBe(585290485)
 })
 
-test.each(['database', 'copies'])('format 2 opens whole from the %s', async (place) => {
-  const stored = fixture('format-2')
+function launchFrom(place, stored) {
   const { files } = onPhone()
   for (const [key, record] of place === 'copies' ? Object.entries(stored) : []) {
     files.set(`LIBRARY/journal/${toFileName(key)}.${record.revision}.json`, JSON.stringify(record))
   }
-  const { journal, settings } = await launch(place === 'database' ? stored : {})
+  return launch(place === 'database' ? stored : {})
+}
+
+test.each(['database', 'copies'])('format 2 opens whole from the %s', async (place) => {
+  const stored = fixture('format-2')
+  const { journal, settings } = await launchFrom(place, stored)
   const { settings: before, ...records } = stored
-  expect(settings.current).toMatchObject({ ...before, format: 3 })
+  expect(settings.current).toMatchObject({ ...before, format: 4 })
   expect(journal.records).toHaveLength(Object.keys(records).length)
   for (const { past, ...record } of Object.values(records)) {
     expect(journal.find(record.asset.symbol)).toMatchObject({
       ...record,
-      format: 3,
+      format: 4,
       past: { ...past, checksum: expect.any(Number) },
     })
   }
 })
 
-test('format 3 opens as it was stored, and its history is sound', async () => {
+test.each(['database', 'copies'])('format 3 opens whole from the %s', async (place) => {
   const { settings: before, ...records } = fixture('format-3')
-  const { journal, settings } = await launch(fixture('format-3'))
-  expect([settings.current, byKey(journal.records)]).toEqual([before, records])
+  const { journal, settings } = await launchFrom(place, fixture('format-3'))
+  expect(settings.current).toEqual({ ...before, format: 4 })
+  expect(journal.records).toHaveLength(3)
+  for (const record of Object.values(records)) {
+    delete record.cycle.gaps
+    for (const level of record.cycle.levels) delete level.holdingsChange
+    expect(journal.find(record.asset.symbol)).toMatchObject({
+      ...record,
+      format: 4,
+      cycle: { ...record.cycle, checkedTo: expect.toBeOneOf([null, expect.any(String)]) },
+    })
+  }
   expect(allCycles(journal.find('BTC'))[0]).toMatchObject({
     waitForEntry: true,
-    levels: [{ value: '250' }, { holdingsChange: '-0.4' }, { status: 'did_not_apply' }],
+    levels: [{ value: '250' }, { status: 'missed' }, { status: 'did_not_apply' }],
     decisions: [{ reason: null }, { reason: 'acted_early' }, {}],
   })
 })
 
-test('only a level that format 2 had never answered is known not to be in the holdings', () => {
-  const { record } = decodeAsset(fixture('format-2')['asset-BTC'])
-  const [first, , current] = allCycles(record)
-  expect(current.levels.map(({ holdingsChange }) => holdingsChange)).toEqual(['0', null, '0', '0'])
-  expect(first.levels[0].holdingsChange).toBeNull()
+describe('a cycle of format 3', () => {
+  const day = (number) => `2027-01-0${number}T00:00:00.000Z`
+  const gap = (from, to, kind) => ({ from: day(from), to: day(to), kind })
+  const mark = (price, number, more) => ({
+    price,
+    source: 'CoinGecko',
+    providerTime: day(number),
+    ...more,
+  })
+
+  /** Buy 82,000, Stop 80,000 and Sell 100,000, waiting, as `change` leaves them. */
+  function migrated(change) {
+    const record = fixture('format-3')['asset-BTC']
+    Object.assign(record.cycle, { gaps: [], checkedTo: day(5) })
+    change(record.cycle, record)
+    return decodeAsset(record).record.cycle
+  }
+  const answered = ({ id, levels, decisions }, outcome) => {
+    levels[0].status = outcome
+    const ids = { id: 'd', cycleId: id, levelId: levels[0].id }
+    decisions.push({ ...ids, ...choice(outcome), recordedAt: day(4) })
+  }
+
+  test.each([
+    [[gap(2, 3, 'noPrices')], 5, [[2, 3]]],
+    [[gap(2, 3, 'noPrices'), gap(3, 4, 'unread')], 3, [[2, 3]]],
+    [[gap(2, 3, 'unread'), gap(3, 4, 'noPrices')], 2, []],
+    [[gap(4, 5, 'untimed')], 4, []],
+  ])('with the gaps %j is checked up to day %i', (gaps, to, holes) => {
+    const cycle = migrated((old) => (old.gaps = gaps))
+    expect([cycle.checkedTo, cycle.holes]).toEqual([
+      day(to),
+      holes.map(([from, to]) => ({ from: day(from), to: day(to) })),
+    ])
+  })
+
+  test('whose exits were waiting again has them watched, with their marks, from its entry', () => {
+    const cycle = migrated((old) => {
+      old.levels[0].reachedAway = old.levels[1].reachedAway = mark('79000', 3)
+      answered(old, 'missed')
+    })
+    expect(cycle).toMatchObject({ enteredAt: day(3), checkedTo: day(3) })
+    expect(cycle.levels.map(({ status }) => status)).toEqual(['missed', 'away', 'pending'])
+  })
+
+  test('whose entry was taken back has its exits watched too', () => {
+    const earlier = {
+      ...choice('followed'),
+      recordedAt: day(2),
+      correctedAt: day(3),
+      takenBack: true,
+    }
+    const cycle = migrated((old) => old.levels[0].corrections.push(earlier))
+    expect([cycle.enteredAt, cycle.levels[1].status]).toEqual([day(2), 'pending'])
+  })
+
+  test('whose entry never came still waits', () => {
+    const cycle = migrated((old) => answered(old, 'did_not_apply'))
+    expect([cycle.enteredAt, cycle.checkedTo, cycle.levels[1].status]).toEqual([
+      null,
+      day(5),
+      'waiting',
+    ])
+  })
+
+  test.each([
+    ['13.45', 'away'],
+    ['13.004', 'pending'],
+  ])('with a low of 13 as the near miss of a Buy at %s has it %s', (price, status) => {
+    const cycle = migrated(({ levels }, record) => {
+      levels[0].price = price
+      record.closest = { [levels[0].id]: mark('13', 4, { fromRange: true }) }
+    })
+    expect(cycle.levels[0].status).toBe(status)
+  })
+})
+
+test('a step needs nothing that a later release may change', () => {
+  const folder = 'src/helpers/journal/stored'
+  const steps = readdirSync(folder).filter((name) => /^(toFormat|format1)/.test(name))
+  const imports = steps.flatMap(
+    (name) => readFileSync(`${folder}/${name}`, 'utf8').match(/[\w]+\.js(?=')/g) ?? [],
+  )
+  expect(new Set(imports)).toEqual(new Set(['checksum.js', 'format1Coins.js']))
 })
 
 test('a wrong count in format 2 is counted again, and damaged history is not taken', () => {

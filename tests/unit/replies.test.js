@@ -184,7 +184,7 @@ describe('CoinGecko', () => {
 })
 
 describe('CoinGecko’s history and search', () => {
-  const day = chart(BTC, { kind: 'day' })
+  const day = chart(BTC, { kind: 'day', to: NOW })
   const odd = fc.oneof(fc.jsonValue(), fc.double(), fc.nat(), fc.string({ unit: 'binary' }))
   const holds = (bodies, check) =>
     fc.assert(fc.property(fc.oneof(fc.jsonValue(), bodies), check), { seed: 5, numRuns: 1500 })
@@ -218,9 +218,8 @@ describe('CoinGecko’s history and search', () => {
   test.each([
     [{ low_24h: 9.5e-7 }, { low: '0.00000095', high: '2' }],
     [{ low_24h: null }, { low: null, high: '2' }],
-    [{ current_price: 2.02 }, { low: '1', high: '2' }],
-    [{ current_price: 2.03 }, null],
-    [{ current_price: 0.98 }, null],
+    [{ current_price: 2.5 }, { low: '1', high: '2' }],
+    [{ low_24h: 3 }, null],
     [{ low_24h: null, high_24h: null }, null],
     [{ last_updated: null }, null],
     [{ last_updated: new Date(NOW + 600_000).toISOString() }, null],

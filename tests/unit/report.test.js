@@ -1,11 +1,11 @@
 import Papa from 'papaparse'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { changeCycle } from '../../src/helpers/journal/asset.js'
-import { correct } from '../../src/helpers/journal/decisions.js'
+import { answerLevel } from '../../src/helpers/journal/decisions.js'
 import { reportName, reportRows } from '../../src/helpers/report/report.js'
 import { reportCsv } from '../../src/helpers/report/reportCsv.js'
 import { reportText } from '../../src/helpers/report/reportText.js'
 import {
+  answer,
   armed,
   arming,
   buy,
@@ -101,13 +101,12 @@ test('the plain text reads as a report', () => {
 
 test('both reports carry the trigger, a point reached while away and corrections', () => {
   const reached = charted(armed([stop('80')]), [[NOW, 79.5]])
-  const record = changeCycle(decided(reached, ['missed']), (cycle) =>
-    correct(
-      cycle,
-      cycle.levels[0],
-      choice('did_not_apply', { note: 'Sold earlier' }),
-      NOW + 86_400_000,
-    ),
+  const missed = decided(reached, ['missed'])
+  const made = choice('did_not_apply', { note: 'Sold earlier' })
+  const record = answerLevel(
+    missed,
+    answer(missed.cycle, missed.cycle.levels[0], made),
+    NOW + 86_400_000,
   )
   expect(Object.entries(table([renewed(record)])[0]).slice(13)).toEqual([
     ['outcome', 'did_not_apply'],

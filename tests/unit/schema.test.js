@@ -28,7 +28,7 @@ test.each([null, 'text', 7, [], {}, { format: 1, revision: 1 }])('%j is no recor
 })
 
 test.each([
-  ['format', 4],
+  ['format', 5],
   ['asset', null],
   ['asset.holdings', 0.5],
   ['asset.quoteCurrency', 'XYZ!'],

@@ -1,12 +1,11 @@
 import { expect, test } from 'vitest'
 import { net, pass } from '../support/feed.js'
-import { gapsOf } from '../../src/helpers/journal/gaps.js'
-import { isEntry, isPending, needsAnswer, reachedAt } from '../../src/helpers/journal/level.js'
 import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
-import { NOW } from '../support/builders.js'
-import { countCrossings, reaches, startTrader } from '../support/trader.js'
+import { usePrices } from '../../src/stores/prices.js'
+import { answer, choice, NOW } from '../support/builders.js'
+import { countCrossings, HABITS, reaches, startTrader } from '../support/trader.js'
 
-const DAYS = 100
+const DAYS = 60
 const FAULTS = [
   'drop',
   'hang',
@@ -26,95 +25,138 @@ const ABSENCES = [
   30 * HOUR,
 ]
 
+const CLOCK_ERRORS = [0, 0, 0, 0, 0, 0, 3 * HOUR, -3 * HOUR, 26 * HOUR, -26 * HOUR]
+/** A quote is three minutes old, and it is all that the app can tell the time by. */
+const SLACK_MS = 5 * MINUTE
+
 test.each([1, 2, 3])(
-  'over months of openings and faults, no time that counts as checked holds a crossing without a mark (seed %i)',
+  'through outages, holes, late replies and wrong clocks, every point before the checked time is judged (seed %i)',
   { timeout: 120_000 },
   async (seed) => {
     const trader = await startTrader({
-      assets: 4,
+      assets: 6,
       days: DAYS,
       seed,
-      waitForEntry: (symbol) => symbol === 'ETH',
+      currencies: ['USD', 'EUR', 'USD', 'GBP'],
+      waitForEntry: (symbol) => ['ETH', 'SOL'].includes(symbol),
     })
     const { random, symbols } = trader
+    const { standIn } = net
     const pick = (list) => list[Math.floor(random() * list.length)]
-    net.standIn.mode = () => (random() < 0.12 ? pick(FAULTS) : 'ok')
-    const counts = { away: 0, attention: 0, pending: 0, waiting: 0 }
-    /** By cycle, the times that were first checked within a day, when five-minute points existed. */
-    const lastCheck = new Map()
+    const late = () =>
+      new Promise((resolve) => setTimeout(resolve, pick([3000, 9000, 12_000]), 'ok'))
+    standIn.mode = () => (random() < 0.1 ? pick(FAULTS) : random() < 0.1 ? late() : 'ok')
+    standIn.holes = Array.from({ length: 8 }, (_, index) => {
+      const from = NOW + (index + random()) * 8 * DAY
+      return { from, to: from + pick([2, 5, 7, 40]) * HOUR }
+    })
+    let clockError = 0
+    standIn.time = () => Date.now() - clockError
 
-    /** Compares a record with the true path, not with what was served. */
-    function audit(record) {
-      const { asset, cycle } = record
-      const armedAt = Date.parse(cycle.armedAt)
-      const crossing = (level, from, to, step) =>
-        trader.crossing(asset.symbol, level, { from, to, step })
-      const entries = cycle.levels
-        .filter(isEntry)
-        .map((level) => crossing(level, armedAt - MINUTE, Date.now(), MINUTE) ?? Infinity)
-      const isClose = ({ id }) => id in trader.closest(record)
-      const isExit = (level) => cycle.waitForEntry && !isEntry(level)
+    /** The ledger: by coin, every point that reached the app, with the levels not watched then. */
+    const served = {}
+    let setAside = []
+    net.onReply = (url, body) => {
+      const id = url.match(/coins\/(.+)\/market_chart/)?.[1]
+      const points = (JSON.parse(body).prices ?? []).map((point) => [...point, setAside])
+      if (id) (served[id] ??= []).push(...points)
+    }
+    const counts = { marked: 0, unmarked: 0, waiting: 0, takenBack: 0, holes: 0 }
 
-      // What is claimed: all up to `checkedTo`, but for the gaps that are named.
-      const open = cycle.gaps.filter(({ kind }) => kind !== 'untimed')
-      const starts = [cycle.armedAt, ...open.map(({ to }) => to)].map(Date.parse)
-      const ends = [...open.map(({ from }) => from), cycle.checkedTo].map(Date.parse)
-      const fineFrom = Math.max(lastCheck.get(cycle.id) ?? armedAt, Date.now() - 22 * HOUR)
-      lastCheck.set(cycle.id, Date.parse(cycle.checkedTo))
+    function audit({ asset: { symbol, coinId }, cycle }) {
+      const [armedAt, checkedTo] = [trader.armedAt[symbol], Date.parse(cycle.checkedTo)]
+      const points = (served[coinId] = served[coinId]?.filter(([time]) => time >= armedAt) ?? [])
+      const crossing = (level, from) =>
+        trader.crossing(symbol, level, { from, to: standIn.time(), step: MINUTE }) ?? Infinity
+      const firstServed = (level, from) =>
+        points.reduce(
+          (first, [time, price, unwatched]) =>
+            time >= from && time < first && reaches(level, price) && !unwatched.includes(level.id)
+              ? time
+              : first,
+          Infinity,
+        )
+      const entries = cycle.levels.filter(({ side }) => side === 'buy')
+      const firstOf = (find, from) => Math.min(...entries.map((level) => find(level, from)))
+      expect(checkedTo).toBeLessThanOrEqual(standIn.time() + SLACK_MS)
 
-      for (const level of cycle.levels) {
-        counts[level.status]++
-        if (needsAnswer(level)) {
-          const from = isExit(level) ? Math.min(...entries) : armedAt - MINUTE
-          expect(crossing(level, from, Date.parse(reachedAt(level)), MINUTE)).toBeDefined()
-          expect(reaches(level, +(level.reachedAway ?? level.flaggedBy).price)).toBe(true)
+      for (const level of cycle.levels.filter(({ status }) => status !== 'did_not_apply')) {
+        const waits = cycle.waitForEntry && level.side === 'sell'
+        const mark = level.reachedAway ?? level.flaggedBy
+        if (mark) {
+          const from = (waits ? firstOf(crossing, armedAt - SLACK_MS) : armedAt) - SLACK_MS
+          expect(crossing(level, from)).toBeLessThanOrEqual(Date.parse(mark.providerTime))
+        } else {
+          const from = waits ? firstOf(firstServed, armedAt) : armedAt
+          expect(firstServed(level, from)).toBeGreaterThan(checkedTo)
         }
-        // A rounded edge can hide a crossing. The level is then called close until a chart tells.
-        if (!isPending(level) || (isClose(level) && gapsOf(cycle, 'untimed').length > 0)) continue
-        const watchedFrom = Date.parse(isExit(level) ? cycle.enteredAt : cycle.armedAt)
-        starts.forEach((start, index) => {
-          const from = Math.max(start + 1, watchedFrom)
-          expect(crossing(level, from, ends[index] - 1, HOUR)).toBeUndefined()
-          expect(
-            crossing(level, Math.max(from, fineFrom), ends[index] - 1, 5 * MINUTE),
-          ).toBeUndefined()
-        })
+        counts[mark ? 'marked' : level.status === 'waiting' ? 'waiting' : 'unmarked']++
+        counts.takenBack += level.corrections.length
       }
+
+      // No stretch of over three hours without a point passes as checked, unless it is named.
+      const times = [armedAt, ...points.map(([time]) => time).sort((a, b) => a - b)]
+      times.forEach((time, index) => {
+        if (time > checkedTo || !(time - times[index - 1] > 3 * HOUR + SLACK_MS)) return
+        const middle = new Date((time + times[index - 1]) / 2).toISOString()
+        expect(cycle.holes.some(({ from, to }) => from < middle && middle < to)).toBe(true)
+        counts.holes++
+      })
+      expect(checkedTo).toBeLessThanOrEqual(times.at(-1) + SLACK_MS)
     }
 
-    while (Date.now() < NOW + DAYS * DAY) {
+    /** Sets a level aside with Did not apply, or takes that back. */
+    function toggle(symbol) {
+      const { journal, asset, cycle } = trader.app
+      const level = cycle(symbol).levels[pick([2, 3])]
+      const made = level.status === 'did_not_apply' ? null : choice('did_not_apply', { note: 'No' })
+      setAside = made ? [...setAside, level.id] : setAside.filter((id) => id !== level.id)
+      return journal.answerLevel(asset(symbol), answer(cycle(symbol), level, made))
+    }
+
+    while (standIn.time() < NOW + DAYS * DAY) {
       trader.app.show(random() < 0.3 ? pick(symbols) : null)
-      net.standIn.historyLagMs = pick([0, 0, 0, 2 * MINUTE, 25 * MINUTE])
+      standIn.historyLagMs = pick([0, 0, 0, 2 * MINUTE, 25 * MINUTE])
       await pass(pick([1, 5, 20, 60, 60, 150]))
       trader.app.journal.records.forEach(audit)
-      if (random() < 0.2) await trader.replan(pick(symbols))
-      await trader.stayAway(random() < 0.01 ? 21 * DAY : pick(ABSENCES))
+      if (random() < 0.4) await toggle(pick(symbols))
+      // With a wrong clock and no price, nothing can tell when a plan was armed.
+      const knowsTime = !usePrices(trader.app.pinia).trackOf(trader.app.journal.records[0]).isCached
+      if (random() < 0.2 && knowsTime) await trader.replan(pick(symbols))
+
+      const absence = random() < 0.01 ? 21 * DAY : pick(ABSENCES)
+      const nextError = absence >= HOUR ? pick(CLOCK_ERRORS) : clockError
+      await trader.stayAway(absence + nextError - clockError, () => (clockError = nextError))
     }
 
-    // Given time, a source that answers and a second session for the holes, all is checked.
-    Object.assign(net.standIn, { mode: 'ok', historyLagMs: 0 })
-    await pass(600)
-      .then(() => trader.stayAway(MINUTE))
-      .then(() => pass(300))
-    trader.app.journal.records.forEach(audit)
-    expect(trader.app.away.summary).toMatch(/^Prices checked up to/)
-    const times = net.requests.map(({ at }) => at)
-    expect(times.filter((time, index) => time - times[index - 5] <= 60)).toEqual([])
+    // Given time, a right clock and a source that answers, all is checked.
+    Object.assign(standIn, { mode: 'ok', historyLagMs: 0, holes: [] })
+    await trader.stayAway(HOUR - clockError, () => (clockError = 0))
+    await pass(900)
+    for (const record of trader.app.journal.records) {
+      audit(record)
+      expect(Date.now() - Date.parse(record.cycle.checkedTo)).toBeLessThan(20 * MINUTE)
+    }
+    expect(standIn.refused).toBe(0)
     expect(Math.min(...Object.values(counts))).toBeGreaterThan(30)
   },
 )
 
-test(
-  'short visits show 95% of the sampled crossings of ten assets, and no false one',
+test.each([
+  ['daily', 30, 0.95],
+  ['weekly', 250, 0.8],
+])(
+  'short %s visits over %i days show a share of %f of ten assets’ crossings, and no false one',
   { timeout: 120_000 },
-  async () => {
+  async (habit, days, share) => {
     const { sampled, shown, falseMarks, refused } = await countCrossings({
       assets: 10,
-      days: 45,
+      days,
       seed: 4,
+      habit: HABITS[habit],
     })
-    expect(sampled).toBeGreaterThan(100)
-    expect(shown / sampled).toBeGreaterThanOrEqual(0.95)
+    expect(sampled).toBeGreaterThan(50)
+    expect(shown / sampled).toBeGreaterThanOrEqual(share)
     expect([falseMarks, refused]).toEqual([0, 0])
   },
 )

@@ -1,17 +1,17 @@
-import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { withinClock } from '../../src/helpers/journal/checkedTime.js'
 import { answerLevel, finish } from '../../src/helpers/journal/decisions.js'
-import { inOrderReached, nearestLevel, reachedAt } from '../../src/helpers/journal/level.js'
-import { MINUTE } from '../../src/helpers/values/time.js'
+import { inOrderReached, nearestLevel } from '../../src/helpers/journal/level.js'
+import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
 import {
   answer,
   armed,
-  breakout,
   buy,
   charted,
   choice,
   NOW,
   priced,
+  ranged,
   sell,
   stop,
 } from '../support/builders.js'
@@ -28,7 +28,11 @@ const history = (record, ...prices) =>
     prices.map((price, index) => [at(index + 1), price]),
   )
 const answered = (record, index, made, minute = 10) =>
-  answerLevel(record, answer(record.cycle, record.cycle.levels[index], made), at(minute))
+  answerLevel(
+    record,
+    answer(record.cycle, record.cycle.levels[index], made, true, at(minute)),
+    at(minute),
+  )
 
 test.each([
   [[161], 'pending waiting waiting'],
@@ -57,22 +61,77 @@ test.each([
   [choice('followed'), 'attention'],
   [choice('missed', { executedPrice: '152' }), 'attention'],
   [choice('missed', { reason: 'acted_early' }), 'attention'],
-  [choice('missed', { reason: 'hesitated' }), 'waiting'],
+  [choice('missed', { reason: 'changed_mind' }), 'attention'],
   [choice('did_not_apply'), 'waiting'],
 ])('after an entry is answered with %j, a price of 161 leaves the Sell as %s', (made, status) => {
   expect(priced(answered(swing(), 0, made), '161', at(11)).cycle.levels[2].status).toBe(status)
 })
 
-test('exits wait again once the entry is answered with no trade, and a correction undoes that', () => {
-  const missed = answered(live(swing(), 130), 0, choice('missed'))
-  expect(statuses(missed)).toBe('missed waiting waiting')
-  expect(statuses(answered(missed, 0, choice('followed')))).toBe('followed attention pending')
+test.each([choice('missed'), choice('did_not_apply', { note: 'No' })])(
+  'an entry that was reached and is answered with %j leaves the exits watched and marked',
+  (made) => {
+    const record = answered(live(swing(), 130), 0, made)
+    expect(statuses(priced(record, '161', at(11)))).toBe(`${made.outcome} attention attention`)
+  },
+)
+
+test('an entry that is taken back leaves the exits watched, and their flags', () => {
+  const flagged = priced(answered(swing(), 0, choice('followed')), '161', at(11))
+  const undone = answered(flagged, 0, null, 12)
+  expect(statuses(undone)).toBe('pending pending attention')
+  expect(statuses(answered(undone, 0, choice('followed'), 13))).toBe('followed pending attention')
 })
 
-test('a mark from an entry that was not traded does not come back with the next entry', () => {
-  const record = swing(true, [buy('145'), stop('135'), breakout('170')])
-  const missed = answered(live(record, 130), 0, choice('missed'))
-  expect(statuses(priced(missed, '171', at(20)))).toBe('missed pending attention')
+test('a price that reaches an entry ends the wait, though the entry has Did not apply', () => {
+  const record = answered(swing(), 0, choice('did_not_apply'))
+  expect(statuses(priced(record, '130', at(11)))).toBe('did_not_apply attention pending')
+})
+
+test('an entry that is recorded with the clock ahead silences no live price, nor the history after the next', () => {
+  const record = answered(swing(), 0, choice('followed'), 180)
+  expect(statuses(live(record, 130))).toBe('followed attention pending')
+  const mended = { ...record, cycle: withinClock(record.cycle, at(1)) }
+  expect(statuses(charted(mended, [[at(30), 130]]))).toBe('followed away pending')
+})
+
+test('an entry that is recorded with the clock behind lets no earlier price count', () => {
+  const before = [
+    [at(-60), 130],
+    [at(5), 161],
+    [at(10), 150],
+  ]
+  const record = answered(charted(swing(), before.slice(1)), 0, choice('followed'), -180)
+  expect(statuses(charted(record, before))).toBe('followed pending pending')
+})
+
+test.each([
+  [['172.28', '190'], 'away away pending'],
+  [['180', '205'], 'away pending pending'],
+  [['182', '205'], 'pending waiting waiting'],
+])('a day from %j leaves Buy 181, Stop 176 and Sell 200 as: %s', ([low, high], expected) => {
+  const levels = [buy('181'), stop('176'), sell('200')]
+  const record = armed(levels, { anchor: '190', waitForEntry: true, at: NOW - 2 * DAY })
+  expect(statuses(ranged(record, low, high))).toBe(expected)
+})
+
+test('a day’s low marks the Stop too where a live price has flagged the Buy first', () => {
+  const record = armed([buy('181'), stop('176')], { waitForEntry: true, at: NOW - 2 * DAY })
+  expect(statuses(ranged(priced(record, '180'), '172.28', '190'))).toBe('attention away')
+})
+
+test('an entry that a live price finds has the time since it checked again', () => {
+  const checked = charted(swing(), [[at(4), 150]])
+  expect(priced(checked, '144', at(2)).cycle.checkedTo).toBe(new Date(at(2)).toISOString())
+})
+
+test('an exit’s near miss is measured from its entry, and none counts from before it', () => {
+  const plan = (price) =>
+    armed([buy('145'), stop(price)], { anchor: '150', waitForEntry: true, at: NOW - HOUR })
+  const closest = (record) => Object.values(record.closest).map(({ price }) => price)
+  expect(closest(live(plan('144.5'), 144.9))).toEqual([])
+  expect(closest(live(plan('144.5'), 144.7))).toEqual(['144.7'])
+  expect(closest(history(swing(), 159.9, 144))).toEqual([])
+  expect(closest(history(swing(), 144, 159.9))).toEqual(['159.9'])
 })
 
 test('an entry that is answered before its history arrives still opens the exits from its first price', () => {
@@ -85,47 +144,4 @@ test('reached levels are answered in the order reached, and entries first', () =
   expect(order(history(swing(false), 144, 161))).toEqual(['145', '160'])
   expect(order(history(swing(false), 161, 144))).toEqual(['160', '145'])
   expect(order(live(swing(false, [stop('146'), buy('145')]), 130))).toEqual(['145', '146'])
-})
-
-test('a waiting exit is never marked by a price from before its entry, however prices arrive', () => {
-  const step = fc.record({
-    kind: fc.constantFrom('live', 'live', 'chart', 'answer'),
-    from: fc.nat(29),
-    index: fc.nat(3),
-    made: fc.constantFrom(choice('followed'), choice('missed'), null),
-  })
-  const path = fc.array(fc.integer({ min: 128, max: 174 }), { minLength: 30, maxLength: 30 })
-  let marks = 0
-  const property = fc.property(
-    path,
-    fc.array(step, { maxLength: 29, size: 'max' }),
-    (prices, steps) => {
-      let record = swing(true, [buy('135'), breakout('168'), stop('131'), sell('160')])
-      const points = prices.map((price, minute) => [at(minute), price])
-      for (const [minute, { kind, from, index, made }] of steps.entries()) {
-        const isDecided = ['followed', 'missed'].includes(record.cycle.levels[index].status)
-        if (kind === 'live') record = priced(record, `${prices[minute]}`, at(minute))
-        else if (kind === 'chart') record = charted(record, points.slice(from, minute + 1))
-        else if (index < 2 && (made || isDecided)) record = answered(record, index, made, minute)
-
-        // By the path itself: when an entry that was not turned down was first reached, or traded.
-        const { levels, decisions } = record.cycle
-        const entries = levels.slice(0, 2).flatMap(({ id, status }, which) => {
-          const reached = points.find(([, price]) => (which ? price >= 168 : price <= 135))
-          const traded = decisions.find(({ levelId }) => levelId === id)?.recordedAt
-          return status === 'missed'
-            ? []
-            : [reached?.[0] ?? Infinity, traded ? Date.parse(traded) : Infinity]
-        })
-        for (const exit of levels
-          .slice(2)
-          .filter(({ status }) => ['away', 'attention'].includes(status))) {
-          expect(Date.parse(reachedAt(exit))).toBeGreaterThanOrEqual(Math.min(...entries))
-          marks++
-        }
-      }
-    },
-  )
-  fc.assert(property, { seed: 31, numRuns: 400 })
-  expect(marks).toBeGreaterThan(500)
 })

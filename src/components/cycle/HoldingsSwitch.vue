@@ -1,53 +1,49 @@
 <script setup>
 import { computed } from 'vue'
-import { holdingsUpdate } from '../../helpers/journal/holdings.js'
-import { inOrderReached, isEntry } from '../../helpers/journal/level.js'
-import { formatBriefly } from '../../helpers/journal/text/labels.js'
-import { formatCoins, formatNumber } from '../../helpers/values/format.js'
-import { LEVEL, RECORD } from '../composables/props.js'
+import { withTrade } from '../../helpers/journal/holdings.js'
+import { formatHeld, formatHoldingsChange } from '../../helpers/journal/text/holdingsText.js'
+import { ASSET, LEVEL } from '../composables/props.js'
 import SwitchRow from '../form/SwitchRow.vue'
-import AppNotice from '../ui/AppNotice.vue'
+
+/** @import { PropType } from 'vue' */
+/** @import { Choice } from '../../helpers/journal/decisions.js' */
 
 const isOn = defineModel({ type: Boolean, required: true })
 const props = defineProps({
-  record: RECORD,
+  asset: ASSET,
   level: LEVEL,
-  /** The executed amount that stands in the sheet. */
-  amount: { type: String, default: null },
+  /** What stands in the sheet, and the decision that it would replace. */
+  choice: { type: /** @type {PropType<Choice>} */ (Object), required: true },
+  earlier: { type: /** @type {PropType<Choice>} */ (Object), default: undefined },
   canTakeBack: Boolean,
 })
 
-const asset = computed(() => props.record.asset)
-const onSave = computed(() => holdingsUpdate(asset.value.holdings, props.level, props.amount))
-const onTakeBack = computed(
-  () => props.canTakeBack && holdingsUpdate(asset.value.holdings, props.level, null),
-)
-
-/** @param {{ to: string }} update */
-const change = ({ to }) =>
-  `${formatNumber(asset.value.holdings)} → ${formatCoins(to, asset.value.symbol)}`
-
-const shortage = computed(() => {
-  if (!isOn.value || !onSave.value?.isShort) return ''
-  const entry = inOrderReached(props.record.cycle.levels).find(
-    (level) => isEntry(level) && level.id !== props.level.id,
-  )
-  const first =
-    entry &&
-    ` ${formatBriefly(entry, asset.value.quoteCurrency)} was reached and has no answer yet. If you bought there, record that first.`
-  return `That is more than you hold here, so your holdings stop at 0.${first ?? ''}`
+/** @param {Choice | null} after */
+function changeBy(after) {
+  const { asset, level, earlier } = props
+  return formatHoldingsChange(asset, withTrade(asset, level, { before: earlier, after }))
+}
+const onSave = computed(() => props.choice.outcome && changeBy(props.choice))
+const onTakeBack = computed(() => props.canTakeBack && changeBy(null))
+const unchanged = computed(() => {
+  const { outcome, amount } = props.choice
+  const lacksAmount = outcome === 'followed' && !amount
+  return `${lacksAmount ? 'With no amount, holdings' : 'Holdings'} stay at ${formatHeld(props.asset)}`
 })
 </script>
 
 <template>
-  <SwitchRow v-if="onSave || onTakeBack" v-model="isOn" label="Update holdings">
-    <p v-if="onSave">{{ change(onSave) }}</p>
-    <p v-if="onTakeBack">{{ `If you take it back: ${change(onTakeBack)}` }}</p>
-    <p v-if="level.holdingsChange === null && !isOn">
-      Your holdings may already include this trade.
-    </p>
+  <SwitchRow v-if="onSave || onTakeBack" v-model="isOn" label="Update holdings" class="holdings">
+    <p>{{ (isOn && onSave) || unchanged }}</p>
+    <p v-if="isOn && onTakeBack">{{ `If you take it back: ${onTakeBack}` }}</p>
   </SwitchRow>
-  <AppNotice v-if="shortage" fault
-    ><p>{{ shortage }}</p></AppNotice
-  >
+  <p v-else-if="choice.outcome" class="small holdings">{{ unchanged }}</p>
 </template>
+
+<style scoped>
+.holdings {
+  width: 100%;
+  max-height: max(44px, 22cqh);
+  overflow-y: auto;
+}
+</style>

@@ -1,6 +1,5 @@
 <script setup>
 import { computed } from 'vue'
-import { isWatched } from '../../helpers/market/away/check.js'
 import { useAway } from '../../stores/away.js'
 
 /** @import { AssetRecord } from '../../helpers/journal/schema.js' */
@@ -13,7 +12,7 @@ const props = defineProps({
 const away = useAway()
 const text = computed(() => {
   if (!props.record) return away.summary
-  return isWatched(props.record.cycle) && away.textOf(props.record)
+  return props.record.cycle.state === 'armed' && away.textOf(props.record)
 })
 </script>
 

@@ -1,33 +1,34 @@
 <script setup>
 import { computed } from 'vue'
-import { highestFirst } from '../../helpers/journal/level.js'
 import { formatBriefly } from '../../helpers/journal/text/labels.js'
-import { layOutPicture, pictureFrom } from '../../helpers/market/away/picture.js'
+import { layOutPicture } from '../../helpers/market/away/picture.js'
+import { pictureFrom } from '../../helpers/market/away/series.js'
 import { formatCount, formatMarketPrice } from '../../helpers/values/format.js'
-import { useCharts } from '../../stores/charts.js'
+import { useAway } from '../../stores/away.js'
 import { useDevice } from '../../stores/device.js'
-import { usePicture } from '../../stores/picture.js'
 import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 
 /** @import { Level } from '../../helpers/journal/schema.js' */
+/** @import { Point } from '../../helpers/market/away/replies.js' */
 
 const props = defineProps({ record: RECORD })
 
-const charts = useCharts()
+const away = useAway()
 const device = useDevice()
-const fetching = usePicture()
 const prices = usePrices()
+const series = computed(() => away.series[props.record.asset.id])
+const placeholder = computed(() => away.placeholderOf(props.record))
 
 const picture = computed(() => {
-  const { asset, cycle } = props.record
+  const { cycle } = props.record
   const from = pictureFrom(cycle, Date.now())
-  const points = charts.series[asset.id]?.points.filter(([time]) => time >= from) ?? []
-  if (points.length < 2) return null
+  const history = series.value?.points.filter(([time]) => time >= from) ?? []
+  if (history.length < 2) return null
   const { quote } = prices.trackOf(props.record)
-  const time = Date.parse(quote?.providerTime ?? '')
-  if (time > points[points.length - 1][0]) points.push([time, Number(quote?.price)])
-  return layOutPicture(points, highestFirst(cycle.levels), prices.closest(props.record))
+  /** @type {Point[]} */
+  const latest = quote ? [[Date.parse(quote.providerTime), Number(quote.price)]] : []
+  return layOutPicture({ history, latest }, cycle, prices.closest(props.record))
 })
 
 /** @param {Level} level */
@@ -35,15 +36,18 @@ const nameOf = (level) => formatBriefly(level, props.record.asset.quoteCurrency)
 
 const words = computed(() => {
   if (!picture.value) return { caption: '', equivalent: '' }
-  const { low, high, start, leftOut, lines } = picture.value
-  const [least, most] = [low, high].map((price) =>
-    formatMarketPrice(`${price}`, props.record.asset.quoteCurrency),
-  )
+  const { extremes, start, leftOut, lines } = picture.value
+  const [low, high] = (extremes ?? []).map(({ price, isHourly }, index) => {
+    const figure = formatMarketPrice(`${price}`, props.record.asset.quoteCurrency)
+    return `${isHourly ? 'hourly ' : ''}${index ? 'high' : 'low'} ${figure}`
+  })
   const marked = lines.filter(({ mark }) => mark).map(({ level }) => nameOf(level))
   const reached = marked.length > 0 ? ` Reached: ${marked.join(', ')}.` : ''
   const far = leftOut ? ` Too far off to draw: ${formatCount(leftOut, 'level')}.` : ''
   return {
-    caption: `Since ${device.format.nearTime(start)}: low ${least}, high ${most}`,
+    caption: extremes
+      ? `Since ${device.format.timeOrDay(start)}: ${low}, ${high}`
+      : 'The faint line is from before arming.',
     equivalent: `The price and the levels.${reached}${far}`,
   }
 })
@@ -55,21 +59,25 @@ const words = computed(() => {
     <figure v-if="picture">
       <svg role="img" :aria-label="words.equivalent">
         <svg viewBox="0 0 100 100" preserveAspectRatio="none">
+          <path class="before" :d="picture.pathBefore" />
           <path :d="picture.path" />
         </svg>
-        <g
-          v-for="{ level, y, labelled, mark } in picture.lines"
-          :key="level.id"
-          :class="level.status"
-        >
-          <line x2="100%" :y1="`${y}%`" :y2="`${y}%`" />
-          <text v-if="labelled" :y="`${y}%`" dy="-3">{{ nameOf(level) }}</text>
+        <g v-for="{ level, x, y, mark } in picture.lines" :key="level.id" :class="level.status">
+          <line :x1="`${x}%`" x2="100%" :y1="`${y}%`" :y2="`${y}%`" />
           <circle v-if="mark" :cx="`${mark.x}%`" :cy="`${mark.y}%`" r="4.5" />
         </g>
       </svg>
+      <div class="margin" aria-hidden="true">
+        <span
+          v-for="{ level, y } in picture.lines.filter(({ labelled }) => labelled)"
+          :key="level.id"
+          :style="{ top: `${y}%` }"
+          >{{ nameOf(level) }}</span
+        >
+      </div>
       <figcaption class="small">{{ words.caption }}</figcaption>
     </figure>
-    <p v-else class="small">{{ fetching.placeholder }}</p>
+    <p v-else class="small">{{ placeholder }}</p>
   </div>
 </template>
 
@@ -80,17 +88,37 @@ const words = computed(() => {
 }
 
 figure {
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-template: minmax(0, 1fr) auto / minmax(0, 1fr) auto;
+  gap: 6px 0;
   min-height: 0;
-  margin: 0;
+  margin: 6px 0 0;
 
   > svg {
-    flex: 1;
     width: 100%;
-    min-height: 0;
-    margin-block: 10px 2px;
+    height: 100%;
     overflow: visible;
+  }
+}
+
+figcaption {
+  grid-column: span 2;
+}
+
+/* The labels share one cell, which is as wide as the widest. */
+.margin {
+  display: grid;
+  grid-template-rows: 100%;
+  font-size: 11px;
+  color: var(--faint-ink);
+
+  span {
+    position: relative;
+    grid-area: 1 / 1;
+    height: 0;
+    padding-inline-start: 6px;
+    line-height: 0;
+    white-space: nowrap;
   }
 }
 
@@ -115,17 +143,13 @@ path {
   vector-effect: non-scaling-stroke;
 }
 
+.before {
+  opacity: 0.25;
+}
+
 line {
   stroke: var(--edge);
   stroke-dasharray: 3 4;
-}
-
-text {
-  fill: var(--faint-ink);
-  stroke: var(--paper);
-  stroke-width: 3;
-  paint-order: stroke;
-  font-size: 11px;
 }
 
 circle {

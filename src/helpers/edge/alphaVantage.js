@@ -65,7 +65,7 @@ export const alphaVantage = {
   keyPage: 'https://www.alphavantage.co/support/#api-key',
   needsKey: true,
   keyAdvice: 'Check the key.',
-  pairsPerRequest: 1,
+  pairsPerRequest: () => 1,
   rateLimitMs: 0,
   // By ticker it could price another coin, or a currency.
   covers: isBuiltIn,

@@ -1,5 +1,4 @@
 import { createQuote, readPrice } from '../market/quote.js'
-import { MAX_ASSETS } from '../journal/schema.js'
 import { CLOCKS_DIFFER_MS, MINUTE } from '../values/time.js'
 import { requestJson } from './request.js'
 
@@ -17,12 +16,30 @@ import { requestJson } from './request.js'
 const NAME = 'CoinGecko'
 const LONGEST_SYMBOL = 30
 const LONGEST_NAME = 100
+const MOST_PAIRS = 100
+/** A longer address is reported to get a 403. All but its ids and its key takes under 200. */
+const ROOM_FOR_IDS = 2000 - 200
 
 /** @param {Pair[]} pairs */
 const idsOf = (pairs) => pairs.map(({ coinId }) => encodeURIComponent(coinId)).join()
 
 /** @param {Pair} pair */
 const currencyOf = ({ quoteCurrency }) => quoteCurrency.toLowerCase()
+
+/** @param {string} key */
+const keyPart = (key) => key && `&${new URLSearchParams({ x_cg_demo_api_key: key })}`
+
+/**
+ * How many of these pairs, from the first, one request takes.
+ * @type {(pairs: Pair[], key: string) => number}
+ */
+function pairsPerRequest(pairs, key) {
+  let room = ROOM_FOR_IDS - keyPart(key).length
+  const fitting = pairs
+    .slice(0, MOST_PAIRS)
+    .filter((pair) => (room -= idsOf([pair]).length + 1) >= 0)
+  return Math.max(fitting.length, 1)
+}
 
 /** @type {(pairs: Pair[]) => Endpoint<Reply>} */
 export const prices = (pairs) => ({
@@ -50,28 +67,23 @@ export function chart(pair, { kind, from, to }) {
   const [path, when] = kind === 'day' ? [base, 'days=1'] : [`${base}/range`, span]
   return {
     path: `${path}?vs_currency=${currencyOf(pair)}&${when}&precision=full`,
-    read(body, now) {
+    read(body) {
       if (!Array.isArray(body.prices)) return
       /** @param {any} point */
       const isSound = (point) =>
         Array.isArray(point) &&
         point.slice(0, 2).filter((value) => Number.isFinite(value) && value > 0).length === 2 &&
-        point[0] <= now + CLOCKS_DIFFER_MS
+        point[0] <= to + CLOCKS_DIFFER_MS
       return body.prices.filter(isSound)
     },
   }
 }
 
-/**
- * A range that its own price is more than 1% outside says nothing.
- * @type {(row: any, now: number) => DayRange | null}
- */
+/** @type {(row: any, now: number) => DayRange | null} */
 function readRange(row, now) {
   const [low, high] = [readPrice(row?.low_24h), readPrice(row?.high_24h)]
-  const [least, most] = [Number(low ?? 0), Number(high ?? Infinity)]
-  const price = Number(readPrice(row?.current_price) ?? NaN)
   const end = typeof row?.last_updated === 'string' ? Date.parse(row.last_updated) : NaN
-  if (least > most || price < least * 0.99 || price > most * 1.01) return null
+  if (Number(low) > Number(high ?? Infinity)) return null
   return (low ?? high) && end > 0 && end <= now + CLOCKS_DIFFER_MS
     ? { low, high, end, source: NAME }
     : null
@@ -132,8 +144,7 @@ export function readReply(endpoint, response, now) {
 }
 
 /** @type {(endpoint: Endpoint<unknown>, key: string) => string} */
-export const urlOf = ({ path }, key) =>
-  `https://api.coingecko.com/api/v3${path}${key && `&${new URLSearchParams({ x_cg_demo_api_key: key })}`}`
+export const urlOf = ({ path }, key) => `https://api.coingecko.com/api/v3${path}${keyPart(key)}`
 
 /** @type {<T>(endpoint: Endpoint<T>, key: string, signal?: AbortSignal) => Promise<{ found: T } | { failure: Failure }>} */
 export const ask = async (endpoint, key, signal) =>
@@ -147,7 +158,7 @@ export const coinGecko = {
   keyPage: 'https://www.coingecko.com/en/api/pricing',
   needsKey: false,
   keyAdvice: 'Check the key: use a free Demo key or none, not a paid one.',
-  pairsPerRequest: MAX_ASSETS,
+  pairsPerRequest,
   rateLimitMs: MINUTE,
   covers: () => true,
   async fetchQuotes(pairs, key, signal) {

@@ -10,7 +10,7 @@ import { coinGecko } from './coinGecko.js'
  * @property {string} keyPage Where the provider hands out keys.
  * @property {boolean} needsKey
  * @property {string} keyAdvice What to do when it refuses a key.
- * @property {number} pairsPerRequest
+ * @property {(pairs: Pair[], key: string) => number} pairsPerRequest How many of these, from the first.
  * @property {number} rateLimitMs The least wait after it reports a limit.
  * @property {(coin: Pick<Pair, 'symbol' | 'coinId'>) => boolean} covers Whether it may be asked for a coin.
  * @property {(pairs: Pair[], key: string, signal: AbortSignal) => Promise<Reply>} fetchQuotes

@@ -13,12 +13,15 @@ export function createRecord(asset, now) {
     format: FORMAT,
     revision: 0,
     changedAt: cycle.createdAt,
+    notBackedUpSince: cycle.createdAt,
     asset: { ...asset, createdAt: cycle.createdAt },
     cycle,
     past: NO_PAST,
     quote: null,
     closest: {},
+    chartFailedAt: null,
     unsavedPlan: null,
+    unsavedDecisions: {},
   }
 }
 

@@ -31,7 +31,7 @@ export function createCycle({ assetId, number, levels, waitForEntry, anchorPrice
     enteredAt: null,
     closedAt: null,
     checkedTo: null,
-    gaps: [],
+    holes: [],
     score: null,
     anchorPrice,
     armedPrice: null,

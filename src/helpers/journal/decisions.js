@@ -1,12 +1,15 @@
+import { Decimal, MAX_WHOLE_DIGITS } from '../values/decimal.js'
+import { isoOf } from '../values/time.js'
 import { changeCycle } from './asset.js'
-import { reopenFrom } from './gaps.js'
-import { countTrade } from './holdings.js'
-import { isUnreached, needsAnswer, reachedAt } from './level.js'
+import { checkAgainFrom } from './checkedTime.js'
+import { holdsNothing, withTrade } from './holdings.js'
+import { isEntry, isUnreached, needsAnswer, reachedAt } from './level.js'
 import { changePast } from './past.js'
 import { Refusal } from './refusal.js'
-import { decisionOn, deriveCycle, watchedFrom } from './status.js'
+import { decisionOn, deriveCycle, endWait } from './status.js'
+import { withUnsavedDecision } from './typing.js'
 
-/** @import { AssetRecord, Cycle, Decision, Level } from './schema.js' */
+/** @import { Asset, AssetRecord, Cycle, Decision, Level } from './schema.js' */
 
 /** @typedef {Pick<Decision, 'outcome' | 'reason' | 'executedPrice' | 'amount' | 'note'>} Choice */
 
@@ -16,19 +19,33 @@ import { decisionOn, deriveCycle, watchedFrom } from './status.js'
  * @property {Level} level The level as the user saw it.
  * @property {Choice | null} choice Null takes the decision back.
  * @property {boolean} updateHoldings
+ * @property {number} providerNow The present by the clock that dates history.
  */
 
 const NO_TRADE = { reason: null, executedPrice: null, amount: null }
 
 export const NOTE_NEEDED = 'The price reached this level. Note why it did not apply.'
 
-/** @type {(level: Level, outcome: string) => boolean} */
-export const needsNote = (level, outcome) =>
-  outcome === 'did_not_apply' && level.status !== 'waiting' && reachedAt(level) !== undefined
+/**
+ * An exit with nothing to sell explains itself.
+ * @type {(level: Level, outcome: string, asset: Asset) => boolean}
+ */
+export const needsNote = (level, outcome, asset) =>
+  outcome === 'did_not_apply' &&
+  reachedAt(level) !== undefined &&
+  (isEntry(level) || !holdsNothing(asset))
+
+/**
+ * A cycle that was armed takes decisions until it is completed, also once it has been replaced.
+ * @param {Cycle} cycle
+ */
+export const takesDecisions = ({ armedAt, state }) => armedAt !== null && state !== 'completed'
+
+/** @type {(record: AssetRecord, cycle: Cycle) => boolean} */
+export const canTakeBack = (record, cycle) => cycle.id === record.cycle.id || takesDecisions(cycle)
 
 /** @type {(level: Level, choice: Choice, recordedAt: string) => Decision} */
 function createDecision(level, { outcome, reason, executedPrice, amount, note }, recordedAt) {
-  if (needsNote(level, outcome) && !note) throw new Refusal(NOTE_NEEDED)
   const ids = { id: `${level.id}.d`, levelId: level.id, cycleId: level.cycleId }
   const trade = { reason: outcome === 'missed' ? reason : null, executedPrice, amount }
   return { ...ids, outcome, ...(outcome === 'did_not_apply' ? NO_TRADE : trade), note, recordedAt }
@@ -37,20 +54,10 @@ function createDecision(level, { outcome, reason, executedPrice, amount, note },
 /** @type {(cycle: Cycle, levelId: string) => Level | undefined} */
 export const findLevel = (cycle, levelId) => cycle.levels.find(({ id }) => id === levelId)
 
-/** @type {(cycle: Cycle, levelId: string, change: Partial<Level>) => Cycle} */
-const changeLevel = (cycle, levelId, change) => ({
-  ...cycle,
-  levels: cycle.levels.map((level) => (level.id === levelId ? { ...level, ...change } : level)),
-})
-
-/** @type {(cycle: Cycle, levelId: string, choice: Choice, now: number) => Cycle} */
-export function decide(cycle, levelId, choice, now) {
-  const level = findLevel(cycle, levelId)
-  if (level && decisionOn(cycle.decisions, level)) {
-    throw new Refusal('This level already has a decision.')
-  }
-  if (!level || cycle.state !== 'armed') throw new Refusal('This level is not in an armed plan.')
-  const decision = createDecision(level, choice, new Date(now).toISOString())
+/** @type {(cycle: Cycle, level: Level, choice: Choice, now: number) => Cycle} */
+function decide(cycle, level, choice, now) {
+  if (decisionOn(cycle.decisions, level)) throw new Refusal('This level already has a decision.')
+  const decision = createDecision(level, choice, isoOf(now))
   return deriveCycle({ ...cycle, decisions: [...cycle.decisions, decision] }, now)
 }
 
@@ -67,20 +74,14 @@ export function finish(cycle, cycleId, now) {
   const choice = { outcome: 'did_not_apply', ...NO_TRADE, note: null }
   return cycle.levels
     .filter(isUnreached)
-    .reduce((open, { id }) => decide(open, id, choice, now), cycle)
+    .reduce((open, level) => decide(open, level, choice, now), cycle)
 }
 
 /**
  * Changes a decision, or takes it back if there is no choice. The level keeps the earlier answer.
- * @param {Cycle} cycle
- * @param {Level} seen The level as the user saw it.
- * @param {Choice | null} choice
- * @param {number} now
- * @returns {Cycle}
+ * @type {(cycle: Cycle, level: Level, answer: Answer, now: number) => Cycle}
  */
-export function correct(cycle, seen, choice, now) {
-  const level = findLevel(cycle, seen.id)
-  if (!level) throw new Refusal('A new cycle has started, so this can only be corrected.')
+function correct(cycle, level, { level: seen, choice }, now) {
   const before = decisionOn(cycle.decisions, level)
   if (!before || level.corrections.length !== seen.corrections.length) {
     throw new Refusal('This decision was changed in another tab. Open it again to see it.')
@@ -91,39 +92,59 @@ export function correct(cycle, seen, choice, now) {
 
   const { outcome, reason, executedPrice, amount, note, recordedAt } = before
   const earlier = { outcome, reason, executedPrice, amount, note, recordedAt }
-  const correction = { ...earlier, correctedAt: new Date(now).toISOString(), takenBack: !after }
+  const corrections = [
+    ...level.corrections,
+    { ...earlier, correctedAt: isoOf(now), takenBack: !after },
+  ]
   const corrected = {
-    ...changeLevel(cycle, level.id, { corrections: [...level.corrections, correction] }),
+    ...cycle,
+    levels: cycle.levels.map((one) => (one === level ? { ...level, corrections } : one)),
     decisions: cycle.decisions.flatMap((one) => (one === before ? (after ?? []) : one)),
   }
   // The level was not watched while it had a decision, so that time is checked again.
-  const recheckFrom = after || reachedAt(level) ? null : watchedFrom(cycle, level)
-  return deriveCycle(reopenFrom(corrected, recheckFrom), now)
+  return deriveCycle(after ? corrected : checkAgainFrom(corrected, recordedAt), now)
+}
+
+/**
+ * An entry that is Followed or Missed ends the wait. That is no sooner than the checked time,
+ * whatever the clock says.
+ * @type {(cycle: Cycle, answer: Answer) => Cycle}
+ */
+function withEntry(cycle, { level, choice, providerNow }) {
+  if (cycle.enteredAt || !isEntry(level) || !choice || choice.outcome === 'did_not_apply')
+    return cycle
+  return endWait(cycle, Math.max(providerNow, Date.parse(cycle.checkedTo ?? '')))
 }
 
 /**
  * Records, corrects or takes back a decision, and counts its trade in the holdings, as one change.
  * @type {(record: AssetRecord, answer: Answer, now: number) => AssetRecord}
  */
-export function answerLevel(record, { cycleNumber, level: seen, choice, updateHoldings }, now) {
-  const isNew = choice && (isUnreached(seen) || needsAnswer(seen))
-  let { holdings } = record.asset
+export function answerLevel(record, answer, now) {
+  const { cycleNumber, level: seen, choice, updateHoldings } = answer
+  let { asset } = record
 
-  /** @param {Cycle} before */
-  function rule(before) {
-    const cycle = isNew ? decide(before, seen.id, choice, now) : correct(before, seen, choice, now)
-    const level = /** @type {Level} */ (findLevel(cycle, seen.id))
-    const amount = decisionOn(cycle.decisions, level)?.amount ?? null
-    const { holdingsChange, ...counted } = countTrade(
-      { holdings, level },
-      { amount, updateHoldings },
-    )
-    holdings = counted.holdings
-    const isSame = holdingsChange === level.holdingsChange
-    return isSame ? cycle : changeLevel(cycle, level.id, { holdingsChange })
+  /** @param {Cycle} cycle */
+  function rule(cycle) {
+    const level = cycle.armedAt && findLevel(cycle, seen.id)
+    if (!level) throw new Refusal('This level is not in an armed plan.')
+    if (!choice && !canTakeBack(record, cycle)) {
+      throw new Refusal('A new cycle has started, so this can only be corrected.')
+    }
+    if (choice && !choice.note && needsNote(level, choice.outcome, asset)) {
+      throw new Refusal(NOTE_NEEDED)
+    }
+    const before = decisionOn(cycle.decisions, level)
+    if (updateHoldings) asset = withTrade(asset, level, { before, after: choice })
+    if (Decimal(asset.holdings).e >= MAX_WHOLE_DIGITS) {
+      throw new Refusal(`Holdings take at most ${MAX_WHOLE_DIGITS} digits before the decimal mark.`)
+    }
+    const isNew = choice && (isUnreached(seen) || needsAnswer(seen))
+    const entered = withEntry(cycle, answer)
+    return isNew ? decide(entered, level, choice, now) : correct(entered, level, answer, now)
   }
 
-  const isPast = choice && cycleNumber < record.cycle.number
+  const isPast = cycleNumber < record.cycle.number
   const answered = isPast ? changePast(record, cycleNumber, rule) : changeCycle(record, rule)
-  return answered === record ? record : { ...answered, asset: { ...record.asset, holdings } }
+  return withUnsavedDecision(answered === record ? record : { ...answered, asset }, seen.id, null)
 }

@@ -1,40 +1,38 @@
-import { Decimal, MAX_WHOLE_DIGITS } from '../values/decimal.js'
-import { Refusal } from './refusal.js'
+import { Decimal } from '../values/decimal.js'
+import { isEntry } from './level.js'
 
-/** @import { Level } from './schema.js' */
+/** @import { Asset, Decision, Level } from './schema.js' */
 
-const LIMIT = Decimal(10).pow(MAX_WHOLE_DIGITS)
-
-/**
- * What an answer would do to the holdings, beyond what the level's earlier answers have done.
- * Null if nothing. Holdings stop at 0, which `isShort` tells.
- * @param {string} holdings
- * @param {Level} level
- * @param {string | null} amount The executed one. Null for no trade, or to take a decision back.
- */
-export function holdingsUpdate(holdings, { side, holdingsChange }, amount) {
-  const traded = Decimal(amount ?? 0).times(side === 'buy' ? 1 : -1)
-  const difference = traded.minus(holdingsChange ?? 0)
-  if (difference.eq(0)) return null
-  const after = difference.plus(holdings)
-  return { to: after.lt(0) ? '0' : after.toFixed(), isShort: after.lt(0) }
-}
+/** @typedef {Pick<Decision, 'outcome' | 'amount'> | null | undefined} Answered */
 
 /**
- * Counts an answer's trade in the holdings, or leaves it out if the switch is off.
- * @param {{ holdings: string, level: Level }} before
- * @param {{ amount: string | null, updateHoldings: boolean }} answer
+ * The holdings as they are shown. Their sum can be below 0, so that the order of entry never matters.
+ * @param {Pick<Asset, 'holdings'>} asset
  */
-export function countTrade({ holdings, level }, { amount, updateHoldings }) {
-  const update = holdingsUpdate(holdings, level, amount)
-  const { holdingsChange } = level
-  if (!update) return { holdings, holdingsChange }
-  if (!updateHoldings) {
-    return { holdings, holdingsChange: holdingsChange === '0' ? null : holdingsChange }
-  }
-  if (LIMIT.lte(update.to)) {
-    throw new Refusal(`Holdings take at most ${MAX_WHOLE_DIGITS} digits before the decimal mark.`)
-  }
-  const change = Decimal(update.to).minus(holdings)
-  return { holdings: update.to, holdingsChange: change.plus(holdingsChange ?? 0).toFixed() }
+export const heldOf = ({ holdings }) => (holdings.startsWith('-') ? '0' : holdings)
+
+/** @param {Pick<Asset, 'holdings'>} asset */
+export const holdsNothing = ({ holdings }) => Decimal(holdings).lte(0)
+
+/**
+ * By how much the recorded sales exceed the holdings, if they do.
+ * @param {Pick<Asset, 'holdings'>} asset
+ */
+export const excessOf = ({ holdings }) => (holdings.startsWith('-') ? holdings.slice(1) : null)
+
+/**
+ * Release 1.1 could store an amount with a Did not apply, and that is no trade.
+ * @param {Answered} answer
+ */
+const tradedBy = (answer) => (answer?.outcome !== 'did_not_apply' && answer?.amount) || 0
+
+/**
+ * Adds an answer's trade to the holdings, and takes away the one that it replaces.
+ * @type {(asset: Asset, level: Level, answers: { before: Answered, after: Answered }) => Asset}
+ */
+export function withTrade(asset, level, { before, after }) {
+  const more = Decimal(tradedBy(after)).minus(tradedBy(before))
+  if (more.eq(0)) return asset
+  const sum = more.times(isEntry(level) ? 1 : -1).plus(asset.holdings)
+  return { ...asset, holdings: sum.toFixed() }
 }

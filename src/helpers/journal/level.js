@@ -38,7 +38,6 @@ export const createLevels = (planned, cycleId) =>
     attentionAt: null,
     flaggedBy: null,
     reachedAway: null,
-    holdingsChange: '0',
     corrections: [],
   }))
 
@@ -55,7 +54,7 @@ export const canWaitForEntry = (levels) => levels.some(isEntry) && !levels.every
 export const isPending = ({ status }) => status === 'pending'
 
 /**
- * Undecided, and with no mark that counts.
+ * Undecided, and with no mark.
  * @param {Level} level
  */
 export const isUnreached = ({ status }) => status === 'pending' || status === 'waiting'
@@ -64,14 +63,20 @@ export const isUnreached = ({ status }) => status === 'pending' || status === 'w
  * The provider's time of the first price that is known to have reached a level.
  * @type {(level: Level) => string | undefined}
  */
-export const reachedAt = ({ reachedAway, flaggedBy }) =>
-  [reachedAway, flaggedBy].flatMap((mark) => mark?.providerTime ?? []).sort()[0]
+export const reachedAt = ({ reachedAway: away, flaggedBy: flag }) =>
+  (away && flag && flag.providerTime < away.providerTime ? flag : (away ?? flag))?.providerTime
 
 /**
  * Reached, by a live price or while away, and not yet decided.
  * @param {Level} level
  */
 export const needsAnswer = ({ status }) => status === 'attention' || status === 'away'
+
+/**
+ * 1 for a level that a rising price reaches, and -1 for one that a falling price does.
+ * @param {Pick<Level, 'trigger'>} level
+ */
+export const directionOf = ({ trigger }) => (trigger === 'above' ? 1 : -1)
 
 /** @type {(level: Pick<Level, 'trigger' | 'price'>, price: Big.BigSource) => boolean} */
 export const isReached = (level, price) =>

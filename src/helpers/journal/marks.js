@@ -1,93 +1,81 @@
-import { Decimal, halfUnit } from '../values/decimal.js'
-import { HOUR, MINUTE } from '../values/time.js'
-import { isEntry, isPending, isReached, reachedAt } from './level.js'
-import { decisionOn, dependsOnEntry, deriveCycle, firstEntry, watchedFrom } from './status.js'
+import { HOUR, isoOf, MINUTE } from '../values/time.js'
+import { directionOf, isEntry, isPending, isReached } from './level.js'
+import { closestOf } from './nearMiss.js'
+import { certainPrice, toMark } from './sighting.js'
+import { decisionOn, deriveCycle, endWait, watchedFrom } from './status.js'
 
-/** @import { AssetRecord, Cycle, Level, Mark } from './schema.js' */
+/** @import { AssetRecord, Cycle, Level } from './schema.js' */
+/** @import { SeenPrice, Sighting } from './sighting.js' */
 
-/** @typedef {[time: number, price: number | string]} SeenPrice */
-
-/**
- * Prices that were seen: a live quote, a chart's points, or a day's range, which is dated at its
- * end. `lows` count for the levels below the price and `highs` for those above, in order of time.
- * @typedef {{ kind: 'live' | 'chart' | 'range', source: string, lows: SeenPrice[], highs: SeenPrice[] }} Sighting
- */
-
-/** A range counts for a level only if all of its day, and an hour more, was watched. */
-export const RANGE_NEEDS_MS = 25 * HOUR
-/** The last point of a chart can be a little younger than the range that holds it. */
-const RANGE_TRAILS_MS = 5 * MINUTE
-const CLOSE_SHARE = 0.005
-
-/** @type {(quote: Pick<Mark, 'price' | 'source' | 'providerTime'>) => Sighting} */
-export function liveSighting({ price, source, providerTime }) {
-  const seen = /** @type {SeenPrice[]} */ ([[Date.parse(providerTime), price]])
-  return { kind: 'live', source, lows: seen, highs: seen }
-}
-
-/** @type {(sighting: Sighting, seen: SeenPrice) => Mark} */
-const toMark = ({ kind, source }, [time, price]) => ({
-  price: Decimal(price).toFixed(),
-  source,
-  providerTime: new Date(time).toISOString(),
-  ...(kind === 'range' && { fromRange: true }),
-})
+/** A range lags by an hour or more, so it counts only for a level that was watched this long. */
+const RANGE_NEEDS_MS = 26 * HOUR
+/** Two prices this close in time tell of one crossing. */
+const SAME_CROSSING_MS = 5 * MINUTE
 
 /**
- * 1 for a level that a rising price reaches, and -1 for one that a falling price does.
- * @param {Level} level
+ * The first price of a sighting that reaches a level which has been watched since a time.
+ * @type {(level: Level, since: string | null, sighting: Sighting) => SeenPrice | undefined}
  */
-export const directionOf = ({ trigger }) => (trigger === 'above' ? 1 : -1)
-
-/**
- * How far the price certainly went towards a level. A range's edges are rounded.
- * @type {(level: Level, mark: Mark) => Big}
- */
-const certainPrice = (level, { price, fromRange }) =>
-  Decimal(price).minus(fromRange ? halfUnit(price).times(directionOf(level)) : 0)
-
-/** @type {(level: Level, mark: Mark) => Big} */
-export const shortfall = (level, mark) => certainPrice(level, mark).minus(level.price).abs()
-
-/** @type {(cycle: Cycle, level: Level, sighting: Sighting) => SeenPrice[]} */
-function pricesFor(cycle, level, { kind, lows, highs }) {
-  const prices = level.trigger === 'below' ? lows : highs
-  // The spec judges a plan by the fresh price at arming, which is dated a little before it.
-  if (kind === 'live' && !dependsOnEntry(cycle, level)) return prices
-  const from = Date.parse(watchedFrom(cycle, level) ?? '') + (kind === 'range' ? RANGE_NEEDS_MS : 0)
-  const first = prices.findIndex(([time]) => time >= from)
-  return first < 0 ? [] : prices.slice(first)
-}
-
-/**
- * A price can mark a level only before this time. A chart can date a mark earlier, and also an
- * entry that was traded, since its exits count from then.
- * @type {(cycle: Cycle, level: Level, kind: Sighting['kind']) => number}
- */
-function markableUntil(cycle, level, kind) {
-  if (isPending(level) || (kind === 'live' && level.status === 'away')) return Infinity
-  if (kind !== 'chart') return -Infinity
-  const marked = reachedAt(level)
-  if (marked) return Date.parse(marked) + (level.reachedAway?.fromRange ? RANGE_TRAILS_MS : 0)
-  const decision = cycle.waitForEntry && isEntry(level) && decisionOn(cycle.decisions, level)
-  return decision ? Date.parse(decision.recordedAt) : -Infinity
-}
-
-/** @type {(cycle: Cycle, level: Level, sighting: Sighting, now: number) => Level} */
-function markLevel(cycle, level, sighting, now) {
-  const until = markableUntil(cycle, level, sighting.kind)
+function firstToReach(level, since, sighting) {
+  if (!since) return
+  // Every fresh price counts, though the one at arming is dated a little before it.
+  const from =
+    Date.parse(since) + { live: -Infinity, chart: 0, range: RANGE_NEEDS_MS }[sighting.kind]
   const [direction, roughly] = [directionOf(level), Number(level.price)]
-  const first = pricesFor(cycle, level, sighting).find(
+  return sighting[level.trigger].find(
     // Floats rule out nearly every price quickly, and never one that reaches the level.
     (seen) =>
-      seen[0] < until &&
+      seen[0] >= from &&
       direction * Number(seen[1]) >= direction * roughly &&
       isReached(level, certainPrice(level, toMark(sighting, seen))),
   )
-  if (!first) return level
-  const mark = toMark(sighting, first)
-  if (sighting.kind !== 'live') return { ...level, reachedAway: mark }
-  return { ...level, attentionAt: new Date(now).toISOString(), flaggedBy: mark }
+}
+
+/**
+ * A price can mark a level only before this time. A chart can date a mark earlier, and can mark a
+ * level that was answered before its history came.
+ * @type {(cycle: Cycle, level: Level, kind: Sighting['kind']) => number}
+ */
+function markableUntil({ decisions }, level, kind) {
+  if (isPending(level) || (kind === 'live' && level.status === 'away')) return Infinity
+  if (kind !== 'chart') return -Infinity
+  const { flaggedBy, reachedAway } = level
+  const at = (/** @type {string | undefined} */ time) => (time ? Date.parse(time) : Infinity)
+  return Math.min(
+    at(flaggedBy?.providerTime) - SAME_CROSSING_MS,
+    at(reachedAway?.providerTime) + (reachedAway?.fromRange ? SAME_CROSSING_MS : 0),
+    at(decisionOn(decisions, level)?.recordedAt),
+  )
+}
+
+/** @type {(cycle: Cycle, sighting: Sighting, now: number) => Cycle} */
+function markCycle(before, sighting, now) {
+  // Entries go first, since the same prices can then reach the exits that waited for them.
+  const entries = before.levels
+    .filter((level) => before.waitForEntry && isEntry(level))
+    .flatMap((level) => {
+      const seen = firstToReach(level, before.armedAt, sighting)
+      return seen ? { time: seen[0], trigger: level.trigger } : []
+    })
+  const entered = entries.reduce((cycle, { time }) => endWait(cycle, time), before)
+  const cycle = entered === before ? before : deriveCycle(entered, now)
+
+  const levels = cycle.levels.map((level) => {
+    // A day's low or high that reaches an entry is one price with it, whenever it came.
+    const isWithEntry =
+      sighting.kind === 'range' && entries.some(({ trigger }) => trigger === level.trigger)
+    const seen = firstToReach(
+      level,
+      isWithEntry ? cycle.armedAt : watchedFrom(cycle, level),
+      sighting,
+    )
+    if (!seen || seen[0] >= markableUntil(cycle, level, sighting.kind)) return level
+    const mark = toMark(sighting, seen)
+    if (sighting.kind !== 'live') return { ...level, reachedAway: mark }
+    return { ...level, attentionAt: isoOf(now), flaggedBy: mark }
+  })
+  const isMarked = levels.some((level, index) => level !== cycle.levels[index])
+  return isMarked ? deriveCycle({ ...cycle, levels }, now) : cycle
 }
 
 /**
@@ -97,7 +85,7 @@ function markLevel(cycle, level, sighting, now) {
  */
 function withAnchor(cycle, sighting) {
   if (cycle.anchorPrice || sighting.kind === 'range') return cycle
-  const first = sighting.lows.find(([time]) => {
+  const first = sighting.below.find(([time]) => {
     if (!cycle.armedAt) return sighting.kind === 'live'
     const since = time - Date.parse(cycle.armedAt)
     return since <= HOUR && since >= (sighting.kind === 'live' ? -HOUR : 0)
@@ -108,64 +96,16 @@ function withAnchor(cycle, sighting) {
 }
 
 /**
- * Within 0.5% of a pending level, and under half its distance when it was first watched.
- * @type {(cycle: Cycle, level: Level, mark: Mark) => boolean}
- */
-function isClose(cycle, level, mark) {
-  const from = watchedFrom(cycle, level)
-  if (!isPending(level) || !from || mark.providerTime < from) return false
-  const start = dependsOnEntry(cycle, level) ? firstEntry(cycle)?.level.price : cycle.armedPrice
-  const left = shortfall(level, mark)
-  const isNearer = !start || left.times(2).lt(Decimal(start).minus(level.price).abs())
-  return isNearer && left.lte(Decimal(level.price).times(CLOSE_SHARE))
-}
-
-/**
- * Each level's closest price among some candidates, if that is close at all.
- * @type {(cycle: Cycle, candidates: (level: Level) => (Mark | undefined)[]) => AssetRecord['closest']}
- */
-export const closestOf = (cycle, candidates) =>
-  Object.fromEntries(
-    cycle.levels.flatMap((level) =>
-      candidates(level)
-        .flatMap((mark) => (mark && isClose(cycle, level, mark) ? mark : []))
-        .sort((a, b) => shortfall(level, a).cmp(shortfall(level, b)))
-        .slice(0, 1)
-        .map((mark) => [level.id, mark]),
-    ),
-  )
-
-/** @type {(cycle: Cycle, level: Level, sighting: Sighting) => Mark | undefined} */
-function furthestSeen(cycle, level, sighting) {
-  const prices = isPending(level) ? pricesFor(cycle, level, sighting) : []
-  if (prices.length === 0) return
-  const direction = directionOf(level)
-  const furthest = prices.reduce((a, b) => (direction * (+b[1] - +a[1]) > 0 ? b : a))
-  return toMark(sighting, furthest)
-}
-
-/**
  * The one rule that marks levels: what some prices reached, what they came close to, and what
  * still waits. `cycle` and `closest` stay the same objects where nothing is new.
  * @type {(record: AssetRecord, sighting: Sighting, now: number) => AssetRecord}
  */
 export function markLevels(record, sighting, now) {
-  let cycle = withAnchor(record.cycle, sighting)
-  if (cycle.state !== 'armed') return cycle === record.cycle ? record : { ...record, cycle }
-
-  // Entries go first, since the same prices can then reach the exits that waited for them.
-  for (const entries of [true, false]) {
-    const levels = cycle.levels.map((level) =>
-      isEntry(level) === entries ? markLevel(cycle, level, sighting, now) : level,
-    )
-    if (levels.some((level, index) => level !== cycle.levels[index])) {
-      cycle = deriveCycle({ ...cycle, levels }, now)
-    }
-  }
-  const found = closestOf(cycle, (level) => [
-    record.closest[level.id],
-    furthestSeen(cycle, level, sighting),
-  ])
+  const anchored = withAnchor(record.cycle, sighting)
+  const isArmed = anchored.state === 'armed'
+  const cycle = isArmed ? markCycle(anchored, sighting, now) : anchored
+  const found =
+    isArmed && sighting.kind !== 'range' ? closestOf(cycle, [record.closest], sighting) : {}
   const isCloser = Object.keys(found).some((id) => found[id] !== record.closest[id])
   if (cycle === record.cycle && !isCloser) return record
   return { ...record, cycle, closest: isCloser ? found : record.closest }

@@ -3,7 +3,7 @@ import { checksum } from '../values/checksum.js'
 import { CURRENCIES } from '../values/currencies.js'
 
 /** Raise this, and add a migration, whenever a stored shape changes. See docs/stored-data.md. */
-export const FORMAT = 3
+export const FORMAT = 4
 export const MAX_LEVELS = 20
 export const MAX_ASSETS = 200
 
@@ -19,7 +19,6 @@ const TIME = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5
 
 const text = v.string()
 const count = v.pipe(v.number(), v.integer(), v.minValue(0))
-const decimal = v.pipe(text, v.regex(/^\d+(\.\d+)?$/))
 const positive = v.pipe(text, v.regex(/^([1-9]\d*(\.\d+)?|0\.0*[1-9]\d*)$/))
 export const time = v.pipe(text, v.regex(TIME))
 const currency = v.picklist(CURRENCIES)
@@ -29,11 +28,8 @@ const seenPrice = { price: positive, source: text, providerTime: time }
 /** A price that reached a level, or came close. A day's low or high is dated at that day's end. */
 const mark = v.object({ ...seenPrice, fromRange: v.optional(v.literal(true)) })
 
-/**
- * Time before `checkedTo` that wants a chart. It is `unread`, or its reply had `noPrices`, or it is
- * `untimed`: a day's range has checked it, but cannot say when a price came.
- */
-const gap = v.object({ from: time, to: time, kind: v.picklist(['unread', 'noPrices', 'untimed']) })
+/** Time before `checkedTo` for which history had no prices. */
+const hole = v.object({ from: time, to: time })
 
 const answer = {
   outcome: v.picklist(OUTCOMES),
@@ -58,8 +54,6 @@ const level = v.object({
   attentionAt: v.nullable(time),
   flaggedBy: v.nullable(mark),
   reachedAway: v.nullable(mark),
-  /** What its answers have added to the holdings. Null if a trade was left out, or may have been. */
-  holdingsChange: v.nullable(v.pipe(text, v.regex(/^-?\d+(\.\d+)?$/))),
   corrections: v.array(v.object({ ...answer, correctedAt: time, takenBack: v.boolean() })),
 })
 
@@ -73,10 +67,11 @@ export const cycle = v.pipe(
     state: v.picklist(['draft', 'armed', 'completed', 'replaced']),
     createdAt: time,
     armedAt: v.nullable(time),
+    /** When the wait for an entry ended, by the provider's clock. */
     enteredAt: v.nullable(time),
     closedAt: v.nullable(time),
     checkedTo: v.nullable(time),
-    gaps: v.array(gap),
+    holes: v.array(hole),
     score: v.nullable(count),
     anchorPrice: v.nullable(positive),
     armedPrice: v.nullable(positive),
@@ -116,12 +111,21 @@ const asset = v.object({
   name: text,
   coinId: text,
   quoteCurrency: currency,
-  holdings: decimal,
+  /** What was last typed, plus the trades since. It can be below 0, where `heldOf` gives 0. */
+  holdings: v.pipe(text, v.regex(/^-?\d+(\.\d+)?$/)),
   createdAt: time,
   sortOrder: v.pipe(v.number(), v.integer()),
 })
 
 const quote = v.object({ symbol: text, quote: currency, ...seenPrice, fetchedAt: time })
+
+const typedField = v.object({
+  text,
+  value: v.nullable(text),
+  error: v.optional(text),
+  readings: v.optional(v.array(text)),
+})
+const typedTrade = { price: typedField, amount: typedField, inMoney: v.boolean(), note: typedField }
 
 /** The editor's fields as they were typed, for the plan that `version` names. */
 const unsavedPlan = v.object({
@@ -131,31 +135,35 @@ const unsavedPlan = v.object({
     v.object({
       kind: v.picklist(['buy', 'sell', 'stop', 'breakout']),
       by: v.picklist(['price', 'distance']),
-      inMoney: v.boolean(),
-      ...v.entriesFromList(
-        ['price', 'distance', 'amount', 'note'],
-        v.object({
-          text,
-          value: v.nullable(text),
-          error: v.optional(text),
-          readings: v.optional(v.array(text)),
-        }),
-      ),
+      distance: typedField,
+      ...typedTrade,
     }),
   ),
+})
+
+/** The fields of a decision's sheet as they were typed. */
+const unsavedDecision = v.object({
+  outcome: v.picklist(['', ...OUTCOMES]),
+  reason: v.picklist(['', ...REASONS]),
+  ...typedTrade,
 })
 
 export const assetRecord = v.pipe(
   v.object({
     ...versioned,
     changedAt: time,
+    /** The first change that no backup holds. */
+    notBackedUpSince: v.nullable(time),
     asset,
     cycle,
     past,
     quote: v.nullable(quote),
     /** By level id. */
     closest: v.record(text, mark),
+    chartFailedAt: v.nullable(time),
     unsavedPlan: v.fallback(v.nullable(unsavedPlan), null),
+    /** By level id. */
+    unsavedDecisions: v.fallback(v.record(text, unsavedDecision), {}),
   }),
   v.check(({ asset, quote }) => !quote || quote.quote === asset.quoteCurrency),
 )
@@ -181,7 +189,8 @@ export const settings = v.object({
  * @typedef {v.InferOutput<typeof decision>} Decision
  * @typedef {v.InferOutput<typeof past>} Past
  * @typedef {v.InferOutput<typeof mark>} Mark
- * @typedef {v.InferOutput<typeof gap>} Gap
+ * @typedef {v.InferOutput<typeof hole>} Hole
  * @typedef {v.InferOutput<typeof unsavedPlan>} UnsavedPlan
+ * @typedef {v.InferOutput<typeof unsavedDecision>} UnsavedDecision
  * @typedef {v.InferOutput<typeof quote>} PriceQuote
  */

@@ -101,7 +101,7 @@ export function feedState(facts, now) {
   const gaps =
     unpriced.length > 0 ? ` No price for ${named(unpriced)}, so those levels are not checked.` : ''
 
-  const arrived = priced.flatMap(({ track }) => (track.run && track.quote) || [])
+  const arrived = priced.flatMap(({ track }) => (!track.isCached && track.quote) || [])
   if (arrived.length > 0 && !arrived.some((quote) => arrivedFresh(quote, staleAfterSec))) {
     return state('stale', `No fresh price for ${named(priced)}. ${ALL_OLD}`, 'retry')
   }

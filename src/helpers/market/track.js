@@ -1,5 +1,5 @@
 import { isTimesOff } from '../values/decimal.js'
-import { MINUTE } from '../values/time.js'
+import { MINUTE, WRONG_CLOCK_MS } from '../values/time.js'
 import { arrivedFresh, isFresh, WILD_TIMES } from './quote.js'
 
 /** @import { Cycle, PriceQuote } from '../journal/schema.js' */
@@ -10,13 +10,12 @@ import { arrivedFresh, isFresh, WILD_TIMES } from './quote.js'
  * @property {PriceQuote | null} quote The last accepted one, from this session or cached.
  * @property {PriceQuote | null} suspect One so far from it that a later one has to agree.
  * @property {number} newest The latest provider time of a fresh quote.
- * @property {{ since: number, lastAt: number } | null} run This session's quotes since their last
- *   gap. Only history can tell of the time before `since`. Null while `quote` is a cached one.
+ * @property {boolean} isCached No quote has been accepted in this session.
+ * @property {{ since: number, lastAt: number } | null} run The quotes since their last gap. Only
+ *   history can tell of the time before `since`.
  */
 
 const GAP_MS = 5 * MINUTE
-/** A quote can be late. One that seems older than this says more of the device's clock. */
-const WRONG_CLOCK_MS = 15 * MINUTE
 
 /** @param {PriceQuote} quote */
 const dateOf = ({ providerTime }) => Date.parse(providerTime)
@@ -29,6 +28,7 @@ export const cachedTrack = (cached, staleAfterSec) => ({
   quote: cached,
   suspect: null,
   newest: cached && arrivedFresh(cached, staleAfterSec) ? dateOf(cached) : 0,
+  isCached: true,
   run: null,
 })
 
@@ -61,27 +61,29 @@ export function admit(track, quote, cycle, staleAfterSec) {
     suspect && dateOf(quote) > dateOf(suspect) && !isWild(quote.price, suspect.price)
   if (!isConfirmed && isSuspect(quote.price, last, cycle)) return { ...seen, suspect: quote }
 
-  const accepted = { ...seen, quote, suspect: null }
+  const accepted = { ...seen, quote, suspect: null, isCached: false }
   const skipsTime = last && dateOf(quote) - dateOf(last) > GAP_MS
   if (!run || skipsTime || Math.abs(now - run.lastAt) > GAP_MS) {
-    return { ...accepted, run: { since: Math.min(now, dateOf(quote)), lastAt: now } }
+    return { ...accepted, run: { since: now, lastAt: now } }
   }
   return fresh ? { ...accepted, run: { ...run, lastAt: now } } : accepted
 }
 
 /** @type {(track: Track, now: number, staleAfterSec: number) => PriceQuote | null} */
-export const freshQuote = ({ quote, run }, now, staleAfterSec) =>
-  run && quote && isFresh(quote, now, staleAfterSec) ? quote : null
+export const freshQuote = ({ quote, isCached }, now, staleAfterSec) =>
+  !isCached && quote && isFresh(quote, now, staleAfterSec) ? quote : null
 
 /**
  * The present by the provider's clock, as far as its quotes can tell. History is dated by that one.
  * @type {(tracks: Track[], now: number) => number}
  */
 export function providerNow(tracks, now) {
-  const leads = tracks.flatMap(({ quote, run }) =>
-    quote && run ? dateOf(quote) - Date.parse(quote.fetchedAt) : [],
+  const leads = tracks.flatMap(({ quote, isCached }) =>
+    quote && !isCached ? dateOf(quote) - Date.parse(quote.fetchedAt) : [],
   )
-  if (leads.length === 0) return Math.max(now, ...tracks.map(({ newest }) => newest))
+  // With no quote from this session, the present is at least as late as the cached ones.
+  if (leads.length === 0)
+    return Math.max(now, ...tracks.map(({ quote }) => (quote ? dateOf(quote) : 0)))
   const lead = Math.max(...leads)
   return lead > 0 || lead < -WRONG_CLOCK_MS ? now + lead : now
 }

@@ -56,9 +56,3 @@ export function coinsFor(money, price) {
   const coins = Decimal(money).div(price).round(AMOUNT_DECIMALS, Decimal.roundDown)
   return coins.gt(0) && coins.e < MAX_WHOLE_DIGITS ? coins.toFixed() : null
 }
-
-/**
- * How far off a rounded figure can be: half a unit of its last digit.
- * @param {string} rounded
- */
-export const halfUnit = (rounded) => Decimal(`0.5e-${rounded.split('.')[1]?.length ?? 0}`)

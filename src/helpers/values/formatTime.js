@@ -1,5 +1,5 @@
 import { cached, formatNumber, isolate } from './format.js'
-import { localDay, MINUTE } from './time.js'
+import { DAY, localDay, MINUTE } from './time.js'
 
 /**
  * A formatter keeps the time zone that it was built in, while a device can move to another.
@@ -16,7 +16,7 @@ function onDeviceClock(options) {
   }
 }
 
-export const formatTime = onDeviceClock({ dateStyle: 'medium', timeStyle: 'medium' })
+export const formatTime = onDeviceClock({ dateStyle: 'medium', timeStyle: 'short' })
 const formatDay = onDeviceClock({ dateStyle: 'medium' })
 export const formatMonth = onDeviceClock({ year: 'numeric', month: 'short' })
 const dayOfYear = onDeviceClock({ month: 'short', day: 'numeric' })
@@ -35,6 +35,13 @@ export const formatNearDay = (time, now) =>
  */
 export const formatNearTime = (time, now) =>
   localDay(time) === localDay(now) ? clock(time) : `${formatNearDay(time, now)}, ${clock(time)}`
+
+/**
+ * A time within the last day, or else only its day.
+ * @type {(time: string | number, now: number) => string}
+ */
+export const formatTimeOrDay = (time, now) =>
+  (now - new Date(time).getTime() > DAY ? formatNearDay : formatNearTime)(time, now)
 
 /** @type {(time: string, now: number) => string} */
 export function formatAge(time, now) {

@@ -4,6 +4,14 @@ export const DAY = 24 * HOUR
 
 /** A time dated further ahead of the device than this is not believed. */
 export const CLOCKS_DIFFER_MS = 5 * MINUTE
+/** A quote can be late and a clock a little off. A difference past this means a wrong clock. */
+export const WRONG_CLOCK_MS = 15 * MINUTE
+
+/**
+ * A time as it is stored. Such strings sort as their times do.
+ * @param {number} time
+ */
+export const isoOf = (time) => new Date(time).toISOString()
 
 /**
  * What is left of a wait. A clock that was set back further than the wait ends it.

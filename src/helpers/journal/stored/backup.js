@@ -19,7 +19,7 @@ const head = { createdAt: time, checksum: v.number(), records: v.array(v.any()) 
 const contents = v.array(v.object({ symbol: v.string(), checksum: v.number() }))
 const file = v.variant('format', [
   v.object({ format: v.literal(2), ...head }),
-  v.object({ format: v.literal(3), ...head, contents }),
+  v.object({ format: v.picklist([3, 4]), ...head, contents }),
 ])
 
 /**

@@ -3,6 +3,7 @@ import { requireSoundPast } from '../past.js'
 import { assetRecord, FORMAT, settings } from '../schema.js'
 import { assetTo2, settingsTo2 } from './toFormat2.js'
 import { assetTo3, settingsTo3 } from './toFormat3.js'
+import { assetTo4, settingsTo4 } from './toFormat4.js'
 
 /**
  * @template T
@@ -32,5 +33,5 @@ const decoder = (schema, migrations, checkFormat1) => (raw) => {
   }
 }
 
-export const decodeAsset = decoder(assetRecord, [assetTo2, assetTo3], requireSoundPast)
-export const decodeSettings = decoder(settings, [settingsTo2, settingsTo3])
+export const decodeAsset = decoder(assetRecord, [assetTo2, assetTo3, assetTo4], requireSoundPast)
+export const decodeSettings = decoder(settings, [settingsTo2, settingsTo3, settingsTo4])

@@ -6,6 +6,7 @@ import { statusOf } from '../status.js'
 // A closed cycle as one line of JSON lists. Leaving out the field names, the ids and the statuses
 // more than halves what a launch reads. The order is part of the stored format. A cycle that was
 // closed before format 3 lacks the last fields of each list, which then take their defaults.
+// Format 3 had one more field at the end of a level and of a cycle, so those places are taken.
 
 /** @param {Mark | null} mark */
 const packMark = (mark) =>
@@ -41,7 +42,6 @@ export const packCycle = ({ levels, decisions, ...cycle }) =>
       packMark(level.reachedAway),
       level.corrections,
       level.value,
-      level.holdingsChange,
     ]),
     decisions.map((decision) => [
       levels.findIndex(({ id }) => id === decision.levelId),
@@ -55,7 +55,6 @@ export const packCycle = ({ levels, decisions, ...cycle }) =>
     cycle.waitForEntry,
     cycle.enteredAt,
     cycle.armedPrice,
-    cycle.gaps,
   ])
 
 /** @type {(line: string, assetId: string) => Cycle} */
@@ -78,7 +77,6 @@ export function unpackCycle(line, assetId) {
     attentionAt: level[5],
     flaggedBy: unpackMark(level[6]),
     reachedAway: unpackMark(level[7]),
-    holdingsChange: level[10] ?? null,
     corrections: level[8].map((/** @type {object} */ earlier) => ({ reason: null, ...earlier })),
   }))
   /** @type {Decision[]} */
@@ -103,7 +101,7 @@ export function unpackCycle(line, assetId) {
     enteredAt: fields[10] ?? null,
     closedAt,
     checkedTo,
-    gaps: fields[12] ?? [],
+    holes: [],
     score: scoreOfCycle(state, decisions),
     anchorPrice,
     armedPrice: fields[11] ?? null,

@@ -1,5 +1,5 @@
-import { findCoin } from '../../market/coins.js'
 import { checksum } from '../../values/checksum.js'
+import { FORMAT_1_COINS } from './format1Coins.js'
 
 // The step from format 1 to 2. It packs as format 2 did, and never changes.
 
@@ -35,7 +35,7 @@ function packLine({ levels, decisions, ...cycle }) {
 
 /** @param {any} record */
 export function assetTo2({ asset, cycles, ...record }) {
-  const coin = findCoin(asset.symbol)
+  const [name, coinId] = FORMAT_1_COINS[asset.symbol]
   const closed = cycles.map(cycleTo2)
   const cycle = closed.pop()
   const packed = closed.map(packLine).join('')
@@ -43,7 +43,7 @@ export function assetTo2({ asset, cycles, ...record }) {
     ...record,
     format: 2,
     changedAt: cycle.decisions.at(-1)?.recordedAt ?? cycle.armedAt ?? cycle.createdAt,
-    asset: { ...asset, name: coin?.name, coinId: coin?.coinId },
+    asset: { ...asset, name, coinId },
     cycle,
     // The next step counts the cycles itself.
     past: { packed, checksum: checksum(packed) },

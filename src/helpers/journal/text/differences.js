@@ -1,9 +1,10 @@
-import { formatCoins, formatCount } from '../../values/format.js'
+import { formatCount } from '../../values/format.js'
 import { reachedAt } from '../level.js'
 import { countDecisions } from '../past.js'
 import { decisionOn } from '../status.js'
 import { fingerprint } from '../stored/backup.js'
 import { planVersion } from '../cycle.js'
+import { formatHeld } from './holdingsText.js'
 import { formatBriefly, formatCoin, formatTally, STATUS_LABELS } from './labels.js'
 
 /** @import { AssetRecord } from '../schema.js' */
@@ -20,7 +21,7 @@ const PARTS = {
     [asset.coinId, asset.quoteCurrency],
     `${formatCoin(asset)} in ${asset.quoteCurrency}`,
   ],
-  Holdings: ({ asset }) => [asset.holdings, formatCoins(asset.holdings, asset.symbol)],
+  Holdings: ({ asset }) => [asset.holdings, formatHeld(asset)],
   Plan: ({ asset, cycle }) => [
     [planVersion(cycle), cycle.armedAt],
     [

@@ -1,7 +1,7 @@
 import { distance, isPending, isReached, kindOf } from '../level.js'
 import { scoreOf, tallyDecisions } from '../score.js'
 import { WILD_TIMES } from '../../market/quote.js'
-import { shortfall } from '../marks.js'
+import { certainPrice } from '../sighting.js'
 import { Decimal, isTimesOff } from '../../values/decimal.js'
 import { formatCoins, formatNumber, formatPrice, isolate } from '../../values/format.js'
 
@@ -101,7 +101,8 @@ export function formatWayToGo(level, state, price) {
  * @type {(closest: Mark, level: Level) => string}
  */
 export function formatWithin(closest, level) {
-  const percent = shortfall(level, closest).times(100).div(level.price).round(1, Decimal.roundUp)
+  const left = certainPrice(level, closest).minus(level.price).abs()
+  const percent = left.times(100).div(level.price).round(1, Decimal.roundUp)
   return `Came within ${formatNumber(percent.toFixed())}%`
 }
 

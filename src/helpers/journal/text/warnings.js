@@ -1,3 +1,4 @@
+import { heldOf, holdsNothing } from '../holdings.js'
 import { canWaitForEntry, isEntry, isReached, kindOf } from '../level.js'
 import { dependsOnEntry } from '../status.js'
 import { Decimal, isTimesOff } from '../../values/decimal.js'
@@ -12,9 +13,9 @@ import { formatLevel } from './labels.js'
  * The spec's warning for a sale with no holdings, or an empty text. Exits that wait need none.
  * @type {(plan: Omit<Plan, 'version'>, asset: Asset) => string}
  */
-export const noHoldingsWarning = ({ levels, waitForEntry }, { holdings, symbol }) =>
-  Decimal(holdings).eq(0) && !levels.every(isEntry) && !(waitForEntry && canWaitForEntry(levels))
-    ? `This plan has a level that sells, and you hold no ${symbol}.`
+export const noHoldingsWarning = ({ levels, waitForEntry }, asset) =>
+  holdsNothing(asset) && !levels.every(isEntry) && !(waitForEntry && canWaitForEntry(levels))
+    ? `This plan has a level that sells, and you hold no ${asset.symbol}.`
     : ''
 
 /** @type {(levels: PlannedLevel[], ...kinds: Kind[]) => Big} */
@@ -27,7 +28,8 @@ const total = (levels, ...kinds) =>
  * What to look at again before a plan is locked.
  * @type {(plan: Omit<Plan, 'version'>, asset: Asset, price: string | undefined) => string[]}
  */
-export function planWarnings({ levels, waitForEntry }, { symbol, quoteCurrency, holdings }, price) {
+export function planWarnings({ levels, waitForEntry }, asset, price) {
+  const { symbol, quoteCurrency } = asset
   const names = levels.map((level) => formatLevel(level, quoteCurrency))
   const warnings = levels.flatMap((level, index) => [
     price &&
@@ -41,7 +43,7 @@ export function planWarnings({ levels, waitForEntry }, { symbol, quoteCurrency, 
   ])
 
   // Sells and Stops are two ways out of the same coins, so each is summed alone.
-  const available = total(levels, 'buy', 'breakout').plus(holdings)
+  const available = total(levels, 'buy', 'breakout').plus(heldOf(asset))
   const coins = (/** @type {Big} */ amount) => formatCoins(amount.toFixed(), symbol)
   for (const [name, sold] of Object.entries({
     Sells: total(levels, 'sell'),

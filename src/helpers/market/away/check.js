@@ -1,189 +1,100 @@
-import { gapsOf, unreadFrom } from '../../journal/gaps.js'
-import { isPending } from '../../journal/level.js'
-import { MAX_ASSETS } from '../../journal/schema.js'
 import { DAY, HOUR, MINUTE, timeLeft } from '../../values/time.js'
 import { backoffMs } from '../polling.js'
-import { wantsPoints } from './replies.js'
 
-// Which request the check of time away needs next, and how each one ends.
+// How the check of one asset begins, which chart it needs, and how it ends.
 
 /** @import { AssetRecord, Cycle } from '../../journal/schema.js' */
+/** @import { DayRange } from './replies.js' */
 
 /**
- * How the check of one asset has gone since it last became due.
+ * How one check of an asset has gone. It lives in memory.
  * @typedef {object} Check
- * @property {number} dueTo
- * @property {'done' | 'needsChart' | 'failed'} outcome
+ * @property {string} cause What made it due. Another cause begins another check.
+ * @property {number} begunAt
+ * @property {'due' | 'hourly' | 'done'} stage After `hourly`, the last day's finer points follow.
+ * @property {string} checkedTo The stored time as this check left it.
+ * @property {number} askedTo Where its last chart ended, for time that takes several.
+ * @property {DayRange | null} [range] Null once it is known that none will come.
  * @property {{ count: number, at: number } | null} failures
- * @property {ChartRequest[]} charts Those that were answered. Their holes wait for a later session.
- */
-
-/**
- * An armed asset that has had a reply in this session, and must be checked up to `dueTo`.
- * @typedef {{ record: AssetRecord, price: string, dueTo: number, check?: Check }} Subject
  */
 
 /**
  * Five-minute points for the last `day`, or hourly ones for a `span`. The reply answers for the
- * time from `checksFrom` to `checksTo`.
- * @typedef {{ kind: 'day' | 'span', from: number, to: number, checksFrom: number, checksTo: number }} ChartRequest
+ * time from `answersFrom`, which is before `from` where no prices can be had in between.
+ * @typedef {{ kind: 'day' | 'span', from: number, to: number, answersFrom: number, isLast: boolean }} ChartRequest
  */
 
 /** CoinGecko's free history goes back 365 days, and is hourly for up to 90 at a time. */
 export const HISTORY_MS = 364 * DAY
-export const HOURLY_MS = 90 * DAY - HOUR
-/** The newest of the five-minute points can be this old. */
-const NEWEST_POINT_MS = 6 * MINUTE
-/** The order in which charts are asked for. */
-const RANK = { onScreen: 0, unread: 1, untimed: 2, hole: 3 }
+const HOURLY_MS = 90 * DAY - HOUR
+/** Five-minute points go back a day, less a margin for the clock. */
+export const FINE_MS = 23.5 * HOUR
 
-/** @param {Cycle} cycle */
-export const isWatched = ({ state, levels }) => state === 'armed' && levels.some(isPending)
+/** @param {Cycle} cycle An armed one. */
+export const checkedTime = ({ checkedTo }) => Date.parse(checkedTo ?? '')
 
 /**
- * A level that is taken back, or an entry that is corrected, makes the time until then due again.
- * @type {(cycle: Cycle, liveSince: number, now: number) => number}
+ * The check that goes on, or a new one if it is due. An app that is never closed gets one a day,
+ * while the five-minute points are still there.
+ * @param {Check | undefined} last
+ * @param {{ cycle: Cycle, returnedAt: number, restores: number }} facts
+ * @param {number} now
+ * @returns {Check}
  */
-export function dueUntil({ levels, waitForEntry }, liveSince, now) {
-  const changes = levels
-    .flatMap(({ corrections }) => corrections)
-    .filter(({ takenBack }) => takenBack || waitForEntry)
-    .map(({ correctedAt }) => Date.parse(correctedAt))
-  return Math.max(liveSince, ...changes.filter((time) => time <= now))
-}
-
-/**
- * Whether time is left that no reply has spoken of, and that could mark or date a level.
- * @param {Subject} subject
- */
-export function isBehind({ record, dueTo, check }) {
-  const from = unreadFrom(record.cycle)
-  const unread = { from: new Date(from).toISOString(), to: new Date(dueTo).toISOString() }
-  if (!isWatched(record.cycle) && !wantsPoints(record, unread)) return false
-  const slack = check && check.outcome !== 'needsChart' ? NEWEST_POINT_MS : 0
-  return gapsOf(record.cycle, 'unread').length > 0 || from < dueTo - slack
+export function presentCheck(last, { cycle, returnedAt, restores }, now) {
+  const takenBack = cycle.levels.flatMap(({ corrections }) =>
+    corrections.filter((one) => one.takenBack),
+  )
+  const cause = [returnedAt, restores, takenBack.length].join()
+  const checkedTo = cycle.checkedTo ?? ''
+  const goesOn =
+    last?.cause === cause &&
+    checkedTo >= last.checkedTo &&
+    timeLeft(last.begunAt, FINE_MS - HOUR, now)
+  return goesOn
+    ? last
+    : { cause, begunAt: now, stage: 'due', checkedTo, askedTo: 0, failures: null }
 }
 
 /** @type {(start: number, now: number) => ChartRequest} */
 export function chartFrom(start, now) {
-  const from = Math.max(start, now - HISTORY_MS)
-  if (now - from <= 23.5 * HOUR) {
-    return { kind: 'day', from, to: now, checksFrom: from, checksTo: now }
-  }
+  const kind = now - start <= FINE_MS ? 'day' : 'span'
+  const from = kind === 'day' ? now - DAY : Math.max(start, now - HISTORY_MS)
   const to = Math.min(from + HOURLY_MS, now)
-  // The last day is left to the range, or to its five-minute points.
-  return { kind: 'span', from, to, checksFrom: start, checksTo: Math.min(to, now - 23 * HOUR) }
+  return { kind, from, to, answersFrom: Math.min(start, from), isLast: to === now }
 }
 
-/**
- * Where an asset's next chart starts, and how soon it is wanted.
- * @type {(subject: Subject, now: number) => { start: number, rank: number } | undefined}
- */
-function chartNeeded(subject, now) {
-  const { cycle } = subject.record
-  if (isBehind(subject)) return { start: unreadFrom(cycle), rank: RANK.unread }
-  const [untimed] = gapsOf(cycle, 'untimed')
-  if (untimed) return { start: Date.parse(untimed.from), rank: RANK.untimed }
-  const asked = subject.check?.charts.toSorted((a, b) => a.checksFrom - b.checksFrom) ?? []
-  for (const hole of isWatched(cycle) ? gapsOf(cycle, 'noPrices') : []) {
-    // A long hole takes several charts, and each part of it is asked about once.
-    let start = Math.max(Date.parse(hole.from), now - HISTORY_MS)
-    for (const { checksFrom, checksTo } of asked) {
-      if (checksFrom <= start && start < checksTo) start = checksTo
-    }
-    if (start < Date.parse(hole.to)) return { start, rank: RANK.hole }
-  }
+/** @type {(cycle: Cycle, check: Check, now: number) => ChartRequest} */
+export function chartToCheck(cycle, { askedTo }, now) {
+  // A part that had no prices did not move the checked time, and is not asked for again.
+  const chart = chartFrom(Math.max(checkedTime(cycle), askedTo), now)
+  return { ...chart, answersFrom: Math.min(chart.answersFrom, checkedTime(cycle)) }
 }
 
-/** @param {Subject} subject */
-function needsRange(subject) {
-  const { record, dueTo, check } = subject
-  const isFirstStep = !check || check.outcome === 'failed'
-  return isFirstStep && Date.parse(record.cycle.checkedTo ?? '') < dueTo && isBehind(subject)
+/** @type {(check: Check, chart: ChartRequest, cycle: Cycle) => Check} */
+export function afterChart(check, { kind, to, isLast }, cycle) {
+  // A stored time that went back while the chart was on its way must begin another check.
+  const checkedTo =
+    (cycle.checkedTo ?? '') > check.checkedTo ? `${cycle.checkedTo}` : check.checkedTo
+  const next = { ...check, checkedTo, failures: null }
+  if (kind === 'day') return { ...next, stage: 'done' }
+  if (check.stage !== 'due') return next
+  return isLast ? { ...next, stage: 'hourly' } : { ...next, askedTo: to }
 }
 
-/** @type {(failures: Check['failures'] | undefined, now: number) => boolean} */
-export const mustWait = (failures, now) =>
+/** @type {(check: Check, now: number) => Check} */
+export const afterFailure = (check, now) => ({
+  ...check,
+  failures: { count: (check.failures?.count ?? 0) + 1, at: now },
+})
+
+/** @type {(check: Check, now: number) => boolean} */
+export const mustWait = ({ failures }, now) =>
   Boolean(failures && timeLeft(failures.at, Math.max(backoffMs(failures.count), MINUTE), now))
 
 /**
- * Whether this asset's chart would go next if it were on screen.
- * @type {(subject: Subject, now: number) => boolean}
+ * A failure is remembered for a day, so that one by chance does not keep a coin last for good.
+ * @type {(record: AssetRecord, now: number) => boolean}
  */
-export const chartIsNext = (subject, now) =>
-  (chartNeeded(subject, now)?.rank ?? RANK.hole) < RANK.hole &&
-  !mustWait(subject.check?.failures, now)
-
-/**
- * One range answers for every asset of a currency, so it goes first. Then comes the chart of the
- * asset on screen, and then that of the one unchecked for longest.
- * @param {Subject[]} subjects
- * @param {string | null} symbolOnScreen
- * @param {number} now
- * @returns {{ subjects: Subject[], chart?: ChartRequest } | undefined}
- */
-export function nextStep(subjects, symbolOnScreen, now) {
-  const ready = subjects.filter(({ check }) => !mustWait(check?.failures, now))
-  const ranged = ready.filter(needsRange)
-  if (ranged.length > 0) {
-    const currencyOf = (/** @type {Subject} */ { record }) => record.asset.quoteCurrency
-    const alike = ranged.filter((subject) => currencyOf(subject) === currencyOf(ranged[0]))
-    return { subjects: alike.slice(0, MAX_ASSETS) }
-  }
-  const [first] = ready
-    .flatMap((subject) => {
-      const need = chartNeeded(subject, now)
-      const isOnScreen = subject.record.asset.symbol === symbolOnScreen
-      return need
-        ? {
-            subject,
-            ...need,
-            rank: isOnScreen && need.rank < RANK.hole ? RANK.onScreen : need.rank,
-          }
-        : []
-    })
-    .sort((a, b) => a.rank - b.rank || a.start - b.start)
-  return first && { subjects: [first.subject], chart: chartFrom(first.start, now) }
-}
-
-/**
- * How a step ends. A range that does not finish the check leaves it to a chart, and so does a
- * chart of older time. The last day's chart has to finish it.
- * @param {Subject} subject
- * @param {{ chart?: ChartRequest, applied?: AssetRecord | null }} step `applied` has the reply in it.
- * @param {number} now
- * @returns {Check}
- */
-export function afterStep(subject, { chart, applied }, now) {
-  const { dueTo, check: { failures = null, charts = [] } = {} } = subject
-  /** @type {Check} */
-  const done = {
-    dueTo,
-    outcome: 'done',
-    failures: null,
-    charts: chart ? [...charts, chart] : charts,
-  }
-  if (applied) {
-    const after = { ...subject, record: applied, check: done }
-    const hasMoved = applied.cycle.checkedTo !== subject.record.cycle.checkedTo
-    if (chart ? !isStuck(after, chart, now) : hasMoved) {
-      return isBehind(after) ? { ...done, outcome: 'needsChart' } : done
-    }
-  }
-  if (!chart) return { dueTo, outcome: 'needsChart', failures, charts }
-  return {
-    dueTo,
-    outcome: 'failed',
-    failures: { count: (failures?.count ?? 0) + 1, at: now },
-    charts,
-  }
-}
-
-/**
- * Whether the same chart would have to be asked for again: it was empty, or its tail lags.
- * @type {(after: Subject, chart: ChartRequest, now: number) => boolean}
- */
-function isStuck(after, { kind, from }, now) {
-  const need = kind === 'day' && chartNeeded(after, now)
-  return Boolean(need && need.start >= from)
-}
+export const hasFailed = ({ chartFailedAt }, now) =>
+  chartFailedAt !== null && timeLeft(Date.parse(chartFailedAt), DAY, now) > 0

@@ -1,28 +1,38 @@
-import { gapsOf, unreadFrom } from '../../journal/gaps.js'
 import { formatNumber, isolate } from '../../values/format.js'
-import { formatNearDay, formatNearTime } from '../../values/formatTime.js'
-import { CLOCKS_DIFFER_MS, DAY, localDay, MINUTE } from '../../values/time.js'
-import { isBehind } from './check.js'
+import { formatNearDay, formatNearTime, formatTimeOrDay } from '../../values/formatTime.js'
+import { DAY, localDay, MINUTE, WRONG_CLOCK_MS } from '../../values/time.js'
+import { checkedTime, hasFailed } from './check.js'
 
-/** @import { AssetRecord, Cycle } from '../../journal/schema.js' */
+/** @import { AssetRecord, Hole } from '../../journal/schema.js' */
 /** @import { Status } from '../feedStatus.js' */
-/** @import { Subject } from './check.js' */
+/** @import { Check } from './check.js' */
 
 /**
- * How far one armed asset is checked.
- * @typedef {object} AwayStatus
- * @property {'checked' | 'checking' | 'unchecked'} state
- * @property {string} symbol
- * @property {number} upTo
- * @property {boolean} isLive Fresh prices have come without a break since then.
- * @property {string} problem What is not checked, and why.
+ * How far one armed asset is checked. Its check is over, goes on, or has stopped for a `cause`.
+ * @typedef {{ symbol: string, upTo: number, holes: Hole[], isOver: boolean, cause: string }} AwayStatus
  */
 
-export const NO_HISTORY = 'Time away is not checked with Alpha Vantage.'
+export const NOT_WITH_ALPHA_VANTAGE = 'Time away is not checked with Alpha Vantage'
+const NO_HISTORY = 'CoinGecko sent no history'
 
-/** @type {(cycle: Cycle, now: number) => string} */
-function holeText(cycle, now) {
-  const spans = gapsOf(cycle, 'noPrices').map(({ from, to }) => {
+/** @type {(facts: { record: AssetRecord, check?: Check, feed: Status }, now: number) => AwayStatus} */
+export function awayStatus({ record, check, feed }, now) {
+  const { asset, cycle } = record
+  const status = { symbol: asset.symbol, upTo: checkedTime(cycle), holes: cycle.holes }
+  const open = (cause = '') => ({ ...status, isOver: false, cause })
+
+  if (status.upTo > now + WRONG_CLOCK_MS) return open('this device’s clock seems to be wrong')
+  if (check && check.stage !== 'due') return { ...status, isOver: true, cause: '' }
+  if (feed === 'offline') return open('this device is offline')
+  if (feed === 'retrying') return open('the price feed is waiting to retry')
+  if (!check) return open(feed === 'warming' ? '' : 'CoinGecko sent no price')
+  if (hasFailed(record, now)) return open(NO_HISTORY)
+  return open(check.failures ? 'the result could not be saved' : '')
+}
+
+/** @type {(holes: Hole[], now: number) => string} */
+function holeText(holes, now) {
+  const spans = holes.slice(0, 2).map(({ from, to }) => {
     if (Date.parse(to) - Date.parse(from) >= 2 * DAY) {
       return `${formatNearDay(from, now)} to ${formatNearDay(to, now)}`
     }
@@ -30,80 +40,73 @@ function holeText(cycle, now) {
     const endsToday = localDay(to) === localDay(now) && localDay(from) !== localDay(now)
     return `${formatNearTime(from, now)} to ${formatNearTime(to, now)}${endsToday ? ' today' : ''}`
   })
-  const more = spans.length > 2 ? `, and ${formatNumber(spans.length - 2)} more` : ''
-  return spans.length > 0 ? `No prices for ${spans.slice(0, 2).join(' and ')}${more}.` : ''
+  const more = holes.length > 2 ? `, and ${formatNumber(holes.length - 2)} more` : ''
+  return `No prices for ${spans.join(' and ')}${more}`
 }
+
+/** @param {AwayStatus[]} some */
+const named = (some) =>
+  some.length > 2
+    ? `${formatNumber(some.length)} assets`
+    : some.map(({ symbol }) => isolate(symbol)).join(' and ')
+
+/** @param {AwayStatus[]} some */
+const oldest = (some) => Math.min(...some.map(({ upTo }) => upTo))
 
 /**
- * @param {{ record: AssetRecord, subject?: Subject, feed: Status }} facts
- * @param {number} now
- * @returns {AwayStatus}
+ * What is said of assets whose checks are over, or have stopped.
+ * @type {(all: AwayStatus[], now: number) => string}
  */
-export function awayStatus({ record: { asset, cycle }, subject, feed }, now) {
-  const upTo = unreadFrom(cycle)
-  /** @type {(state: AwayStatus['state'], problem?: string) => AwayStatus} */
-  const status = (state, problem = '') => ({
-    state,
-    symbol: asset.symbol,
-    upTo,
-    isLive: feed === 'live',
-    problem,
-  })
-  /** @param {string} cause */
-  const stopped = (cause) =>
-    status('unchecked', `Not checked since ${formatNearTime(upTo, now)}: ${cause}.`)
-
-  if (upTo > now + CLOCKS_DIFFER_MS) {
-    return status('unchecked', 'Time away is not checked: this device’s clock seems to be wrong.')
+function settledText(all, now) {
+  const stopped = all.filter(({ cause }) => cause)
+  if (stopped.length > 0) {
+    const which = stopped.length < all.length ? `${named(stopped)} not` : 'Not'
+    const causes = [...new Set(stopped.map(({ cause }) => cause))].join(', and ')
+    return `${which} checked since ${formatTimeOrDay(oldest(stopped), now)}: ${causes}`
   }
-  if (subject && !isBehind(subject)) {
-    const holes = holeText(cycle, now)
-    return status(holes ? 'unchecked' : 'checked', holes)
-  }
-  if (feed === 'offline') return stopped('this device is offline')
-  if (feed === 'retrying') return stopped('the price feed is waiting to retry')
-  if (subject?.check?.failures) return stopped('CoinGecko has sent no history for it yet')
-  return subject || feed === 'warming' ? status('checking') : stopped('it has no current price')
+  const upTo = formatNearTime(oldest(all), now)
+  const [first, ...others] = all.filter(({ holes }) => holes.length > 0)
+  if (!first) return `Prices checked up to ${upTo}`
+  const more = others.length > 0 ? `, and gaps for ${named(others)}` : ''
+  const whose = all.length > 1 ? `${named([first])}: ` : ''
+  return `${whose}${holeText(first.holes, now)}${more}. The rest is checked up to ${upTo}`
 }
 
-/** @type {(status: AwayStatus, now: number) => string} */
-function checkedText({ upTo, isLive }, now) {
-  const since = isLive && now - upTo > 10 * MINUTE ? ', and live since' : ''
-  return `Prices checked up to ${formatNearTime(Math.min(upTo, now), now)}${since}`
-}
-
-/** @param {number} ms */
-const formatWait = (ms) =>
-  ms < MINUTE ? `${Math.ceil(ms / 1000)} s` : `about ${Math.round(ms / MINUTE)} min`
+/** @param {AwayStatus} status */
+export const isChecking = ({ isOver, cause }) => !isOver && !cause
 
 /**
  * An asset's own line.
  * @type {(status: AwayStatus, waitMs: number, now: number) => string}
  */
 export function awayText(status, waitMs, now) {
-  const { state, upTo, problem } = status
-  if (state !== 'checking') return problem || checkedText(status, now)
+  if (!isChecking(status)) return settledText([status], now)
   const wait = ` CoinGecko’s request limit allows it in ${Math.ceil(waitMs / 1000)} s.`
-  return `Checking prices since ${formatNearTime(upTo, now)}…${waitMs > 0 ? wait : ''}`
+  return `Checking prices since ${formatNearTime(status.upTo, now)}…${waitMs > 0 ? wait : ''}`
 }
 
 /**
- * The Dashboard's line about all the watched assets.
+ * The Dashboard's line about all the armed assets.
  * @type {(all: AwayStatus[], work: { waitMs: number, hasKey: boolean }, now: number) => string}
  */
 export function awaySummary(all, { waitMs, hasKey }, now) {
   if (all.length === 0) return ''
-  const checked = all.filter(({ state }) => state === 'checked').length
-  const [oldest] = all.toSorted((a, b) => a.upTo - b.upTo)
-  if (checked === all.length) return checkedText(oldest, now)
+  if (!all.some(isChecking)) return settledText(all, now)
 
+  const checked = all.filter(({ isOver }) => isOver).length
   const progress = `Checked ${formatNumber(checked)} of ${formatNumber(all.length)}`
-  if (all.some(({ state }) => state === 'checking')) {
-    if (waitMs === 0) return `${progress}…`
-    return `${progress} · ${formatWait(waitMs)}${hasKey ? '' : ', or at once with a free key'}`
-  }
-  const unchecked = all.filter(({ problem }) => problem).sort((a, b) => a.upTo - b.upTo)
-  const [{ symbol, problem }] = unchecked
-  if (all.length === 1) return problem
-  return `${progress} · ${isolate(symbol)}${unchecked.length > 1 ? ' and others' : ''}: ${problem}`
+  const failed = all.filter(({ cause }) => cause === NO_HISTORY)
+  if (failed.length > 0) return `${progress} · ${NO_HISTORY} for ${named(failed)}`
+  if (waitMs === 0) return `${progress}…`
+  const wait =
+    waitMs < MINUTE ? `${Math.ceil(waitMs / 1000)} s` : `about ${Math.round(waitMs / MINUTE)} min`
+  return `${progress} · ${wait}${hasKey ? '' : ', or at once with a free key'}`
+}
+
+/** @type {(isComing: boolean, waitMs: number) => string} */
+export function placeholderText(isComing, waitMs) {
+  if (!isComing) return 'There is no price history to draw.'
+  return waitMs > 0
+    ? `Price history follows in ${Math.ceil(waitMs / 1000)} s, when CoinGecko’s request limit allows.`
+    : 'Loading price history…'
 }
