@@ -11,7 +11,7 @@ import {
   writeBackup,
 } from '../helpers/journal/stored/backup.js'
 import { differences } from '../helpers/journal/text/differences.js'
-import { NO_TYPING } from '../helpers/journal/typing.js'
+import { NO_TYPING } from '../helpers/journal/typed/typing.js'
 import { localDay } from '../helpers/values/time.js'
 import { useJournal } from './journal.js'
 import { useSettings } from './settings.js'

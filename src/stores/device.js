@@ -1,6 +1,6 @@
 import { useDocumentVisibility, useIntervalFn, useOnline } from '@vueuse/core'
 import { defineStore } from 'pinia'
-import { shallowRef, watch } from 'vue'
+import { computed, shallowRef, watch } from 'vue'
 import { onForegroundChange } from '../helpers/edge/device.js'
 import {
   formatNearDay,
@@ -8,12 +8,15 @@ import {
   formatTime,
   formatTimeOrDay,
 } from '../helpers/values/formatTime.js'
+import { MINUTE } from '../helpers/values/time.js'
 
 /** The device's clock, time zone and connection, and what is in front of the user. */
 export const useDevice = defineStore('device', () => {
   const visibility = useDocumentVisibility()
   const foreground = shallowRef(visibility.value === 'visible')
   const now = shallowRef(0)
+  /** For what follows the clock, but need not do so each second. */
+  const minute = computed(() => now.value - (now.value % MINUTE))
   const zone = shallowRef(0)
   const online = shallowRef(true)
   /** The asset whose screen is open. Its requests go before the others'. */
@@ -44,5 +47,5 @@ export const useDevice = defineStore('device', () => {
     timeOrDay: inZone(formatTimeOrDay),
   }
 
-  return { foreground, now, zone, online, symbolOnScreen, tick, format }
+  return { foreground, now, minute, zone, online, symbolOnScreen, tick, format }
 })

@@ -13,7 +13,7 @@ import { usePrices } from './prices.js'
 import { useSettings } from './settings.js'
 
 /** @import { Plan } from '../helpers/journal/cycle.js' */
-/** @import { Asset, UnsavedPlan } from '../helpers/journal/schema.js' */
+/** @import { Asset } from '../helpers/journal/schema.js' */
 
 const LONGEST_SEARCH = 100
 
@@ -58,18 +58,6 @@ export const usePlanning = defineStore('planning', () => {
       // The asset is stored, so a lost preference is no reason to say "Not saved".
       settings.remember({ defaultQuote: asset.quoteCurrency }).catch(logUnexpected)
     },
-
-    /**
-     * Keeps the editor's typing, or forgets it, without saving the plan.
-     * @type {(asset: Asset, unsavedPlan: UnsavedPlan | null) => Promise<unknown>}
-     */
-    keepTyping: (asset, unsavedPlan) =>
-      journal.observe([
-        [
-          asset,
-          (record) => (unsavedPlan || record.unsavedPlan ? { ...record, unsavedPlan } : record),
-        ],
-      ]),
 
     // These read the price once the lock is held, since it can lapse while a write waits.
 

@@ -23,6 +23,8 @@ import AppPage from '../components/ui/AppPage.vue'
 import DisciplineRing from '../components/ui/DisciplineRing.vue'
 import MenuRow from '../components/ui/MenuRow.vue'
 import { hasCompleted, tallyRecord } from '../helpers/journal/score.js'
+import { UNSAVED_EDITS } from '../helpers/journal/text/card.js'
+import { keptPlan } from '../helpers/journal/typed/typing.js'
 import { useFeed } from '../stores/feed.js'
 import { useJournal } from '../stores/journal.js'
 
@@ -72,6 +74,9 @@ async function remove() {
           <div class="ruled">
             <section>
               <CycleSummary :cycle="record.cycle"><AwayLine :record /></CycleSummary>
+              <p v-if="keptPlan(record)" class="minor strong">
+                {{ `${UNSAVED_EDITS} Edit plan brings them back.` }}
+              </p>
               <LevelLadder
                 v-if="record.cycle.levels.length > 0"
                 :key="record.cycle.armedAt ?? record.cycle.id"

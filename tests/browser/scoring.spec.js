@@ -7,8 +7,9 @@ import {
   choice,
   decided,
   draft,
-  renewed,
   NOW,
+  priced,
+  renewed,
   sell,
   stop,
 } from '../support/builders.js'
@@ -148,7 +149,36 @@ test('Review counts every decision, in the device’s calendar', async ({ app, p
   ])
   await expect(rows('By kind')).toHaveText([/Buy\s*0 of 2/, /Stop\s*1 of 2/])
   await expect(rows('By asset')).toHaveText([/BTC/, /DOT/, /ETH/, /SOL\s*1 of 1/])
-  await expect(rows('Missed')).toHaveText([/DOT/, /ETH.*Stop: sell.*Hoped/, /BTC.*Asleep/])
+  await expect(rows('Latest misses')).toHaveText([/DOT/, /ETH · Stop \$2.*Hoped/, /BTC.*Asleep/])
+  await expect(rows('Latest misses').last()).toBeInViewport({ ratio: 1 })
+})
+
+test('a level that a new cycle left unanswered takes its decision in History, and Review counts it', async ({
+  app,
+  page,
+}) => {
+  await app.launch(
+    [renewed(priced(armed([stop('52000'), sell('60000')], { holdings: '1' }), '51500'))],
+    { path: '/asset/BTC/history' },
+  )
+  const first = page.getByRole('article', { name: 'Cycle 1' })
+  await app.tap('Record decision', first)
+  await app.choose('Missed')
+  await app.confirm('Save decision')
+  await expect(first).toContainText(/Replaced\s*No score · 1 of 2 decided/)
+  await page.goto('/#/review')
+  await expect(app.screen).toContainText('In all, 0 of 1.')
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Discipline',
+    'Misses by reason',
+    'Latest misses',
+    'By month',
+  ])
+  await page.goto('/#/asset/BTC/history')
+  await first.getByRole('button', { name: /Missed/ }).click()
+  await app.tap('Correct')
+  await app.confirm('Take back')
+  await expect(first).toContainText('Needs attention')
 })
 
 test('a cycle of only Did not apply has nothing to score yet', async ({ app }) => {

@@ -118,7 +118,7 @@ export const decided = (record, choices, at = NOW) =>
   }, record)
 
 export const renewed = (record, price = null, at = NOW) =>
-  startCycle(record, proposeCycle(record.cycle, price), at)
+  startCycle(record, proposeCycle(record, price), at)
 
 /** Every cycle of a record, oldest first. */
 export const allCycles = (record) => [...cyclesOf(record)].reverse()

@@ -86,7 +86,7 @@ export async function startTrader({ assets, days, seed, habit = HABITS.daily, ..
         )) {
           await journal.answerLevel(asset(symbol), answer(cycle(symbol), level, choice('followed')))
         }
-        await journal.startCycle(asset(symbol), proposeCycle(cycle(symbol), null))
+        await journal.startCycle(asset(symbol), proposeCycle(journal.find(symbol), null))
       }
       const now = (trader.armedAt[symbol] = net.standIn.time())
       const levels = habit.offsets.map((percent) =>

@@ -520,7 +520,7 @@ describe('nothing stops', () => {
     const { journal, level, cycle } = await startWithHistory([since(20 * HOUR), eth])
     await pass(1)
     const record = journal.find('BTC')
-    await journal.startCycle(record.asset, proposeCycle(record.cycle, null))
+    await journal.startCycle(record.asset, proposeCycle(record, null))
     release()
     await pass(2)
     expect([cycle().checkedTo, level('ETH')]).toEqual([null, 'away'])

@@ -4,6 +4,7 @@ import { startCycle } from '../../src/helpers/journal/asset.js'
 import { planVersion, proposeCycle, savePlan } from '../../src/helpers/journal/cycle.js'
 import { highestFirst, nearestLevel } from '../../src/helpers/journal/level.js'
 import { pool, scoreOf, tallyRecord } from '../../src/helpers/journal/score.js'
+import { leftBehindText, wayText } from '../../src/helpers/journal/text/renewalText.js'
 import { MINUTE } from '../../src/helpers/values/time.js'
 import {
   allCycles,
@@ -44,6 +45,12 @@ describe('plans', () => {
     const latest = currentCycle(draft([buy('2')]))
     expect(() => savePlan(latest, { version, levels: [] }, null)).toThrow(/another tab/)
   })
+})
+
+test('a plan’s version includes Wait for entry', () => {
+  const version = (waitForEntry) =>
+    planVersion(draft([buy('1'), sell('2')], { waitForEntry }).cycle)
+  expect(version(true)).not.toBe(version(false))
 })
 
 describe('attention', () => {
@@ -153,13 +160,19 @@ describe('a new cycle', () => {
   })
 
   test.each([
-    ['92000', null, ['price']],
-    [null, '97000', ['anchor']],
-    [null, null, ['anchor', 'price']],
-  ])('with anchor %s and price %s copies the levels', (anchor, price, missing) => {
-    const proposal = proposeCycle(currentCycle(armed([buy('85000')], { anchor })), price)
-    expect(proposal).toMatchObject({ levels: [buy('85000')], anchorPrice: anchor, missing })
-  })
+    ['92000', null, 'no fresh price'],
+    [null, '97000', 'no anchor price (the price at arming)'],
+    [null, null, 'no anchor price (the price at arming) and no fresh price'],
+  ])(
+    'with anchor %s and price %s copies the levels, Followed ones too',
+    (anchor, price, missing) => {
+      const record = decided(armed([buy('85000'), buy('1')], { anchor }), ['followed'])
+      expect(proposeCycle(record, price, 'copy').levels).toEqual([buy('85000'), buy('1')])
+      expect(wayText(record, price, 'copy')).toBe(
+        `The levels are copied unchanged, because there is ${missing}.`,
+      )
+    },
+  )
 
   test('replaces an unfinished cycle with no score, and leaves a completed one', () => {
     const unfinished = renewed(decided(armed(levels(3)), ['followed']))
@@ -180,12 +193,44 @@ describe('a new cycle', () => {
   })
 
   test('can keep its prices, and is then anchored at the present one', () => {
-    const { cycle } = armed([sell('4.33')], { anchor: '2' })
-    expect(proposeCycle(cycle, '3', true)).toMatchObject({
+    expect(proposeCycle(armed([sell('4.33')], { anchor: '2' }), '3', 'keep')).toMatchObject({
       levels: [sell('4.33')],
       anchorPrice: '3',
     })
   })
+
+  test('that keeps prices leaves an unfinished cycle’s Followed levels behind, and says so', () => {
+    const plan = armed([buy('145'), stop('135'), sell('160')], {
+      anchor: '150',
+      waitForEntry: true,
+    })
+    const record = decided(plan, ['followed', 'missed'])
+    const proposal = proposeCycle(record, '152', 'keep')
+    expect(proposal).toMatchObject({ levels: [stop('135'), sell('160')], waitForEntry: false })
+    expect(leftBehindText(record, proposal)).toBe(
+      'Followed, and left behind: Buy $145. Wait for entry is turned off, so Sells and Stops are watched from arming.',
+    )
+    const completed = decided(plan, ['followed', 'missed', 'followed'])
+    expect(proposeCycle(completed, '152', 'keep').levels).toHaveLength(3)
+  })
+
+  test.each([
+    ['0', [], true],
+    ['-1', [], true],
+    ['0.1', [], false],
+    ['0', ['missed'], false],
+    ['0', ['followed', 'followed'], true],
+    ['0.1', ['followed', 'followed'], false],
+  ])(
+    'with holdings of %s and the answers %j waits for an entry again: %s',
+    (holdings, answers, waits) => {
+      const record = decided(
+        armed([buy('145'), stop('135')], { holdings, waitForEntry: true }),
+        answers,
+      )
+      expect(renewed(record).cycle.waitForEntry).toBe(waits)
+    },
+  )
 
   test('keeps an amount in money, and Wait for entry', () => {
     const levels = [buy('50000', { amount: '0.005', value: '250' }), stop('45000')]
@@ -220,7 +265,7 @@ describe('a new cycle', () => {
 
   test('starts once from one preview', () => {
     const record = armed(levels(1))
-    const proposal = proposeCycle(currentCycle(record), null)
+    const proposal = proposeCycle(record, null)
     const start = (from) => startCycle(from, proposal, NOW)
     expect(() => start(start(record))).toThrow(/another tab/)
   })

@@ -176,6 +176,14 @@ test('after any answers and typed holdings, the holdings are a ledger’s sum, o
 })
 
 test.each([
+  ['0.20833333', '4% below the level'],
+  ['0.1', '4% below the level · 0.1 of 0.20833333 ETH'],
+])('at a level of $500 at 2500, %s ETH at 2400 have the gap "%s"', (amount, gap) => {
+  const level = buy('2500', { amount: '0.2', value: '500' })
+  expect(formatGap({ amount, executedPrice: '2400' }, level, 'ETH')).toBe(gap)
+})
+
+test.each([
   [{ executedPrice: '120', amount: '1' }, '14.3% below the level · 1 of 10 SOL'],
   [{ executedPrice: '14000', amount: '10' }, '9,900% above the level'],
   [{ executedPrice: '140', amount: '10' }, ''],

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest'
+import { planVersion } from '../../src/helpers/journal/cycle.js'
 import { cardRemark } from '../../src/helpers/journal/text/card.js'
 import { markFacts } from '../../src/helpers/journal/text/levelFacts.js'
 import { layOutPicture } from '../../src/helpers/market/away/picture.js'
@@ -6,21 +7,24 @@ import { cleanPoints, cleanRange } from '../../src/helpers/market/away/replies.j
 import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
 import {
   armed,
+  arming,
   breakout,
   buy,
   charted,
   choice,
   decided,
+  draft,
   NOW,
   priced,
   ranged,
   sell,
   stop,
+  withPlan,
 } from '../support/builders.js'
 
 const iso = (time) => new Date(time).toISOString()
 const since = (ms, levels, anchor = '100') => armed(levels, { at: NOW - ms, anchor })
-const remark = (record) => cardRemark(record, record.closest)
+const remark = (record, now = NOW) => cardRemark(record, record.closest, now).replace(/ today$/, '')
 const statuses = ({ cycle }) => cycle.levels.map(({ status }) => status)
 
 describe('points', () => {
@@ -159,6 +163,56 @@ describe('coming close', () => {
     expect(remark(charted(start, points))).toBe(text)
     const seen = prices.reduce((record, price) => priced(record, price), start)
     expect(seen.cycle.levels[0].status === 'pending' ? remark(seen) : '').toBe(text)
+  })
+})
+
+describe('a card', () => {
+  const start = since(HOUR, [buy('90')])
+  const checked = (...points) => charted(start, points)
+
+  test.each([
+    [6.1 * HOUR, '90.3'],
+    [6 * HOUR, '90.1'],
+  ])(
+    'with a wider near miss %i ms later keeps %s, in whichever order they come',
+    (later, price) => {
+      const points = [
+        [NOW, 90.1],
+        [NOW + later, 90.3],
+      ]
+      const records = [
+        checked(...points),
+        charted(checked(points[0]), [points[1]]),
+        charted(checked(...points), points),
+      ]
+      for (const { closest } of records) expect(Object.values(closest)).toMatchObject([{ price }])
+    },
+  )
+
+  test('gives a near miss its day', () => {
+    const record = checked([NOW + DAY, 90.1], [NOW + 4 * DAY, 90.3], [NOW + 5 * DAY, 99])
+    expect(remark(record, NOW + 5 * DAY)).toBe('Came within 0.4% of Buy $90 on Jan 9')
+    expect(cardRemark(record, record.closest, NOW + 4 * DAY)).toMatch(/ today$/)
+  })
+
+  test('that is more than a day behind says so, in place of a near miss', () => {
+    const record = checked([NOW, 90.1])
+    expect(remark(record, NOW + DAY)).toMatch(/^Came within/)
+    expect(remark(record, NOW + DAY + 1)).toBe('Not checked since Jan 5')
+  })
+
+  test('has no near miss from before its level was watched', () => {
+    expect(checked([NOW - 61 * MINUTE, 90.1]).closest).toEqual({})
+  })
+
+  test('tells of kept typing only while the editor would bring it back', () => {
+    const record = draft([buy('1')])
+    const typed = { ...record, unsavedPlan: { version: planVersion(record.cycle), levels: [] } }
+    expect([typed, withPlan(typed, [buy('2')]), arming(typed)].map((one) => remark(one))).toEqual([
+      'The plan has edits that are not saved.',
+      '',
+      '',
+    ])
   })
 })
 

@@ -70,11 +70,11 @@ function applyToModel(model, { action, symbol, levels, price, index, outcome, ..
     for (const each of cycle.levels) {
       const reached = each.trigger === 'below' ? price <= +each.price : price >= +each.price
       if (reached && each.status === 'pending')
-        Object.assign(each, { status: 'attention', flagged: true })
+        Object.assign(each, { status: 'attention', flagged: true, reachedIn: month })
     }
   } else if (action === 'decide') {
     if (cycle.state !== 'armed' || !isOpen(one) || lacksNote) return false
-    Object.assign(one, { status: outcome, month })
+    Object.assign(one, { status: outcome, month: one.reachedIn ?? month })
   } else if (action === 'finish') {
     if (cycle.state !== 'armed' || cycle.levels.some(({ status }) => status === 'attention'))
       return false
@@ -174,7 +174,7 @@ test(
       if (!cycle && !['add', 'remove'].includes(next.action)) continue
       if (['correct', 'takeBack'].includes(next.action) && !cycle.levels[next.index]) continue
 
-      const proposal = record && proposeCycle(record.cycle, String(next.price))
+      const proposal = record && proposeCycle(record, String(next.price))
       const changed = structuredClone(model)
       const allowed = Boolean(applyToModel(changed, next, proposal))
       app.disk.failWrites = next.diskIsFull

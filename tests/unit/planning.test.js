@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest'
 import {
   amountError,
+  typedAmount,
+  withOtherUnit,
+} from '../../src/helpers/journal/typed/amountEntry.js'
+import {
   copyPlan,
   followPrice,
   distanceError,
@@ -10,8 +14,7 @@ import {
   nextEntry,
   withDistance,
   withKind,
-  withOtherUnit,
-} from '../../src/helpers/journal/planEntry.js'
+} from '../../src/helpers/journal/typed/planEntry.js'
 import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/journal/text/card.js'
 import { noHoldingsWarning, planWarnings } from '../../src/helpers/journal/text/warnings.js'
 import { typedNumber } from '../../src/helpers/values/entry.js'
@@ -56,11 +59,10 @@ test('a typed distance follows the fresh price, so that a copy keeps it', () => 
 })
 
 describe('an amount in money', () => {
-  const inMoney = (text, price) =>
-    withOtherUnit(
-      { ...levelEntry(buy(price)), amount: typedNumber(text, 'amount', 'BTC') },
-      draft().asset,
-    )
+  const inMoney = (text, price) => ({
+    ...levelEntry(buy(price)),
+    ...typedAmount(text, true, draft().asset),
+  })
 
   test.each([
     ['250', '50000', '0.005'],
@@ -71,7 +73,31 @@ describe('an amount in money', () => {
   })
 
   test('is refused if it buys less than a field can hold', () => {
-    expect(amountError(inMoney('0.0001', '50000'))).toMatch(/too few/)
+    expect(amountError(inMoney('0.0001', '50000'), '50000')).toMatch(/too few/)
+  })
+
+  test.each([
+    ['$250', false, true, '250'],
+    ['250 usd', false, true, '250'],
+    ['$', false, true, null],
+    ['€250', false, true, null],
+    ['US$1,000', false, true, null],
+    ['0.5 BTC', true, false, '0.5'],
+    ['250', false, false, '250'],
+    ['250', true, true, '250'],
+    ['12abc', false, false, null],
+  ])('"%s", typed while in money is %s, is in money: %s', (text, before, inMoney, value) => {
+    expect(typedAmount(text, before, draft().asset)).toMatchObject({
+      inMoney,
+      amount: { text, value },
+    })
+  })
+
+  test('loses its sign when its unit is switched', () => {
+    expect(withOtherUnit(inMoney('$250', '1'))).toEqual({
+      inMoney: false,
+      amount: { text: '250', value: '250' },
+    })
   })
 })
 
@@ -151,6 +177,34 @@ describe('Arm’s warnings at 100, holding 1', () => {
       'Two levels are the same: Buy at or below $80.',
       'Sells total 1.1 BTC, but you hold and plan to buy 1 BTC.',
     ])
+  })
+})
+
+describe('Arm’s warnings with Wait for entry', () => {
+  const warnings = (holdings, ...levels) =>
+    planWarnings(
+      { levels, waitForEntry: true },
+      draft([], { symbol: 'SOL', holdings }).asset,
+      '150',
+    )
+
+  test('name coins that are held', () => {
+    expect(warnings('10', buy('145'), stop('135'))).toEqual([
+      'You hold 10 SOL. The Stop is not watched until a Buy is reached.',
+    ])
+    expect(warnings('-1', buy('145'), stop('135'))).toEqual([])
+  })
+
+  test.each([
+    [[buy('135'), stop('142.5')], 1],
+    [[buy('135'), stop('135')], 1],
+    [[buy('135'), stop('134')], 0],
+    [[buy('135'), buy('145'), stop('140')], 0],
+    [[buy('135'), sell('160')], 0],
+  ])('name a Stop at or above every entry: %j', (levels, count) => {
+    expect(warnings('0', ...levels)).toEqual(
+      Array(count).fill(expect.stringMatching(/^Stop \$.* above every entry/)),
+    )
   })
 })
 

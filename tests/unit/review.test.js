@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { hasCompleted } from '../../src/helpers/journal/score.js'
 import { review } from '../../src/helpers/report/review.js'
 import { reviewBars, reviewScope } from '../../src/helpers/report/reviewText.js'
-import { armed, arming, buy, choice, decided, renewed, stop } from '../support/builders.js'
+import { armed, arming, buy, charted, choice, decided, renewed, stop } from '../support/builders.js'
 
 const missed = (reason) => choice('missed', { reason })
 const plan = () => armed([buy('3'), stop('2'), buy('1'), buy('0.5')])
@@ -20,9 +20,23 @@ test('open and replaced cycles count, and the reasons run from the commonest', (
     'Hesitated: 1 of 4',
     'No reason given: 1 of 4',
   ])
-  expect(reviewScope(counts.total, { followed: 0, decided: 0 })).toMatch(
-    /1 of 5 followed. The ring leaves out 5/,
+  expect(reviewScope(counts.total, { followed: 0, decided: 0 })).toBe(
+    'In all, 1 of 5. The ring counts completed cycles only.',
   )
+  expect(reviewScope(counts.total, counts.total)).toBe('')
+})
+
+test.each([
+  ['2026-09-18', '2026-10-12', 'Sep 2026'],
+  ['2026-10-12', '2026-09-18', 'Sep 2026'],
+  [null, '2026-10-12', 'Oct 2026'],
+])('a level reached on %s and answered on %s counts in %s', (reached, answered, label) => {
+  const noon = (day) => Date.parse(`${day}T12:00Z`)
+  const record = armed([buy('2')], { at: noon('2026-09-01') })
+  const marked = reached ? charted(record, [[noon(reached), 1]]) : record
+  expect(review([decided(marked, ['missed'], noon(answered))]).months).toEqual([
+    { label, followed: 0, decided: 1 },
+  ])
 })
 
 test('a cycle of only Did not apply counts as completed, also once it is history', () => {

@@ -3,6 +3,7 @@ import { computed } from 'vue'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { badgesOf, cardRemark, cardSummary } from '../../helpers/journal/text/card.js'
 import { isolate } from '../../helpers/values/format.js'
+import { useDevice } from '../../stores/device.js'
 import { usePrices } from '../../stores/prices.js'
 import { assetPath } from '../composables/assetPath.js'
 import { RECORD } from '../composables/props.js'
@@ -12,13 +13,15 @@ import { usePrice } from '../feed/usePrice.js'
 
 const props = defineProps({ record: RECORD })
 
+const device = useDevice()
 const prices = usePrices()
 const asset = computed(() => props.record.asset)
 const path = computed(() => assetPath(asset.value.symbol))
 const price = usePrice(() => asset.value)
 const summary = computed(() => cardSummary(props.record, price.value?.quote?.price))
 const reached = computed(() => highestFirst(props.record.cycle.levels.filter(needsAnswer)))
-const remark = computed(() => cardRemark(props.record, prices.closest(props.record)))
+const closest = computed(() => prices.closest(props.record))
+const remark = computed(() => cardRemark(props.record, closest.value, device.minute))
 </script>
 
 <template>

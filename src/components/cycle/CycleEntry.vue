@@ -1,6 +1,6 @@
 <script setup>
 import { computed, shallowReactive } from 'vue'
-import { highestFirst, kindOf } from '../../helpers/journal/level.js'
+import { highestFirst, kindOf, needsAnswer } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/status.js'
 import { formatBriefly, formatEarlier } from '../../helpers/journal/text/labels.js'
 import { levelFacts } from '../../helpers/journal/text/levelFacts.js'
@@ -56,11 +56,11 @@ const dates = computed(() => {
               )
             "
           />
-          <DecisionButton :asset :cycle :level />
         </div>
         <div v-else class="lines">
           <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" brief />
         </div>
+        <DecisionButton v-if="open.has(level.id) || needsAnswer(level)" :asset :cycle :level />
       </li>
     </ul>
   </article>

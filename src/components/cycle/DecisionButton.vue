@@ -1,5 +1,6 @@
 <script setup>
 import { computed } from 'vue'
+import { takesDecisions } from '../../helpers/journal/decisions.js'
 import { decisionOn } from '../../helpers/journal/status.js'
 import { formatLevel } from '../../helpers/journal/text/labels.js'
 import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
@@ -12,7 +13,7 @@ const decided = computed(() => decisionOn(props.cycle.decisions, props.level))
 
 <template>
   <button
-    v-if="decided || cycle.state === 'armed'"
+    v-if="decided || takesDecisions(cycle)"
     type="button"
     class="link"
     :aria-description="formatLevel(level, asset.quoteCurrency)"

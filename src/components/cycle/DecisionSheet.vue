@@ -3,9 +3,13 @@ import { IonButton } from '@ionic/vue'
 import { computed, shallowRef } from 'vue'
 import { tapLightly } from '../../helpers/edge/device.js'
 import { canTakeBack, findLevel, needsNote, NOTE_NEEDED } from '../../helpers/journal/decisions.js'
-import { reachedAt } from '../../helpers/journal/level.js'
 import { decisionOn } from '../../helpers/journal/status.js'
-import { formatAmount, OUTCOME_LABELS, REASON_LABELS } from '../../helpers/journal/text/labels.js'
+import {
+  formatAmount,
+  OUTCOME_LABELS,
+  outcomeHint,
+  REASON_LABELS,
+} from '../../helpers/journal/text/labels.js'
 import {
   correctionFacts,
   formatGap,
@@ -19,8 +23,9 @@ import { CYCLE, LEVEL, RECORD } from '../composables/props.js'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
 import DecimalInput from '../form/DecimalInput.vue'
 import NoteInput from '../form/NoteInput.vue'
+import AmountInput from '../plan/AmountInput.vue'
 import AppSheet from '../ui/AppSheet.vue'
-import HoldingsSwitch from './HoldingsSwitch.vue'
+import HoldingsSwitch from '../asset/HoldingsSwitch.vue'
 import LevelFacts from './LevelFacts.vue'
 import LevelRow from './LevelRow.vue'
 import { useDecisionForm } from './useDecisionForm.js'
@@ -43,21 +48,19 @@ const subject = computed(() => ({
 }))
 const offersTakeBack = computed(() => Boolean(earlier) && canTakeBack(record.value, props.cycle))
 
-const { outcome, reason, price, amount, note, choice, dirty, fillAsPlanned } = useDecisionForm(
+const { form, price, choice, dirty, fillAsPlanned } = useDecisionForm(
+  props.opened,
   props.level,
   earlier,
 )
 const updateHoldings = shallowRef(true)
 const gap = computed(() => formatGap(choice.value, props.level, asset.symbol))
-
-const about = computed(() => {
-  if (outcome.value === 'did_not_apply') {
-    return 'For a level that the price never came to, or that another trade made unnecessary. It counts in no score.'
-  }
-  return reachedAt(subject.value.level)
-    ? 'Missed: you did not do what the level said.'
-    : 'Traded early, such as a panic sale or chasing the price? That is Missed.'
+const amountHint = computed(() => {
+  const value = form.inMoney ? form.amount.value : null
+  const text = formatAmount({ amount: choice.value.amount, value }, asset)
+  return value && !form.price.value ? `${text} at the level’s price` : text
 })
+const about = computed(() => outcomeHint(form.outcome, subject.value.level))
 
 /** @param {Choice | null} made Null takes the decision back. */
 async function save(made) {
@@ -73,7 +76,7 @@ async function save(made) {
 </script>
 
 <template>
-  <AppSheet action="Save decision" :submit="() => save(choice)" :disabled="!outcome" :dirty>
+  <AppSheet action="Save decision" :submit="() => save(choice)" :disabled="!form.outcome" :dirty>
     <div>
       <LevelRow
         :level="subject.level"
@@ -85,28 +88,34 @@ async function save(made) {
       <LevelFacts :facts="[...noteFacts(subject), ...markFacts(subject, device.format)]" brief />
     </div>
     <div class="stack tight">
-      <ChoiceGroup v-model="outcome" label="Outcome" :options="OUTCOME_LABELS" />
+      <ChoiceGroup v-model="form.outcome" label="Outcome" :options="OUTCOME_LABELS" />
       <p class="small">{{ about }}</p>
     </div>
-    <div v-if="outcome === 'missed'" class="stack tight">
+    <div v-if="form.outcome === 'missed'" class="stack tight">
       <p class="small">Reason (optional)</p>
-      <ChoiceGroup v-model="reason" label="Reason" :options="REASON_LABELS" optional />
+      <ChoiceGroup v-model="form.reason" label="Reason" :options="REASON_LABELS" optional />
     </div>
-    <div v-if="outcome !== 'did_not_apply'">
+    <div v-if="form.outcome !== 'did_not_apply'">
       <div class="pair">
         <DecimalInput
-          v-model="price"
+          v-model="form.price"
           label="Executed price"
           kind="price"
           :unit="asset.quoteCurrency"
         />
-        <DecimalInput v-model="amount" label="Amount" kind="amount" :unit="asset.symbol" />
+        <AmountInput
+          :entry="form"
+          :asset
+          :price
+          :hint="amountHint"
+          @edit="Object.assign(form, $event)"
+        />
       </div>
       <p class="minor strong" aria-live="polite">{{ gap }}</p>
     </div>
     <NoteInput
-      v-model="note"
-      :required="needsNote(subject.level, outcome, record.asset) ? NOTE_NEEDED : ''"
+      v-model="form.note"
+      :required="needsNote(subject.level, form.outcome, record.asset) ? NOTE_NEEDED : ''"
     />
     <div v-if="level.corrections.length > 0">
       <LevelFacts :facts="correctionFacts(subject, device.format)" />

@@ -9,7 +9,7 @@ import { useJournal } from '../../stores/journal.js'
 import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 import AppSheet from '../ui/AppSheet.vue'
-import UncheckedNotice from './UncheckedNotice.vue'
+import UncheckedNotice from '../feed/UncheckedNotice.vue'
 import { useLatest } from './useLatest.js'
 
 const props = defineProps({ opened: RECORD })

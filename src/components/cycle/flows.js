@@ -30,12 +30,11 @@ export async function finishCycle(symbol) {
 
 /**
  * Resolves with whether a new cycle was started.
- * @type {(symbol: string) => Promise<boolean>}
+ * @type {(symbol: string, firstWay?: import('../../helpers/journal/cycle.js').Way) => Promise<boolean>}
  */
-export async function newCycle(symbol) {
-  const result = await openSheet(NewCycleSheet, {
-    title: 'New cycle',
-    opened: useJournal().find(symbol),
-  })
-  return result === 'finish' ? (await finishCycle(symbol)) && newCycle(symbol) : Boolean(result)
+export async function newCycle(symbol, firstWay) {
+  const opened = useJournal().find(symbol)
+  const result = await openSheet(NewCycleSheet, { title: 'New cycle', opened, firstWay })
+  if (!result?.finishFirst) return Boolean(result)
+  return (await finishCycle(symbol)) && newCycle(symbol, result.way)
 }

@@ -1,51 +1,78 @@
-import { computed, shallowRef, watch } from 'vue'
+import { computed, shallowReactive, watch } from 'vue'
+import { coinsOf, plannedAmount } from '../../helpers/journal/typed/amountEntry.js'
+import { withUnsavedDecision } from '../../helpers/journal/typed/typing.js'
 import { noteEntry, numberEntry } from '../../helpers/values/entry.js'
+import { useKeptTyping } from '../plan/useKeptTyping.js'
 
 /** @import { Choice } from '../../helpers/journal/decisions.js' */
-/** @import { Decision, Level } from '../../helpers/journal/schema.js' */
+/** @import { AssetRecord, Decision, Level, UnsavedDecision } from '../../helpers/journal/schema.js' */
+
+/** @param {UnsavedDecision} form */
+const asTyped = ({ price, amount, inMoney, note }) =>
+  JSON.stringify([price.text, amount.text, amount.text && inMoney, note.text])
 
 /**
  * The fields of a decision, and what a change of its outcome does to them.
+ * @param {AssetRecord} record
  * @param {Level} level
  * @param {Decision} [earlier] The decision that is being corrected.
  */
-export function useDecisionForm(level, earlier) {
-  const outcome = shallowRef(earlier?.outcome ?? '')
-  const reason = shallowRef(earlier?.reason ?? '')
-  const price = shallowRef(numberEntry(earlier?.executedPrice))
-  const amount = shallowRef(numberEntry(earlier?.amount))
-  const note = shallowRef(noteEntry(earlier?.note))
-  const asTyped = () => JSON.stringify([price, amount, note].map((entry) => entry.value.text))
-  const untouched = asTyped()
-
-  watch(outcome, (chosen, before) => {
-    // The figures of a Followed would pass for a trade that never happened.
-    if (before === 'followed' || chosen === 'did_not_apply')
-      price.value = amount.value = numberEntry()
-    // Likewise, another outcome's note is no reason why the level did not apply.
-    if (!earlier?.note || earlier.outcome === 'did_not_apply') return
-    if (chosen === 'did_not_apply' && note.value.text === earlier.note) note.value = noteEntry()
-    else if (before === 'did_not_apply' && !note.value.text) note.value = noteEntry(earlier.note)
+export function useDecisionForm(record, level, earlier) {
+  const planned = { price: numberEntry(level.price), ...plannedAmount(level) }
+  const noFigures = { ...planned, price: numberEntry(), amount: numberEntry() }
+  /** @type {UnsavedDecision} */
+  const saved = {
+    outcome: earlier?.outcome ?? '',
+    reason: earlier?.reason ?? '',
+    price: numberEntry(earlier?.executedPrice),
+    amount: numberEntry(earlier?.amount),
+    // A stored amount is in coins.
+    inMoney: planned.inMoney && !earlier?.amount,
+    note: noteEntry(earlier?.note),
+  }
+  const form = shallowReactive({ ...saved, ...record.unsavedDecisions[level.id] })
+  const dirty = computed(() => asTyped(form) !== asTyped(saved))
+  useKeptTyping({
+    asset: record.asset,
+    isDirty: () => dirty.value,
+    typed: () => ({ ...form }),
+    keep: (latest, typed) => withUnsavedDecision(latest, level.id, typed),
   })
+
+  /** Money becomes coins at the executed price, or else at the level's. */
+  const price = computed(() => form.price.value ?? level.price)
+  const coins = computed(() => coinsOf(form, price.value))
+
+  /** @type {typeof planned | undefined} */
+  let setAside
+  // The plan's own figures would pass for a trade that never happened. Any others were typed.
+  watch(
+    () => form.outcome === 'followed',
+    (isFollowed) => {
+      const { price, amount, inMoney } = form
+      if (isFollowed) return void (price.text || amount.text || Object.assign(form, setAside))
+      const isAsPlanned =
+        (!price.text || price.value === level.price) &&
+        (!amount.text || (coins.value !== null && coins.value === level.amount))
+      setAside = isAsPlanned ? { price, amount, inMoney } : undefined
+      if (isAsPlanned) Object.assign(form, noFigures)
+    },
+  )
 
   function fillAsPlanned() {
-    outcome.value = 'followed'
-    price.value = numberEntry(level.price)
-    if (level.amount) amount.value = numberEntry(level.amount)
+    Object.assign(form, level.amount ? planned : { price: planned.price }, { outcome: 'followed' })
   }
 
-  const choice = computed(() => {
-    // Release 1.1 could store figures with a Did not apply, and they are no trade.
-    const isTrade = outcome.value !== 'did_not_apply'
-    return /** @type {Choice} */ ({
-      outcome: outcome.value,
-      reason: reason.value || null,
-      executedPrice: isTrade ? price.value.value : null,
-      amount: isTrade ? amount.value.value : null,
-      note: note.value.value,
-    })
-  })
-  const dirty = computed(() => asTyped() !== untouched)
+  const choice = computed(
+    () =>
+      /** @type {Choice} */ ({
+        outcome: form.outcome,
+        reason: form.reason || null,
+        executedPrice: form.price.value,
+        amount: coins.value,
+        note: form.note.value,
+      }),
+  )
 
-  return { outcome, reason, price, amount, note, choice, dirty, fillAsPlanned }
+  return { form, price, choice, dirty, fillAsPlanned }
 }

@@ -1,7 +1,8 @@
 <script setup>
 import { computed } from 'vue'
+import { carriesWait } from '../../helpers/journal/cycle.js'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
-import { copyPlan } from '../../helpers/journal/planEntry.js'
+import { copyPlan } from '../../helpers/journal/typed/planEntry.js'
 import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { useJournal } from '../../stores/journal.js'
 import { ASSET } from '../composables/props.js'
@@ -22,7 +23,8 @@ const plans = computed(() =>
     const stages = highestFirst(levels).map(
       (level) => `${KIND_NAMES[kindOf(level)]} ${formatDistance(level.price, around)}`,
     )
-    return { symbol, plan: { levels, waitForEntry: cycle.waitForEntry }, text: stages.join(' · ') }
+    const waitForEntry = carriesWait(cycle, levels, props.asset)
+    return { symbol, plan: { levels, waitForEntry }, text: stages.join(' · ') }
   }),
 )
 </script>

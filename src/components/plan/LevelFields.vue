@@ -3,15 +3,13 @@ import { refDebounced } from '@vueuse/core'
 import { computed, nextTick, onMounted, shallowRef, useTemplateRef } from 'vue'
 import { distance as distanceOf, KINDS } from '../../helpers/journal/level.js'
 import {
-  amountError,
   distanceError,
   enteredLevel,
   likelierKind,
   withDistance,
   withKind,
-  withOtherUnit,
   withPrice,
-} from '../../helpers/journal/planEntry.js'
+} from '../../helpers/journal/typed/planEntry.js'
 import { formatAmount, formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { numberEntry } from '../../helpers/values/entry.js'
 import { ASSET } from '../composables/props.js'
@@ -19,10 +17,11 @@ import ChoiceGroup from '../form/ChoiceGroup.vue'
 import DecimalInput from '../form/DecimalInput.vue'
 import NoteInput from '../form/NoteInput.vue'
 import AppIcon from '../ui/AppIcon.vue'
+import AmountInput from './AmountInput.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Kind } from '../../helpers/journal/level.js' */
-/** @import { LevelEntry } from '../../helpers/journal/planEntry.js' */
+/** @import { LevelEntry } from '../../helpers/journal/typed/planEntry.js' */
 
 const props = defineProps({
   entry: { type: /** @type {PropType<LevelEntry>} */ (Object), required: true },
@@ -59,13 +58,8 @@ const distanceHint = computed(() => {
 
 const amount = computed(() => {
   const { entry, repeatsQuestion } = props
-  return repeatsQuestion
-    ? { text: entry.amount.text, value: null }
-    : { ...entry.amount, error: amountError(entry) }
+  return repeatsQuestion ? { ...entry, amount: { text: entry.amount.text, value: null } } : entry
 })
-const amountUnit = computed(() =>
-  props.entry.inMoney ? props.asset.quoteCurrency : props.asset.symbol,
-)
 const amountHint = computed(() =>
   props.repeatsQuestion ? 'As above' : formatAmount(enteredLevel(props.entry), props.asset),
 )
@@ -141,26 +135,14 @@ async function addNote() {
         :readonly="readonly || !fresh"
         @update:model-value="emit('edit', withDistance(entry, $event, marketPrice))"
       />
-      <DecimalInput
-        :model-value="amount"
-        label="Amount"
-        kind="amount"
-        :unit="amountUnit"
+      <AmountInput
+        :entry="amount"
+        :asset
+        :price="entry.price.value"
         :hint="amountHint"
         :readonly
-        :class="{ switchable: !readonly }"
-        @update:model-value="emit('edit', { amount: $event })"
-      >
-        <button
-          v-if="!readonly"
-          type="button"
-          class="link glyph unit"
-          :aria-label="`Amount unit: ${amountUnit}`"
-          @click="emit('edit', withOtherUnit(entry, asset))"
-        >
-          <AppIcon name="swap" />
-        </button>
-      </DecimalInput>
+        @edit="emit('edit', $event)"
+      />
     </div>
     <NoteInput
       v-if="hasNote || entry.note.text"
@@ -225,21 +207,8 @@ async function addNote() {
   }
 }
 
-/* The unit's button stands in the end of its field, and its target reaches into the margin. */
 .fields > .switchable {
-  --padding: 40px;
   flex-basis: 7.25rem;
-
-  :deep(input) {
-    padding-inline-end: 28px;
-  }
-}
-
-.unit {
-  align-self: end;
-  margin: -45px -7px 0 0;
-  font-size: 15px;
-  color: var(--accent);
 }
 
 /* A coin this cheap has long prices and long amounts. */

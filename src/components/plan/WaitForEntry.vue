@@ -7,6 +7,6 @@ defineProps({ disabled: Boolean })
 
 <template>
   <SwitchRow v-model="isOn" label="Wait for entry" :disabled>
-    Sells and Stops are watched only once a Buy or Breakout is reached or traded.
+    Sells and Stops are watched only once a Buy or Breakout is reached, Followed or Missed.
   </SwitchRow>
 </template>

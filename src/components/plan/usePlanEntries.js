@@ -7,12 +7,12 @@ import {
   followPrice,
   levelEntry,
   nextEntry,
-} from '../../helpers/journal/planEntry.js'
-import { useDevice } from '../../stores/device.js'
-import { usePlanning } from '../../stores/planning.js'
+} from '../../helpers/journal/typed/planEntry.js'
+import { keptPlan, withUnsavedPlan } from '../../helpers/journal/typed/typing.js'
+import { useKeptTyping } from './useKeptTyping.js'
 
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
-/** @import { LevelEntry } from '../../helpers/journal/planEntry.js' */
+/** @import { LevelEntry } from '../../helpers/journal/typed/planEntry.js' */
 /** @typedef {LevelEntry & { key: number }} Row */
 
 /**
@@ -21,8 +21,6 @@ import { usePlanning } from '../../stores/planning.js'
  * @param {() => string | null | undefined} freshPrice
  */
 export function usePlanEntries(record, freshPrice) {
-  const device = useDevice()
-  const planning = usePlanning()
   const rows = shallowRef(/** @type {Row[]} */ ([]))
   const waitForEntry = shallowRef(false)
   const version = shallowRef('')
@@ -78,23 +76,21 @@ export function usePlanEntries(record, freshPrice) {
     { immediate: true },
   )
 
-  // A phone may end the app once it is out of sight, so the typing is kept with the asset.
-  const { unsavedPlan } = record()
-  if (unsavedPlan?.version === version.value && !locked.value) {
-    setRows(unsavedPlan.levels)
-    waitForEntry.value = unsavedPlan.waitForEntry
+  const kept = keptPlan(record())
+  if (kept) {
+    setRows(kept.levels)
+    waitForEntry.value = kept.waitForEntry
   }
-  const forgetTyping = () => record().unsavedPlan && planning.keepTyping(record().asset, null)
-  watch(dirty, (isDirty) => isDirty || forgetTyping())
-  watch(
-    () => device.foreground,
-    (open) => {
-      if (open || !dirty.value) return
-      const levels = rows.value.map((row) => objectOmit(row, ['key']))
-      const typed = { version: version.value, waitForEntry: waitForEntry.value, levels }
-      planning.keepTyping(record().asset, typed)
-    },
-  )
+  useKeptTyping({
+    asset: record().asset,
+    isDirty: () => dirty.value,
+    typed: () => ({
+      version: version.value,
+      waitForEntry: waitForEntry.value,
+      levels: rows.value.map((row) => objectOmit(row, ['key'])),
+    }),
+    keep: withUnsavedPlan,
+  })
 
   watch(
     freshPrice,

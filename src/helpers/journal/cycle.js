@@ -1,14 +1,16 @@
 import { Decimal } from '../values/decimal.js'
+import { holdsNothing } from './holdings.js'
 import { canWaitForEntry, createLevels, plannedLevel, recentre } from './level.js'
 import { Refusal } from './refusal.js'
 import { MAX_LEVELS } from './schema.js'
 import { deriveCycle } from './status.js'
 
 /** @import { PlannedLevel } from './level.js' */
-/** @import { Cycle } from './schema.js' */
+/** @import { Asset, AssetRecord, Cycle, Level } from './schema.js' */
 
 /** @typedef {{ version: string, levels: PlannedLevel[], waitForEntry: boolean }} Plan */
-/** @typedef {Plan & { anchorPrice: string | null, missing: ('anchor' | 'price')[] }} Proposal */
+/** @typedef {Plan & { anchorPrice: string | null, leftBehind: Level[] }} Proposal */
+/** @typedef {'move' | 'keep' | 'copy'} Way The user chooses to move or keep. Copying is the fallback. */
 
 /** A Draft's anchor this near the price at arming stays, so that a typed 5% is still 5%. */
 const ANCHOR_TOLERANCE = 0.01
@@ -92,24 +94,35 @@ export function arm(cycle, freshPrice, time) {
 }
 
 /**
- * The next cycle's levels: re-centred, or copied if the user keeps the prices, or if the anchor or
- * a fresh price is missing.
- * @type {(cycle: Cycle, freshPrice: string | null, keepPrices?: boolean) => Proposal}
+ * Whether a plan that starts from this cycle waits too. Its exits must not go silent on coins that
+ * are held, or that an entry of this cycle may have bought.
+ * @type {(cycle: Cycle, levels: Pick<Level, 'side'>[], to: Asset) => boolean}
  */
-export function proposeCycle(cycle, freshPrice, keepPrices = false) {
-  const { anchorPrice, waitForEntry } = cycle
-  const plan = { version: planVersion(cycle), waitForEntry }
-  if (anchorPrice && freshPrice) {
-    const levels = cycle.levels.map((level) =>
-      keepPrices ? plannedLevel(level) : recentre(level, anchorPrice, freshPrice),
+export const carriesWait = ({ waitForEntry, state, enteredAt }, levels, to) =>
+  waitForEntry && canWaitForEntry(levels) && holdsNothing(to) && !(state === 'armed' && enteredAt)
+
+/**
+ * The next cycle's levels. With no anchor or no fresh price they cannot move, and are copied.
+ * @type {(record: AssetRecord, freshPrice: string | null, way?: Way) => Proposal}
+ */
+export function proposeCycle({ asset, cycle }, freshPrice, way = 'move') {
+  const { anchorPrice } = cycle
+  const isLeftBehind = (/** @type {Level} */ { status }) =>
+    way === 'keep' && cycle.state === 'armed' && status === 'followed'
+  const levels = cycle.levels
+    .filter((level) => !isLeftBehind(level))
+    .map((level) =>
+      way === 'move' && anchorPrice && freshPrice
+        ? recentre(level, anchorPrice, freshPrice)
+        : plannedLevel(level),
     )
-    return { ...plan, levels, anchorPrice: freshPrice, missing: [] }
+  return {
+    version: planVersion(cycle),
+    levels,
+    waitForEntry: carriesWait(cycle, levels, asset),
+    anchorPrice: freshPrice ?? anchorPrice,
+    leftBehind: cycle.levels.filter(isLeftBehind),
   }
-  /** @type {Proposal['missing']} */
-  const missing = []
-  if (!anchorPrice) missing.push('anchor')
-  if (!freshPrice) missing.push('price')
-  return { ...plan, levels: cycle.levels.map(plannedLevel), anchorPrice, missing }
 }
 
 /**

@@ -7,7 +7,7 @@ import { isEntry, isUnreached, needsAnswer, reachedAt } from './level.js'
 import { changePast } from './past.js'
 import { Refusal } from './refusal.js'
 import { decisionOn, deriveCycle, endWait } from './status.js'
-import { withUnsavedDecision } from './typing.js'
+import { withUnsavedDecision } from './typed/typing.js'
 
 /** @import { Asset, AssetRecord, Cycle, Decision, Level } from './schema.js' */
 

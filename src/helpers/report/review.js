@@ -1,4 +1,4 @@
-import { KINDS, kindOf } from '../journal/level.js'
+import { KINDS, kindOf, reachedAt } from '../journal/level.js'
 import { cyclesOf } from '../journal/past.js'
 import { pool } from '../journal/score.js'
 import { REASON_LABELS } from '../journal/text/labels.js'
@@ -16,6 +16,15 @@ function add(tallies, key, { followed, decided }) {
   if (!tally) return void tallies.set(key, { followed, decided })
   tally.followed += followed
   tally.decided += decided
+}
+
+/**
+ * A decision belongs to the day on which its level was first reached, unless it was recorded sooner.
+ * @param {Row} row
+ */
+export function dateOf({ level, decision: { recordedAt } }) {
+  const reached = reachedAt(level)
+  return reached && reached < recordedAt ? reached : recordedAt
 }
 
 /** @param {string} time */
@@ -39,7 +48,7 @@ export function review(records) {
         if (decision.outcome === 'did_not_apply') continue
         const row = rowOf(record.asset, cycle, decision)
         const one = { followed: Number(decision.outcome === 'followed'), decided: 1 }
-        add(byDay, noonOf(decision.recordedAt), one)
+        add(byDay, noonOf(dateOf(row)), one)
         add(byKind, kindOf(row.level), one)
         add(byAsset, record.asset.symbol, one)
         if (!one.followed) missed.push(row)
@@ -73,6 +82,6 @@ export function review(records) {
       }))
       .filter(({ count }) => count > 0)
       .sort((a, b) => Number(!a.reason) - Number(!b.reason) || b.count - a.count),
-    missed: missed.sort((a, b) => (a.decision.recordedAt < b.decision.recordedAt ? 1 : -1)),
+    missed: missed.sort((a, b) => (dateOf(a) < dateOf(b) ? 1 : -1)),
   }
 }

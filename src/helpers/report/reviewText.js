@@ -15,18 +15,14 @@ export const reviewBars = ({ months, kinds, assets, reasons, missed }) => ({
   reasons: reasons.map(({ reason, count }) => ({
     label: reason ? REASON_LABELS[reason] : 'No reason given',
     text: `${formatNumber(count)} of ${formatNumber(missed.length)}`,
-    percent: Math.round((count * 100) / missed.length),
   })),
 })
 
 /**
- * What Review counts beyond the ring.
+ * What Review counts, if that is more than the ring does.
  * @type {(total: Tally, ring: Tally) => string}
  */
-export function reviewScope(total, ring) {
-  const all = `In all: ${formatTally(total)}.`
-  const leftOut = total.decided - ring.decided
-  return leftOut > 0
-    ? `${all} The ring leaves out ${formatNumber(leftOut)} of those, from open or replaced cycles. The lists below count them all.`
-    : 'The ring and the lists below count the same decisions.'
-}
+export const reviewScope = (total, ring) =>
+  total.decided > ring.decided
+    ? `In all, ${formatNumber(total.followed)} of ${formatNumber(total.decided)}. The ring counts completed cycles only.`
+    : ''

@@ -1,8 +1,13 @@
 import { nearestLevel, needsAnswer } from '../level.js'
 import { formatCount } from '../../values/format.js'
+import { formatNearDay } from '../../values/formatTime.js'
+import { DAY, localDay } from '../../values/time.js'
+import { keptPlan } from '../typed/typing.js'
 import { formatBriefly, formatLevel, formatWayToGo, formatWithin, unitHint } from './labels.js'
 
 /** @import { AssetRecord, Level } from '../schema.js' */
+
+export const UNSAVED_EDITS = 'The plan has edits that are not saved.'
 
 /**
  * A card's line about its plan: the next level that is not reached, and how far it is.
@@ -24,22 +29,28 @@ export function cardSummary({ asset, cycle }, price) {
 }
 
 /**
- * A card's quiet line: what the price came close to, or what else the user should know.
- * @type {(record: AssetRecord, closest: AssetRecord['closest']) => string}
+ * A card's quiet line: what the user should know first, or else what the price came close to.
+ * @type {(record: AssetRecord, closest: AssetRecord['closest'], now: number) => string}
  */
-export function cardRemark({ asset, cycle, unsavedPlan }, closest) {
-  if (unsavedPlan) return 'The plan has edits that are not saved.'
+export function cardRemark(record, closest, now) {
+  const { asset, cycle } = record
+  if (keptPlan(record)) return UNSAVED_EDITS
   const hint = cycle.levels
     .filter(needsAnswer)
     .map((level) => unitHint(cycle, level))
     .find(Boolean)
-  const close = cycle.levels
-    .filter(({ id }) => closest[id])
-    .map(
-      (level) =>
-        `${formatWithin(closest[level.id], level)} of ${formatBriefly(level, asset.quoteCurrency)}`,
-    )
-  return hint ?? close.join(' · ')
+  if (hint) return hint
+  if (cycle.state === 'armed' && cycle.checkedTo && now - Date.parse(cycle.checkedTo) > DAY) {
+    return `Not checked since ${formatNearDay(cycle.checkedTo, now)}`
+  }
+  const close = cycle.levels.flatMap((level) => {
+    const mark = closest[level.id]
+    if (!mark) return []
+    const isToday = localDay(mark.providerTime) === localDay(now)
+    const day = isToday ? 'today' : `on ${formatNearDay(mark.providerTime, now)}`
+    return `${formatWithin(mark, level)} of ${formatBriefly(level, asset.quoteCurrency)} ${day}`
+  })
+  return close.join(' · ')
 }
 
 /**

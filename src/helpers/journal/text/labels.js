@@ -1,4 +1,4 @@
-import { distance, isPending, isReached, kindOf } from '../level.js'
+import { distance, isPending, isReached, kindOf, reachedAt } from '../level.js'
 import { scoreOf, tallyDecisions } from '../score.js'
 import { WILD_TIMES } from '../../market/quote.js'
 import { certainPrice } from '../sighting.js'
@@ -23,6 +23,21 @@ export const OUTCOME_LABELS = {
   followed: 'Followed',
   missed: 'Missed',
   did_not_apply: 'Did not apply',
+}
+
+const OUTCOME_HINTS = {
+  followed: 'You did what the level said.',
+  missed: 'You did not do what the level said.',
+  did_not_apply:
+    'The price never came, or another trade made it unnecessary. It counts in no score.',
+}
+
+/** @type {(outcome: keyof typeof OUTCOME_HINTS | '', level: Level) => string} */
+export function outcomeHint(outcome, level) {
+  if (reachedAt(level) || (outcome && outcome !== 'missed')) {
+    return outcome ? OUTCOME_HINTS[outcome] : 'Did you do what the level said?'
+  }
+  return 'Traded early, such as a panic sale or chasing the price? That is Missed.'
 }
 
 export const REASON_LABELS = {
@@ -59,7 +74,7 @@ export const formatBriefly = (level, currency) =>
 
 /**
  * A level's amount as it was planned: in coins, or in money with the coins that it buys.
- * @type {(level: PlannedLevel, asset: Asset) => string}
+ * @type {(level: Pick<Level, 'amount' | 'value'>, asset: Asset) => string}
  */
 export function formatAmount({ amount, value }, { symbol, quoteCurrency }) {
   const coins = amount ? formatCoins(amount, symbol) : ''

@@ -1,3 +1,4 @@
+import { coinsFor } from '../../values/decimal.js'
 import { formatCoins, formatMarketPrice, formatNumber, formatPrice } from '../../values/format.js'
 import {
   formatAmount,
@@ -37,8 +38,10 @@ export function formatGap({ amount, executedPrice }, level, symbol) {
   if (executedPrice && executedPrice !== level.price) {
     parts.push(`${formatPercentOff(executedPrice, level.price)} the level`)
   }
-  if (amount && level.amount && amount !== level.amount) {
-    parts.push(`${formatNumber(amount)} of ${formatCoins(level.amount, symbol)}`)
+  // The planned money buys other coins at another price, and is still as planned.
+  const planned = level.value && executedPrice ? coinsFor(level.value, executedPrice) : level.amount
+  if (amount && planned && amount !== planned && amount !== level.amount) {
+    parts.push(`${formatNumber(amount)} of ${formatCoins(planned, symbol)}`)
   }
   return parts.join(' · ')
 }

@@ -3,7 +3,8 @@ import { canWaitForEntry, isEntry, isReached, kindOf } from '../level.js'
 import { dependsOnEntry } from '../status.js'
 import { Decimal, isTimesOff } from '../../values/decimal.js'
 import { formatCoins } from '../../values/format.js'
-import { formatLevel } from './labels.js'
+import { formatHeld } from './holdingsText.js'
+import { formatBriefly, formatLevel, KIND_NAMES } from './labels.js'
 
 /** @import { Kind, PlannedLevel } from '../level.js' */
 /** @import { Plan } from '../cycle.js' */
@@ -24,6 +25,26 @@ const total = (levels, ...kinds) =>
     .filter((level) => kinds.includes(kindOf(level)))
     .reduce((sum, { amount }) => sum.plus(amount ?? 0), Decimal(0))
 
+/** @type {(levels: PlannedLevel[], joint: string) => string} */
+const kindsOf = (levels, joint) =>
+  [...new Set(levels.map((level) => KIND_NAMES[kindOf(level)]))].join(joint)
+
+/** @type {(levels: PlannedLevel[], asset: Asset) => (string | false)[]} */
+function waitWarnings(levels, asset) {
+  const [entries, exits] = [levels.filter(isEntry), levels.filter((level) => !isEntry(level))]
+  const unwatched = `The ${kindsOf(exits, ' and ')} ${exits.length > 1 ? 'levels are' : 'is'} not watched`
+  return [
+    !holdsNothing(asset) &&
+      `You hold ${formatHeld(asset)}. ${unwatched} until a ${kindsOf(entries, ' or ')} is reached.`,
+    ...exits.map(
+      (exit) =>
+        kindOf(exit) === 'stop' &&
+        entries.every(({ price }) => Decimal(exit.price).gte(price)) &&
+        `${formatBriefly(exit, asset.quoteCurrency)} is at or above every entry, so it may be reached together with the first.`,
+    ),
+  ]
+}
+
 /**
  * What to look at again before a plan is locked.
  * @type {(plan: Omit<Plan, 'version'>, asset: Asset, price: string | undefined) => string[]}
@@ -41,6 +62,8 @@ export function planWarnings({ levels, waitForEntry }, asset, price) {
       `10 times or more off the price: ${names[index]}.`,
     names.indexOf(names[index]) < index && `Two levels are the same: ${names[index]}.`,
   ])
+
+  if (waitForEntry) warnings.unshift(...waitWarnings(levels, asset))
 
   // Sells and Stops are two ways out of the same coins, so each is summed alone.
   const available = total(levels, 'buy', 'breakout').plus(heldOf(asset))

@@ -1,10 +1,11 @@
-import { boundPrice, coinsFor, Decimal } from '../values/decimal.js'
-import { noteEntry, numberEntry, typedNumber } from '../values/entry.js'
-import { KINDS, kindOf, recentre } from './level.js'
+import { boundPrice, Decimal } from '../../values/decimal.js'
+import { noteEntry, numberEntry } from '../../values/entry.js'
+import { coinsOf, plannedAmount } from './amountEntry.js'
+import { KINDS, kindOf, recentre } from '../level.js'
 
-/** @import { Entry } from '../values/entry.js' */
-/** @import { Kind, PlannedLevel } from './level.js' */
-/** @import { Asset, Cycle } from './schema.js' */
+/** @import { Entry } from '../../values/entry.js' */
+/** @import { Kind, PlannedLevel } from '../level.js' */
+/** @import { Cycle } from '../schema.js' */
 
 /**
  * A level as it stands in the editor.
@@ -24,8 +25,7 @@ export const levelEntry = (level) => ({
   by: 'price',
   price: numberEntry(level?.price),
   distance: numberEntry(),
-  amount: numberEntry(level?.value ?? level?.amount),
-  inMoney: Boolean(level?.value),
+  ...plannedAmount(level),
   note: noteEntry(level?.note),
 })
 
@@ -45,38 +45,10 @@ export const nextEntry = ({ kind, by, amount, inMoney } = levelEntry()) => ({
 export const enteredLevel = ({ kind, price, amount, inMoney, note }) => ({
   ...KINDS[kind],
   price: price.value ?? '',
-  amount: inMoney
-    ? amount.value && price.value && coinsFor(amount.value, price.value)
-    : amount.value,
+  amount: coinsOf({ amount, inMoney }, price.value),
   value: inMoney ? amount.value : null,
   note: note.value,
 })
-
-/**
- * Why an amount cannot be saved.
- * @param {LevelEntry} entry
- */
-export function amountError(entry) {
-  const { price, value, amount } = enteredLevel(entry)
-  const givesNoCoins = price && value && !amount
-  return givesNoCoins
-    ? 'At this price, that is too few or too many coins to record.'
-    : entry.amount.error
-}
-
-/**
- * Changes the amount's unit and keeps its figure. A refused "$250" is read again in the new unit.
- * @type {(entry: LevelEntry, asset: Asset) => LevelEntry}
- */
-export function withOtherUnit({ amount, inMoney, ...entry }, { symbol, quoteCurrency }) {
-  const isRefused = amount.error && !amount.readings
-  const unit = inMoney ? symbol : quoteCurrency
-  return {
-    ...entry,
-    inMoney: !inMoney,
-    amount: isRefused ? typedNumber(amount.text, 'amount', unit) : amount,
-  }
-}
 
 /** @type {(entry: LevelEntry, price: Entry) => LevelEntry} */
 export const withPrice = (entry, price) => ({

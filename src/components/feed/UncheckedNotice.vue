@@ -3,7 +3,7 @@ import { computed } from 'vue'
 import { isUnreached } from '../../helpers/journal/level.js'
 import { useAway } from '../../stores/away.js'
 import { RECORD } from '../composables/props.js'
-import { usePrice } from '../feed/usePrice.js'
+import { usePrice } from './usePrice.js'
 import AppNotice from '../ui/AppNotice.vue'
 
 const props = defineProps({ record: RECORD })

@@ -1,6 +1,6 @@
-import { planVersion } from './cycle.js'
+import { planVersion } from '../cycle.js'
 
-/** @import { AssetRecord, UnsavedDecision, UnsavedPlan } from './schema.js' */
+/** @import { AssetRecord, UnsavedDecision, UnsavedPlan } from '../schema.js' */
 
 // What was typed and not saved is kept with its asset, since a phone may end the app out of sight.
 
