@@ -86,6 +86,7 @@ test('a report holds the chosen asset and days', async ({ app, page }) => {
   await app.launch(records, EXPORT)
   await page.getByLabel('From').fill('2027-03-01')
   await page.getByLabel('To', { exact: true }).fill('2027-03-31')
+  await expect(page.getByRole('radio', { name: 'Spreadsheet' })).toHaveCount(0)
   await app.choose('Plain text')
   const notes = async () => (await app.download()).match(/first night|last night|April/g)
   expect(await notes()).toEqual(['first night', 'last night'])

@@ -85,6 +85,32 @@ test.each(['=1+1', '-5% dip', '+1', '@SUM(A1)', '=1+1\nmore', ' =1+1', '\t=1'])(
   (note) => expect(table([decidedAt('2027-03-05T10:00Z', note)])[0].decision_note).toBe(`'${note}`),
 )
 
+test('the Spreadsheet is the CSV with semicolons and decimal commas, and its text is the same', () => {
+  const made = choice('followed', { executedPrice: '2.125', amount: '1375', note: 'a; b, 1.5' })
+  const rows = reportRows(
+    [
+      decided(priced(armed([buy('2.2', { amount: '0.5', value: '1.1', note: '=1, 2' })]), '2.19'), [
+        made,
+      ]),
+    ],
+    {},
+  )
+  const sheet = reportCsv(rows, { decimalComma: true })
+  const [[plain], [german]] = [
+    [reportCsv(rows), ','],
+    [sheet, ';'],
+  ].map(([text, delimiter]) => Papa.parse(text, { header: true, delimiter }).data)
+  const figures = {
+    level_price: '2,2',
+    level_amount: '0,5',
+    level_value: '1,1',
+    flagged_price: '2,19',
+    executed_price: '2,125',
+  }
+  expect(german).toEqual({ ...plain, ...figures, decision_note: 'a; b, 1.5', level_note: "'=1, 2" })
+  expect(sheet.replace(/"[^"]*"/g, '')).not.toContain(',')
+})
+
 test('the plain text reads as a report', () => {
   const planned = armed([buy('80', { amount: '2', note: 'first\nsecond' })])
   const flagged = priced(planned, '79')
