@@ -216,11 +216,15 @@ export const useFeed = defineStore('feed', () => {
       ),
     ),
 
-    /** @type {(id: Settings['source'], typedKey: string) => Promise<void>} */
+    /**
+     * Deleting a key that its source needs leaves the source that needs none.
+     * @type {(id: Settings['source'], typedKey: string) => Promise<void>}
+     */
     async saveSource(id, typedKey) {
-      const isSame = id === settings.current.source && typedKey === key.value
-      await settings.setSource(id, typedKey)
-      if (isSame) restart()
+      const before = [source.value, key.value]
+      const chosen = SOURCES[id].needsKey && !typedKey ? 'coinGecko' : id
+      await settings.setSource(chosen, { [id]: typedKey })
+      if (source.value === before[0] && key.value === before[1]) restart()
     },
   }
 })

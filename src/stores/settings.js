@@ -58,9 +58,8 @@ export const useSettings = defineStore('settings', () => {
     finishIntro,
     /** @param {Partial<Pick<Settings, 'defaultQuote' | 'lastBackupAt' | 'reminderDismissedAt' | 'safariNoticeSeen'>>} facts */
     remember: (facts) => change(() => facts),
-    /** @type {(source: Settings['source'], key: string) => Promise<unknown>} */
-    setSource: (source, key) =>
-      change(({ keys }) => ({ source, keys: { ...keys, [source]: key } })),
+    /** @type {(source: Settings['source'], typed: Partial<Settings['keys']>) => Promise<unknown>} */
+    setSource: (source, typed) => change(({ keys }) => ({ source, keys: { ...keys, ...typed } })),
     reset: () => path.remove(KEY),
     restoreCopy: () => path.restoreCopy(KEY),
   }

@@ -43,6 +43,24 @@ test('each source keeps its own key, which goes nowhere else', async ({ app, pag
   }
 })
 
+for (const source of ['alphaVantage', 'coinGecko']) {
+  test(`Alpha Vantage’s key can be deleted while the source is ${source}`, async ({ app }) => {
+    await app.launch([draft()], {
+      source,
+      keys: { coinGecko: 'CG-demo', alphaVantage: 'AVKEY123' },
+    })
+    await app.chip.click()
+    await app.choose('Alpha Vantage')
+    await app.field('API key').fill('')
+    await expect(app.field('API key')).toHaveAccessibleDescription(
+      'Saving deletes this key, and CoinGecko is then the source.',
+    )
+    await app.confirm('Save source')
+    await expect(app.card('BTC')).toContainText('CoinGecko')
+    expect((await app.stored()).settings.keys).toEqual({ coinGecko: 'CG-demo', alphaVantage: '' })
+  })
+}
+
 test('a daily limit is told in the app’s own words, with the next try', async ({ app, page }) => {
   const logged = []
   page.on('console', (message) => logged.push(message.text()))

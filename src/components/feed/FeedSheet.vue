@@ -19,6 +19,14 @@ const id = shallowRef(settings.current.source)
 const source = computed(() => SOURCES[id.value])
 /** Only the key on screen is saved. The other is kept while the sheet is open. */
 const keys = reactive({ ...settings.current.keys })
+const deletesKey = computed(() => keys[id.value] === '' && settings.current.keys[id.value] !== '')
+const hint = computed(() => {
+  const { name, needsKey } = source.value
+  if (!deletesKey.value) {
+    return `Sent only to ${name}. Kept on this device, and in any backups that the device makes.`
+  }
+  return `Saving deletes this key${needsKey ? ', and CoinGecko is then the source' : ''}.`
+})
 </script>
 
 <template>
@@ -39,8 +47,8 @@ const keys = reactive({ ...settings.current.keys })
       <FormField
         v-slot="{ control }"
         label="API key"
-        :hint="`Sent only to ${source.name}. Kept on this device, and in any backups that the device makes.`"
-        :error="keyError(keys[id], source)"
+        :hint
+        :error="deletesKey ? '' : keyError(keys[id], source)"
       >
         <input
           v-model.trim="keys[id]"
