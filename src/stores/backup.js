@@ -5,12 +5,12 @@ import { findTwin } from '../helpers/journal/asset.js'
 import { Refusal } from '../helpers/journal/refusal.js'
 import {
   damagedFile,
+  isSameRecord,
   openBackup,
   readRecord,
   requireBackupSize,
   writeBackup,
 } from '../helpers/journal/stored/backup.js'
-import { differences } from '../helpers/journal/text/differences.js'
 import { NO_TYPING } from '../helpers/journal/typed/typing.js'
 import { localDay } from '../helpers/values/time.js'
 import { useJournal } from './journal.js'
@@ -19,7 +19,6 @@ import { useStorageAudit } from './storageAudit.js'
 
 /** @import { AssetRecord } from '../helpers/journal/schema.js' */
 /** @import { Backup, Entry } from '../helpers/journal/stored/backup.js' */
-/** @import { Difference } from '../helpers/journal/text/differences.js' */
 
 /** @typedef {(done: number, total: number) => Promise<unknown>} Progress */
 
@@ -29,7 +28,6 @@ import { useStorageAudit } from './storageAudit.js'
  * @typedef {object} Pairing
  * @property {AssetRecord} record
  * @property {AssetRecord} [own]
- * @property {Difference[]} differences
  * @property {'absent' | 'lost' | 'same' | 'different' | 'unreadable' | 'newer'} place
  */
 
@@ -44,10 +42,26 @@ export const useBackup = defineStore('backup', () => {
    */
   const noteBackup = (lastBackupAt) => settings.remember({ lastBackupAt }).catch(logUnexpected)
 
+  /**
+   * Notes that a backup holds these records, bar any that has been changed since.
+   * @param {AssetRecord[]} records
+   */
+  const noteHeld = (records) =>
+    journal.observe(
+      records.map(({ asset, changedAt }) => [
+        asset,
+        (latest) =>
+          latest.notBackedUpSince && latest.changedAt === changedAt
+            ? { ...latest, notBackedUpSince: null }
+            : latest,
+      ]),
+    )
+
   /** @param {() => Promise<boolean>} askIfKept For a share sheet that does not tell. */
   async function backUp(askIfKept) {
+    const { records, isPartlyRead } = journal
     /** @type {Entry[]} */
-    const entries = journal.records.map((record) => ({
+    const entries = records.map((record) => ({
       symbol: record.asset.symbol,
       raw: { ...record, ...NO_TYPING },
     }))
@@ -61,7 +75,8 @@ export const useBackup = defineStore('backup', () => {
     requireBackupSize(new Blob([text]))
     const result = await shareFile({ name, type: 'application/json', text })
     const isKept = result === 'unknown' ? await askIfKept() : result !== 'cancelled'
-    if (isKept) await noteBackup(createdAt)
+    if (isKept && !isPartlyRead) await noteBackup(createdAt)
+    if (isKept) await noteHeld(records)
     return { name, result }
   }
 
@@ -75,7 +90,7 @@ export const useBackup = defineStore('backup', () => {
       await file.text().catch(blameDevice),
     )
     /** @type {Backup} */
-    const backup = { createdAt, records: [], damaged: [] }
+    const backup = { createdAt, records: [], damaged: [], isUnverified: hasUnplacedDamage }
     for (const [index, { symbol, raw }] of entries.entries()) {
       await progress(index, entries.length)
       const record = readRecord(raw, backup.records)
@@ -91,13 +106,12 @@ export const useBackup = defineStore('backup', () => {
   function pair(record) {
     const own = findTwin(journal.records, record.asset)
     if (own) {
-      const found = differences(own, record)
       const ifSame = journal.lost.includes(own.asset.symbol) ? 'lost' : 'same'
-      return { record, own, differences: found, place: found.length > 0 ? 'different' : ifSame }
+      return { record, own, place: isSameRecord(own, record) ? ifSame : 'different' }
     }
     const damage = journal.damaged.find(({ symbol }) => symbol === record.asset.symbol)
     const place = damage ? (damage.newer ? 'newer' : 'unreadable') : 'absent'
-    return { record, differences: [], place }
+    return { record, place }
   }
 
   /**
@@ -111,7 +125,7 @@ export const useBackup = defineStore('backup', () => {
     return journal.replace(symbol, (slot) => {
       const stored = slot?.record
       const isAsShown =
-        (own && stored ? differences(own, stored).length === 0 : own === stored) &&
+        (own && stored ? isSameRecord(own, stored) : own === stored) &&
         slot?.damage?.newer === (place === 'unreadable' ? false : undefined)
       if (!isAsShown) throw new Refusal(`${symbol} changed meanwhile. Look at it again.`)
       return symbol === record.asset.symbol ? record : renamed
@@ -137,7 +151,7 @@ export const useBackup = defineStore('backup', () => {
     if (settings.lost) await settings.storeAgain().catch(logUnexpected)
 
     const backedUp = records.filter((record) => pair(record).place === 'same')
-    const holdsAll = backedUp.length === journal.records.length
+    const holdsAll = backedUp.length === journal.records.length && !journal.isPartlyRead
     if (holdsAll && createdAt > (settings.current.lastBackupAt ?? '')) await noteBackup(createdAt)
     return restored
   }

@@ -11,7 +11,7 @@ const journal = useJournal()
 const unread = computed(() => {
   const damaged = journal.damaged.map(({ symbol }) => symbol).join(', ')
   return damaged
-    ? `${damaged} cannot be read. Reports leave it out, and a backup keeps it as it is.`
+    ? `${damaged} cannot be read. Reports leave it out, and a backup keeps it as it is, so it does not count as your last backup.`
     : 'Part of your journal cannot be read, and is left out of reports and backups.'
 })
 </script>

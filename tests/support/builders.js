@@ -71,7 +71,7 @@ export function draft(
 ) {
   const defaults = { ...findCoin(symbol), quoteCurrency: 'USD', holdings: '0', sortOrder: 1 }
   const record = createRecord({ id: `id-${symbol}`, symbol, ...defaults, ...asset }, at)
-  return withPlan({ ...record, revision: 1 }, levels, anchor, waitForEntry)
+  return withPlan({ ...record, revision: 1, notBackedUpSince: null }, levels, anchor, waitForEntry)
 }
 
 /** By default the price has not moved since the Draft was saved. */

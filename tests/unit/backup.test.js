@@ -4,7 +4,10 @@ import { describe, expect, test, vi } from 'vitest'
 import { launch, onPhone } from '../support/stores.js'
 import { shareFile } from '../../src/helpers/edge/sharing.js'
 import { Refusal } from '../../src/helpers/journal/refusal.js'
-import { differences } from '../../src/helpers/journal/text/differences.js'
+import { countsChecksum } from '../../src/helpers/journal/schema.js'
+import { factsOfBoth } from '../../src/helpers/journal/text/differences.js'
+import { isSameRecord } from '../../src/helpers/journal/stored/backup.js'
+import { decodeAsset } from '../../src/helpers/journal/stored/decode.js'
 import { backupIsDue } from '../../src/helpers/journal/stored/reminder.js'
 import { reportRows } from '../../src/helpers/report/report.js'
 import { reportCsv } from '../../src/helpers/report/reportCsv.js'
@@ -12,8 +15,8 @@ import { checksum } from '../../src/helpers/values/checksum.js'
 import { DAY } from '../../src/helpers/values/time.js'
 import { useBackup } from '../../src/stores/backup.js'
 import {
+  answer,
   armed,
-  arming,
   backupOf,
   buy,
   choice,
@@ -121,8 +124,14 @@ test.each([
   expect(journal.records).toEqual(JSON.parse(FILE).records)
 })
 
-const withPast = (change) =>
-  backupOf([{ ...one('missed'), past: { ...one('missed').past, ...change } }])
+/** A record whose history is changed, with every checksum made to fit, as an editor could. */
+function withPast(change) {
+  const past = { ...one('missed').past, ...change }
+  past.checksum = checksum(past.packed) ^ countsChecksum(past)
+  const record = { ...one('missed'), past }
+  expect(decodeAsset(record).record).toBeDefined()
+  return backupOf([record])
+}
 
 test.each([
   ['a report', reportCsv(reportRows([one('missed')], {})), /is a report/],
@@ -137,7 +146,12 @@ test.each([
 test.each([
   ['one coin twice', backupOf([one('missed'), one('missed')])],
   ['counts that its history does not bear out', withPast({ followed: 1 })],
-  ['history that is no history', withPast({ packed: '1', checksum: checksum('1') })],
+  ['history that is no history', withPast({ packed: '1' })],
+  ['a line that is cut off', withPast({ packed: one('missed').past.packed.slice(0, -9) })],
+  [
+    'a price in its history that is none',
+    withPast({ packed: one('missed').past.packed.replace('"1"', '"x"') }),
+  ],
 ])('an asset with %s is named as damaged', async (_, text) => {
   expect((await (await open()).read(text)).damaged).toEqual(['BTC'])
 })
@@ -164,16 +178,38 @@ describe('a backup of release 1.1', () => {
       /damaged/,
     )
   })
+
+  test('with one asset damaged cannot vouch for the rest', async () => {
+    const { read } = await open()
+    expect((await read(OLD.replace('85000', '85001'))).isUnverified).toBe(true)
+    expect((await read(OLD)).isUnverified).toBe(false)
+    expect((await read(FILE.replace('Größe', 'Grüße'))).isUnverified).toBe(false)
+  })
 })
 
-test('a record that cannot be read goes into the backup as it is', async () => {
+test('a backup omits kept typing', async () => {
+  const typed = { text: 'Half typed', value: null }
+  const fields = { price: typed, amount: typed, inMoney: false, note: typed }
+  const unsavedPlan = {
+    version: '',
+    waitForEntry: false,
+    levels: [{ kind: 'buy', by: 'price', distance: typed, ...fields }],
+  }
+  const unsavedDecisions = { level: { outcome: '', reason: '', ...fields } }
+  const { backUp, journal } = await open(byKey([{ ...draft(), unsavedPlan, unsavedDecisions }]))
+  expect(journal.find('BTC')).toMatchObject({ unsavedPlan, unsavedDecisions })
+  expect(await backUp()).not.toContain('Half typed')
+})
+
+test('a record that cannot be read goes into the backup as it is, which is then no last backup', async () => {
   const garbled = { ...one('missed'), cycle: 'garbled' }
-  const { backUp, read } = await open({
+  const { backUp, read, settings } = await open({
     'asset-BTC': garbled,
     ...byKey([draft([], { symbol: 'ETH' })]),
   })
   const text = await backUp()
   expect(JSON.parse(text).records).toContainEqual(garbled)
+  expect(settings.current.lastBackupAt).toBeNull()
   expect(await read(text)).toMatchObject({
     damaged: ['BTC'],
     records: [{ asset: { symbol: 'ETH' } }],
@@ -214,18 +250,39 @@ test('a restore compares with what is stored, not with what the app remembers', 
   expect([journal.lost, disk.values.size]).toEqual([[], 3])
 })
 
-test('each difference is named, and no two lines read the same', () => {
+test('a record differs by what was recorded or reached, and not by a price that came close', () => {
   const before = armed([buy('9', { note: 'a' })], { holdings: '1', anchor: '10' })
-  const lines = (after) =>
-    differences(after, before).map((found) => Object.values(found).join(' | '))
-  expect(lines({ ...before, asset: { ...before.asset, holdings: '2' } })).toEqual([
-    'Holdings | 2 BTC | 1 BTC',
+  const others = [
+    { ...before, asset: { ...before.asset, holdings: '2' } },
+    priced(before, '8'),
+    decided(before, ['missed']),
+    armed([buy('9')], { holdings: '1' }),
+    priced(before, '9.01'),
+  ]
+  expect(others.map((other) => isSameRecord(other, before))).toEqual([
+    false,
+    false,
+    false,
+    false,
+    true,
   ])
-  expect(lines(priced(before, '8'))).toEqual(['Reached levels | Buy $9 | none'])
-  expect(lines(priced(before, '9.01'))).toEqual([])
-  expect(lines(armed([buy('9')], { holdings: '1' }))).toEqual([
-    expect.stringMatching(/^Plan.*with other amounts, notes or times$/),
+})
+
+test('both sides get the same facts, with the decisions of replaced cycles', () => {
+  const before = armed([buy('9'), buy('8')], { holdings: '1' })
+  const lines = (mine) =>
+    factsOfBoth([mine, before], () => 'then').map(({ label, texts }) =>
+      [label, ...texts].join(' | '),
+    )
+  expect(lines(renewed(decided(before, ['missed'])))).toEqual([
+    'Holdings | 1 BTC | 1 BTC',
+    'Current cycle | 2, Draft | 1, Armed',
+    'Recorded | 1 decision | 0 decisions',
+    'Last change | then | then',
   ])
+  expect(lines(armed([buy('9')], { quoteCurrency: 'EUR' }))[0]).toBe(
+    'Coin | Bitcoin (BTC) in EUR | Bitcoin (BTC) in USD',
+  )
 })
 
 test('a file past 100 MB is refused unread', async () => {
@@ -283,26 +340,65 @@ describe('an asset that the journal has', () => {
   })
 })
 
-test.each([
-  ['no backup', 30, {}, true],
-  ['no backup', 29, {}, false],
-  ['a backup after it', 60, { lastBackupAt: 59 }, false],
-  ['a backup before it', 40, { lastBackupAt: 41 }, true],
-  ['a dismissal', 90, { reminderDismissedAt: 29 }, false],
-  ['an older dismissal', 90, { reminderDismissedAt: 30 }, true],
-])('with %s, a decision of %i days ago %j is due for a backup: %s', (_, days, ago, isDue) => {
-  const time = (count) => NOW - count * DAY
-  const record = arming(
-    renewed(decided(armed([buy('1')]), ['missed'], time(days)), null, time(days)),
-  )
-  const times = Object.entries(ago).map(([name, count]) => [
-    name,
-    new Date(time(count)).toISOString(),
-  ])
-  expect(backupIsDue([record], settings(Object.fromEntries(times)), NOW)).toBe(isDue)
-})
+describe('the reminder', () => {
+  const onDay = (day) => vi.setSystemTime(NOW + day * DAY)
+  async function start() {
+    const app = await open(byKey([decided(armed([buy('1'), buy('2')]), ['missed'])]))
+    const { journal, settings } = app
+    const { asset, cycle } = journal.find('BTC')
+    return {
+      ...app,
+      correct: () => journal.answerLevel(asset, answer(cycle, cycle.levels[0], choice('followed'))),
+      type: (holdings) => journal.setHoldings(asset, holdings),
+      dueOn: (...days) =>
+        days.map((day) => backupIsDue(journal.records, settings.current, NOW + day * DAY)),
+    }
+  }
 
-test('a plan with no decision is due for a backup too, and an empty Draft is not', () => {
-  const isDue = (levels) => backupIsDue([draft(levels, { at: NOW - 31 * DAY })], settings(), NOW)
-  expect([isDue([buy('1')]), isDue([])]).toEqual([true, false])
+  test('comes 30 days after the first change that no backup holds', async () => {
+    const { backUp, correct, type, dueOn } = await start()
+    await type('1')
+    await backUp()
+    expect(dueOn(100)).toEqual([false])
+    onDay(1)
+    await correct()
+    onDay(29)
+    await type('2')
+    expect(dueOn(30.9, 31)).toEqual([false, true])
+  })
+
+  test('comes on time after a backup with the clock a year ahead', async () => {
+    const { backUp, correct, dueOn } = await start()
+    onDay(365)
+    await backUp()
+    onDay(1)
+    await correct()
+    expect(dueOn(30.9, 31)).toEqual([false, true])
+  })
+
+  test('counts a change that was made while the share sheet was open, and no cancelled backup', async () => {
+    const { store, backUp, type, dueOn } = await start()
+    await type('1')
+    await backUp('cancelled')
+    expect(dueOn(30)).toEqual([true])
+    shareFile.mockImplementation(() => (onDay(1), type('2').then(() => 'shared')))
+    await store.backUp()
+    expect(dueOn(31)).toEqual([true])
+  })
+
+  test('comes again 30 days after it is dismissed', async () => {
+    const { type, settings, dueOn } = await start()
+    await type('1')
+    await settings.remember({ reminderDismissedAt: new Date(NOW + 40 * DAY).toISOString() })
+    expect(dueOn(69.9, 70)).toEqual([false, true])
+  })
+
+  test('counts an added asset, and no restored one', async () => {
+    const { journal, restore, settings } = await open()
+    const isDue = () => backupIsDue(journal.records, settings.current, NOW + 30 * DAY)
+    await restore(backupOf([{ ...one('missed'), notBackedUpSince: MADE }]))
+    expect(isDue()).toBe(false)
+    await journal.addAsset(draft([], { symbol: 'ETH' }).asset)
+    expect(isDue()).toBe(true)
+  })
 })

@@ -1,7 +1,8 @@
 <script setup>
 import { computed, reactive, shallowRef } from 'vue'
-import { formatContents } from '../../helpers/journal/text/differences.js'
+import { factsOfBoth, formatContents } from '../../helpers/journal/text/differences.js'
 import { formatCoin } from '../../helpers/journal/text/labels.js'
+import { hasTyping } from '../../helpers/journal/typed/typing.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useBackup } from '../../stores/backup.js'
 import { useDevice } from '../../stores/device.js'
@@ -24,7 +25,7 @@ const PLACES = {
   },
   lost: { remark: 'This device’s storage lost it. It will be restored.', side: 'backup' },
   same: { remark: 'Your journal has the same.', side: 'own' },
-  different: { remark: 'Yours differs from the backup:', options: KEEP_OR_REPLACE, side: 'own' },
+  different: { remark: 'Yours differs from the backup.', options: KEEP_OR_REPLACE, side: 'own' },
   unreadable: {
     remark: 'Your journal’s record cannot be read.',
     options: KEEP_OR_REPLACE,
@@ -44,7 +45,7 @@ const { text: progress, report } = useProgress('Restoring')
 /** @type {Record<string, string>} */
 const sides = reactive({})
 
-const { createdAt, records, damaged } = props.backup
+const { createdAt, records, damaged, isUnverified } = props.backup
 const pairings = shallowRef(records.map(store.pair))
 
 /** @param {Pairing} pairing */
@@ -59,6 +60,12 @@ const chosen = computed(() =>
     return own && journal.lost.includes(own.asset.symbol) ? { ...pairing, record: own } : []
   }),
 )
+
+/** @param {import('../../helpers/journal/schema.js').AssetRecord} own */
+const deletes = (own) =>
+  `Use backup deletes all that was recorded for ${isolate(own.asset.symbol)} since this backup${
+    hasTyping(own) ? ', and your typing that is not saved' : ''
+  }. That cannot be undone.`
 
 /** After a failure the list shows what is left, so that a second try finishes. */
 const restore = () =>
@@ -79,20 +86,36 @@ const restore = () =>
   >
     <AppNotice v-if="damaged.length > 0" fault>
       <p>Damaged or edited in this backup, and left out: {{ damaged.map(isolate).join(', ') }}.</p>
+      <p v-if="isUnverified">
+        The rest could not be verified, since this older backup has one check for the whole file.
+        Look it over after restoring.
+      </p>
     </AppNotice>
     <ul class="ruled">
       <li v-for="pairing in pairings" :key="pairing.record.asset.symbol" class="stack tight">
         <h3>{{ formatCoin(pairing.record.asset) }}</h3>
         <p class="small">{{ PLACES[pairing.place].remark }}</p>
-        <div
-          v-for="{ label, mine, backup: theirs } in pairing.differences"
-          :key="label"
-          class="minor"
-        >
-          <b>{{ label }}</b>
-          <p>Mine: {{ mine }}</p>
-          <p>Backup: {{ theirs }}</p>
-        </div>
+        <table v-if="pairing.own && pairing.place === 'different'" class="minor">
+          <thead>
+            <tr>
+              <td />
+              <th>Mine</th>
+              <th>Backup</th>
+            </tr>
+          </thead>
+          <tbody>
+            <tr
+              v-for="{ label, texts } in factsOfBoth(
+                [pairing.own, pairing.record],
+                device.format.nearTime,
+              )"
+              :key="label"
+            >
+              <th class="small" scope="row">{{ label }}</th>
+              <td v-for="(text, side) in texts" :key="side">{{ text }}</td>
+            </tr>
+          </tbody>
+        </table>
         <ChoiceGroup
           v-if="PLACES[pairing.place].options"
           :model-value="sideOf(pairing)"
@@ -100,10 +123,33 @@ const restore = () =>
           :options="PLACES[pairing.place].options ?? {}"
           @update:model-value="sides[pairing.record.asset.symbol] = $event"
         />
-        <p v-if="pairing.place === 'different' && sideOf(pairing) === 'backup'" class="fault">
-          The backup replaces all of the above. That cannot be undone.
+        <p
+          v-if="pairing.own && pairing.place === 'different'"
+          :class="sideOf(pairing) === 'backup' ? 'fault' : 'small'"
+        >
+          {{ deletes(pairing.own) }}
         </p>
       </li>
     </ul>
   </AppSheet>
 </template>
+
+<style scoped>
+table {
+  width: 100%;
+  margin-bottom: 4px;
+  table-layout: fixed;
+  border-collapse: collapse;
+}
+
+th,
+td {
+  padding: 2px 6px 2px 0;
+  text-align: start;
+  vertical-align: top;
+}
+
+.small {
+  font-weight: 400;
+}
+</style>

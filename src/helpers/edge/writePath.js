@@ -21,7 +21,14 @@ import { keepIfLost, readSlot } from './recovery.js'
 export const LOADING = { state: 'loading', slots: {}, uncopied: [], unreachable: false }
 
 /** These fields are only a cache. Alone, they raise no revision and get no second copy. */
-const CACHED = ['quote', 'closest', 'chartFailedAt', 'unsavedPlan', 'unsavedDecisions']
+const CACHED = [
+  'quote',
+  'closest',
+  'chartFailedAt',
+  'notBackedUpSince',
+  'unsavedPlan',
+  'unsavedDecisions',
+]
 
 /**
  * The one way to change stored records: lock, read again, apply a rule, write, publish.

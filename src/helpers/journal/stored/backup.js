@@ -8,7 +8,7 @@ import { decodeAsset } from './decode.js'
 
 /** @import { AssetRecord } from '../schema.js' */
 
-/** @typedef {{ createdAt: string, records: AssetRecord[], damaged: string[] }} Backup */
+/** @typedef {{ createdAt: string, records: AssetRecord[], damaged: string[], isUnverified: boolean }} Backup */
 /** @typedef {{ symbol: string, raw: unknown }} Entry An asset's record as it is stored. */
 
 const KIND = 'crypto-trading-journal-backup'
@@ -26,12 +26,25 @@ const file = v.variant('format', [
  * A checksum of the values alone, so that other spacing or another order of fields keeps it.
  * @type {(value: any, before?: number) => number}
  */
-export const fingerprint = (value, before) =>
+const fingerprint = (value, before) =>
   value && typeof value === 'object'
     ? Object.keys(value)
         .sort()
         .reduce((sum, key) => fingerprint(value[key], checksum(key, sum)), checksum('{', before))
     : checksum(`${value}`, checksum(typeof value, before))
+
+/** @param {AssetRecord} record */
+const contentOf = ({ asset, cycle, past }) =>
+  fingerprint([
+    [asset.coinId, asset.quoteCurrency, asset.holdings, past.checksum],
+    [cycle.armedAt, cycle.waitForEntry, cycle.levels, cycle.decisions],
+  ])
+
+/**
+ * Cached prices, kept typing, how far time away is checked and a changed ticker are no difference.
+ * @type {(a: AssetRecord, b: AssetRecord) => boolean}
+ */
+export const isSameRecord = (a, b) => contentOf(a) === contentOf(b)
 
 /** @param {{ size: number }} file */
 export function requireBackupSize({ size }) {
@@ -102,7 +115,7 @@ export function readRecord(raw, earlier) {
   if (!record || findTwin(earlier, record.asset)) return
   try {
     requireSoundPast(record)
-    return record
+    return { ...record, notBackedUpSince: null }
   } catch {
     return undefined
   }

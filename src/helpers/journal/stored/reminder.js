@@ -1,23 +1,15 @@
-import { DAY } from '../../values/time.js'
-import { cyclesOf } from '../past.js'
+import { DAY, timeLeft } from '../../values/time.js'
 
 /** @import { AssetRecord, Settings } from '../schema.js' */
 
 /**
- * Whether a plan or a decision has gone 30 days with no backup. A dismissal lasts 30 days too.
+ * Whether a change has gone 30 days with no backup. A dismissal lasts 30 days too. A time that far
+ * ahead came from a wrong clock, and holds nothing back.
  * @type {(records: AssetRecord[], settings: Settings, now: number) => boolean}
  */
 export function backupIsDue(records, { lastBackupAt, reminderDismissedAt }, now) {
-  const since = lastBackupAt ?? ''
-  const until = new Date(now - 30 * DAY).toISOString()
-  if (since >= until || (reminderDismissedAt ?? '') > until) return false
-  const isOverdue = (/** @type {string | null} */ time) => time && time > since && time <= until
-  return records.some((record) => {
-    for (const { createdAt, armedAt, closedAt, levels, decisions } of cyclesOf(record)) {
-      const times = [record.changedAt, createdAt, armedAt, ...decisions.map((d) => d.recordedAt)]
-      if (levels.length > 0 && times.some(isOverdue)) return true
-      if (closedAt && closedAt <= since) break
-    }
-    return false
-  })
+  const isRecent = (/** @type {string | null} */ time) =>
+    time !== null && timeLeft(Date.parse(time), 30 * DAY, now) > 0
+  if (isRecent(lastBackupAt) || isRecent(reminderDismissedAt)) return false
+  return records.some(({ notBackedUpSince: since }) => since !== null && !isRecent(since))
 }
