@@ -32,8 +32,12 @@ export const usePlanning = defineStore('planning', () => {
   const prices = usePrices()
   const settings = useSettings()
 
-  /** @param {string} text */
-  async function searchCoinGecko(text) {
+  /**
+   * Resolves with the coins, or with null if the search was called off.
+   * @param {string} text
+   * @param {AbortSignal} [signal]
+   */
+  async function searchCoinGecko(text, signal) {
     if (text.length > LONGEST_SEARCH)
       throw new Refusal(`A search takes ${LONGEST_SEARCH} characters.`)
     if (!navigator.onLine) throw new Refusal('This device is offline.')
@@ -44,7 +48,8 @@ export const usePlanning = defineStore('planning', () => {
       )
     }
     budget.spend('visible')
-    const reply = await feed.askCoinGecko(search(searchTerm(text)))
+    const reply = await feed.askCoinGecko(search(searchTerm(text)), signal)
+    if (signal?.aborted) return null
     if ('found' in reply) return reply.found
     throw new Refusal(searchFailure(reply.failure))
   }

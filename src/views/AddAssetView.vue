@@ -45,8 +45,9 @@ useBackHandler({ isActive: () => step.value === 'form', handle: showList })
 watch(form, (shown) => shown?.focus({ preventScroll: true }))
 useUnloadGuard(() => step.value === 'form' && holdings.value.text !== '')
 
-/** @param {Coin} next */
-function pick(next) {
+/** @type {(next: Coin, pairCurrency?: string) => void} */
+function pick(next, pairCurrency) {
+  if (pairCurrency) currency.value = pairCurrency
   // Holdings are in one coin, and mean nothing in another.
   if (next.coinId !== coin.value?.coinId) holdings.value = numberEntry()
   coin.value = next

@@ -1,5 +1,5 @@
 import { drive, expect, SOURCES, test } from '../support/app.js'
-import { armed, buy, draft, sell } from '../support/builders.js'
+import { armed, buy, choice, decided, draft, sell } from '../support/builders.js'
 
 const EDITOR = { path: '/asset/BTC/plan' }
 const savedLevels = async (app) => (await app.record()).cycle.levels
@@ -58,6 +58,15 @@ test('an ambiguous number is saved only once a reading is tapped', async ({ app 
 
 test.describe('on a German device', () => {
   test.use({ locale: 'de-DE' })
+
+  test('Export starts on Spreadsheet, and still has the plain CSV', async ({ app, page }) => {
+    const made = choice('followed', { executedPrice: '2.125', amount: '1375' })
+    await app.launch([decided(armed([buy('2.2')]), [made])], { path: '/export' })
+    await expect(page.getByRole('radio', { name: 'Spreadsheet' })).toBeChecked()
+    expect(await app.download()).toContain(';followed;"2,125";1375;')
+    await app.choose('CSV')
+    expect(await app.download()).toContain(',followed,2.125,1375,')
+  })
 
   test('numbers show, prefill and parse in its way', async ({ app }) => {
     await app.launch(
@@ -233,13 +242,7 @@ for (const [opener, action, record, path] of [
     await app.launch([record], { path })
     await app.button(opener).click({ trial: true })
     const { x, y } = await app.button(opener).boundingBox()
-    // Input carries its own time, so a busy machine does not stretch the interval.
-    const cdp = await page.context().newCDPSession(page)
-    async function tapAt(ms) {
-      const mouse = { x: x + 30, y: y + 20, button: 'left', clickCount: 1, timestamp: ms / 1000 }
-      for (const type of ['mousePressed', 'mouseReleased'])
-        await cdp.send('Input.dispatchMouseEvent', { type, ...mouse })
-    }
+    const tapAt = (ms) => app.tapAt({ x: x + 30, y: y + 20 }, ms)
     const first = Date.now()
     await tapAt(first)
     await expect(app.button(action)).toBeVisible()

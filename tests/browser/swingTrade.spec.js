@@ -202,6 +202,7 @@ test.describe('New cycle', () => {
     await app.launch([swing()], DETAIL)
     await expect(app.chip).toHaveText('Live')
     await app.tap('New cycle')
+    await expect(app.sheet).toContainText('Re-centred')
     app.standIn.mode = 'drop'
     await clock.pass(400)
     await expect(app.sheet).toContainText(

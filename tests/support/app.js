@@ -95,6 +95,14 @@ export function drive(page) {
       await expect(button(name, page.locator('ion-modal'))).toHaveCount(0)
     },
 
+    /** The tap carries its own time, so a busy machine does not stretch an interval. */
+    async tapAt(point, ms) {
+      const cdp = await page.context().newCDPSession(page)
+      const mouse = { ...point, button: 'left', clickCount: 1, timestamp: ms / 1000 }
+      for (const type of ['mousePressed', 'mouseReleased'])
+        await cdp.send('Input.dispatchMouseEvent', { type, ...mouse })
+    },
+
     /** A confirmation that cannot be undone takes no early tap where the last one landed. */
     read: () => page.waitForTimeout(850),
 

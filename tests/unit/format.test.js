@@ -1,5 +1,10 @@
 import { expect, test, vi } from 'vitest'
-import { exactCoins, searchCoins, searchTerm } from '../../src/helpers/market/coins.js'
+import {
+  exactCoins,
+  pairCurrency,
+  searchCoins,
+  searchTerm,
+} from '../../src/helpers/market/coins.js'
 import { CURRENCIES } from '../../src/helpers/values/currencies.js'
 import { roundApart, roundPrice } from '../../src/helpers/values/decimal.js'
 import { formatDistance } from '../../src/helpers/journal/text/labels.js'
@@ -56,6 +61,11 @@ test('no listed ticker is also a currency code', () => {
 
 test.each([
   ['MATIC', 'POL'],
+  ['BINANCE:BTCUSDT', 'BTC'],
+  ['bybit:solusdt.p', 'SOL'],
+  ['COINBASE:ETH', 'ETH'],
+  ['BTC:USDT', 'BTC'],
+  ['BTC/USDT:USDT', 'BTC'],
   ['Ripple', 'XRP'],
   ['GRAM', 'TON'],
   ['fetch.ai', 'FET'],
@@ -106,4 +116,17 @@ test('a time follows the device from New York to Tokyo', () => {
 test.each(['USDC.E', '../A_2E_%', '币🙂 *'])('%s survives in a file name', (symbol) => {
   expect(toFileName(symbol)).toMatch(/^[\w-]+$/)
   expect(fromFileName(toFileName(symbol))).toBe(symbol)
+})
+
+test.each([
+  ['BTC/EUR', 'BTC', 'EUR'],
+  ['KRAKEN:XBTGBP', 'BTC', 'GBP'],
+  ['moon - chf', 'MOON', 'CHF'],
+  ['BTC/USDT:USDT', 'BTC', 'USD'],
+  ['ETH/BTC', 'ETH', undefined],
+  ['USDT', 'USDT', undefined],
+  ['FRAUD', 'FRAUD', undefined],
+  ['BTC/EUR', 'BCH', undefined],
+])('"%s" chooses for %s the currency %s', (text, symbol, currency) => {
+  expect(pairCurrency(text, { symbol })).toBe(currency)
 })

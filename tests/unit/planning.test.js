@@ -16,9 +16,10 @@ import {
   withKind,
 } from '../../src/helpers/journal/typed/planEntry.js'
 import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/journal/text/card.js'
+import { formatAmountBriefly } from '../../src/helpers/journal/text/labels.js'
 import { noHoldingsWarning, planWarnings } from '../../src/helpers/journal/text/warnings.js'
 import { typedNumber } from '../../src/helpers/values/entry.js'
-import { armed, breakout, buy, draft, priced, sell, stop } from '../support/builders.js'
+import { armed, buy, draft, priced, sell, stop } from '../support/builders.js'
 
 const byDistance = (kind, text) =>
   withDistance({ ...levelEntry(), kind }, typedNumber(text, 'percent', '%'), '92000')
@@ -55,7 +56,9 @@ describe('entry by distance from 92000', () => {
 test('a typed distance follows the fresh price, so that a copy keeps it', () => {
   const typed = withDistance(levelEntry(), typedNumber('5', 'percent', '%'), '2.50')
   const level = enteredLevel(followPrice(typed, '2.575'))
-  expect(copyPlan(armed([level], { anchor: '2.575' }).cycle, '3000')).toEqual([buy('2850')])
+  expect(copyPlan(armed([level], { anchor: '2.575' }), 'USD', '3000').map(enteredLevel)).toEqual([
+    buy('2850'),
+  ])
 })
 
 describe('an amount in money', () => {
@@ -140,12 +143,55 @@ test.each([
   expect(likelierKind(levelEntry(level), '100')).toBe(kind),
 )
 
-test('Copy plan keeps kinds and offsets, and drops amounts', () => {
-  const { cycle } = armed([stop('87400', { amount: '1', note: 'Mine' }), breakout('101200')], {
+describe('Copy plan', () => {
+  const money = { amount: '0.00286041', value: '250', note: 'Mine' }
+  const from = armed([buy('87400', money), stop('85000', { amount: '1' }), sell('90160')], {
     anchor: '92000',
   })
-  expect(copyPlan(cycle, '3000')).toEqual([stop('2850'), breakout('3300')])
-  expect(copyPlan({ ...cycle, anchorPrice: null }, '3000')).toEqual([])
+
+  test('keeps kinds and offsets, and amounts in the same currency’s money', () => {
+    expect(copyPlan(from, 'USD', '3000').map(enteredLevel)).toEqual([
+      buy('2850', { value: '250', amount: '0.08771929' }),
+      stop('2771.74'),
+      sell('2940'),
+    ])
+    expect(enteredLevel(copyPlan(from, 'EUR', '3000')[0])).toEqual(buy('2850'))
+    expect(copyPlan(armed([buy('1')]), 'USD', '3000')).toEqual([])
+  })
+
+  test('gives distances that follow the price', () => {
+    const moved = copyPlan(from, 'USD', '3000').map((entry) => followPrice(entry, '3060'))
+    expect(moved.map(({ distance, price }) => [distance.text, price.value])).toEqual([
+      ['5', '2907'],
+      ['7.6', '2827.17'],
+      ['2', '2998.8'],
+    ])
+  })
+})
+
+test.each([
+  ['stop', '250', false, '1.72413793'],
+  ['sell', '250', false, '1.72413793'],
+  ['breakout', '250', true, '250'],
+  ['stop', '300', true, '300'],
+])(
+  'after a Buy of $250 at 145, a %s with $%s is in money: %s, with %s',
+  (kind, value, inMoney, amount) => {
+    const bought = levelEntry(buy('145', { value: '250' }))
+    const next = nextEntry(levelEntry(buy('145', { value })))
+    expect(withKind(next, kind, null, [bought])).toMatchObject({
+      inMoney,
+      amount: { value: amount },
+    })
+  },
+)
+
+test.each([
+  ['0.005', '$250 = 0.005 BTC'],
+  ['0.08928571', '$250 ≈ 0.08929 BTC'],
+  ['28089887.64044943', '$250 ≈ 28,089,888 BTC'],
+])('the editor gives the %s coins of $250 as "%s"', (amount, text) => {
+  expect(formatAmountBriefly({ amount, value: '250' }, draft().asset)).toBe(text)
 })
 
 describe('Arm’s warnings at 100, holding 1', () => {

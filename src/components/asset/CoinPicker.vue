@@ -1,7 +1,7 @@
 <script setup>
 import { IonButton } from '@ionic/vue'
 import { computed, shallowRef, useTemplateRef, watch } from 'vue'
-import { exactCoins, searchCoins } from '../../helpers/market/coins.js'
+import { exactCoins, pairCurrency, searchCoins } from '../../helpers/market/coins.js'
 import { usePlanning } from '../../stores/planning.js'
 import { useAction } from '../composables/useAction.js'
 import FormField from '../form/FormField.vue'
@@ -20,7 +20,10 @@ const text = computed(() => typed.value.trim())
 const builtIn = computed(() => searchCoins(text.value))
 const found = shallowRef(/** @type {Coin[] | null} */ (null))
 
+let search = new AbortController()
+
 watch(text, () => {
+  search.abort()
   found.value = null
   error.value = ''
 })
@@ -32,17 +35,19 @@ watch(useTemplateRef('results'), (results) =>
 
 const searchCoinGecko = () =>
   run(async () => {
-    const asked = text.value
-    const coins = await planning.searchCoinGecko(asked)
-    if (asked === text.value) found.value = coins
+    search = new AbortController()
+    found.value = await planning.searchCoinGecko(text.value, search.signal)
   })
+
+/** @param {Coin} coin */
+const pick = (coin) => emit('pick', coin, pairCurrency(text.value, coin))
 
 /** @param {KeyboardEvent} enter */
 function pickOrSearch(enter) {
   // Safari ends the composition before its Enter, and marks that by the code alone.
   if (enter.isComposing || enter.keyCode === 229) return
   const [exact] = exactCoins(text.value)
-  if (exact) emit('pick', exact)
+  if (exact) pick(exact)
   else if (text.value) searchCoinGecko()
 }
 </script>
@@ -62,11 +67,11 @@ function pickOrSearch(enter) {
         @keydown.enter="pickOrSearch"
       />
     </FormField>
-    <CoinList v-if="builtIn.length > 0" :coins="builtIn" @pick="emit('pick', $event)" />
+    <CoinList v-if="builtIn.length > 0" :coins="builtIn" @pick="pick" />
     <p v-else role="status">No built-in asset matches “{{ text }}”.</p>
     <section v-if="found?.length" ref="results">
       <h2>On CoinGecko</h2>
-      <CoinList :coins="found" @pick="emit('pick', $event)" />
+      <CoinList :coins="found" @pick="pick" />
     </section>
     <p v-else-if="found" role="status">CoinGecko has no coin that matches “{{ text }}”.</p>
     <div v-else-if="text" class="stack tight">

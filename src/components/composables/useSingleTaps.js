@@ -1,14 +1,14 @@
 import { useEventListener } from '@vueuse/core'
 
 const DOUBLE_TAP = { ms: 350, px: 24 }
-const UNREAD_CONFIRMATION = { ms: 800, px: 44 }
+const GUARDED_SPOT = { ms: 800, px: 44 }
 
 /** @type {MouseEvent | null} The last tap on a button. */
 let first = null
-let confirmationOpenedAt = -Infinity
+let guardedAt = -Infinity
 
-/** A confirmation that cannot be undone takes no early tap where the one that opened it landed. */
-export const guardConfirmation = () => void (confirmationOpenedAt = performance.now())
+/** The last tap put something that cannot be undone under the finger, so its spot takes no early one. */
+export const guardTappedSpot = () => void (guardedAt = performance.now())
 
 /**
  * Drops the second half of a double tap on a button. It would act again, or land on
@@ -26,8 +26,8 @@ export function useSingleTaps() {
     const isWithin = (since, { ms, px }) => timeStamp - since < ms && distance < px
     // A mouse counts its own clicks, but iOS does not count taps.
     const isDoubleTap = (byTouch || detail > 1) && isWithin(first.timeStamp, DOUBLE_TAP)
-    const isOpener = first.timeStamp <= confirmationOpenedAt
-    return isDoubleTap || (isOpener && isWithin(confirmationOpenedAt, UNREAD_CONFIRMATION))
+    const isGuarded = first.timeStamp <= guardedAt
+    return isDoubleTap || (isGuarded && isWithin(guardedAt, GUARDED_SPOT))
   }
 
   const early = { capture: true }

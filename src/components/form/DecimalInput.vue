@@ -23,7 +23,7 @@ const props = defineProps({
   required: Boolean,
   readonly: Boolean,
 })
-const emit = defineEmits(['change'])
+const emit = defineEmits(['change', 'answer'])
 
 const error = computed(
   () => entry.value.error ?? (props.required && !entry.value.value ? 'Enter a number.' : ''),
@@ -31,6 +31,7 @@ const error = computed(
 
 /** @param {string} reading */
 function choose(reading) {
+  emit('answer', numberEntry(reading))
   entry.value = numberEntry(reading)
   emit('change')
 }
@@ -41,7 +42,7 @@ function choose(reading) {
     :label="`${label} (${unit})`"
     :hint="hint || echoOf(entry, kind, unit) || ' '"
     :error
-    :short-error="entry.error && 'Check this'"
+    :is-mistyped="Boolean(entry.error)"
     :digits="entry.text.length - (/\D/.test(entry.text) ? 0.4 : 0)"
   >
     <template #default="{ control }">

@@ -9,8 +9,8 @@ const props = defineProps({
   label: { type: String, required: true },
   hint: { type: String, default: '' },
   error: { type: String, default: '' },
-  /** A word of the error that fits the hint's line, shown once the field is left. */
-  shortError: { type: String, default: '' },
+  /** The error is about what was typed, so it shows once the field is left and awaits no submit. */
+  isMistyped: Boolean,
   /** How many digits it must have room for. */
   digits: { type: Number, default: 0 },
 })
@@ -20,9 +20,10 @@ const id = useId()
 const refusal = shallowRef('')
 const typing = shallowRef(false)
 const isRefused = computed(() => !typing.value && refusal.value !== '' && props.error !== '')
-const showsShortError = computed(() => !typing.value && props.shortError !== '')
 
-watch([typing, () => props.error], () => typing.value || props.error || (refusal.value = ''))
+watchEffect(() => {
+  if (!typing.value && (props.isMistyped || !props.error)) refusal.value = props.error
+})
 watch(useChecks(), () => {
   refusal.value = props.error
   typing.value = false
@@ -57,9 +58,7 @@ const control = computed(() => ({
       <slot name="remedy" />
     </template>
     <div v-else-if="hint || (typing && refusal)" class="about">
-      <p :id="`${id}-about`" :class="showsShortError ? 'fault' : 'small'">
-        {{ showsShortError ? shortError : hint }}
-      </p>
+      <p :id="`${id}-about`" class="small">{{ hint }}</p>
       <p v-if="typing && refusal" class="fault room">{{ refusal }}</p>
     </div>
   </div>

@@ -4,8 +4,8 @@ import { inject, nextTick, provide, shallowRef } from 'vue'
 const CHECKS = Symbol('checks')
 
 /**
- * Fields keep their refusals back until a submit, so that a half-typed number is not scolded.
- * The returned check shows them, and moves to the first.
+ * A field that is empty or still being typed in keeps its refusal back until a submit.
+ * The returned check shows them all, and moves to the first.
  */
 export function useFieldCheck() {
   const checks = shallowRef(0)

@@ -24,8 +24,12 @@ const emit = defineEmits(['edit'])
 
 const unit = computed(() => unitOf(props.entry.inMoney, props.asset))
 
-/** @param {Entry} typed */
-const edit = ({ text }) => emit('edit', typedAmount(text, props.entry.inMoney, props.asset))
+/** @param {Entry} amount */
+function edit(amount) {
+  const { entry, asset } = props
+  // Only a text that this unit refuses can be in the other.
+  emit('edit', amount.error ? typedAmount(amount.text, entry.inMoney, asset) : { amount })
+}
 </script>
 
 <template>

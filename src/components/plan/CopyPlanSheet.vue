@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import { carriesWait } from '../../helpers/journal/cycle.js'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
-import { copyPlan } from '../../helpers/journal/typed/planEntry.js'
+import { copyPlan, enteredLevel } from '../../helpers/journal/typed/planEntry.js'
 import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { useJournal } from '../../stores/journal.js'
 import { ASSET } from '../composables/props.js'
@@ -16,15 +16,17 @@ const shown = usePrice(() => props.asset)
 const price = computed(() => shown.value?.freshPrice)
 
 const plans = computed(() =>
-  journal.records.flatMap(({ asset: { id, symbol }, cycle }) => {
+  journal.records.flatMap((other) => {
+    const { asset } = props
     const around = price.value
-    const levels = around && id !== props.asset.id ? copyPlan(cycle, around) : []
-    if (!around || levels.length === 0) return []
+    if (!around || other.asset.id === asset.id) return []
+    const entries = copyPlan(other, asset.quoteCurrency, around)
+    const levels = entries.map(enteredLevel)
     const stages = highestFirst(levels).map(
       (level) => `${KIND_NAMES[kindOf(level)]} ${formatDistance(level.price, around)}`,
     )
-    const waitForEntry = carriesWait(cycle, levels, props.asset)
-    return { symbol, plan: { levels, waitForEntry }, text: stages.join(' · ') }
+    const plan = { levels: entries, waitForEntry: carriesWait(other.cycle, levels, asset) }
+    return levels.length > 0 ? { symbol: other.asset.symbol, plan, text: stages.join(' · ') } : []
   }),
 )
 </script>
@@ -32,7 +34,7 @@ const plans = computed(() =>
 <template>
   <AppSheet
     v-slot="{ finish }"
-    message="The levels are placed at the same distances from this asset’s price. Amounts are not copied."
+    :message="`The levels are placed at the same distances from this asset’s price. Amounts in ${asset.quoteCurrency} come along, and those in coins do not.`"
   >
     <p v-if="!price" role="status">
       That needs a fresh price for {{ asset.symbol }}, and there is none yet.

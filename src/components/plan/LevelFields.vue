@@ -7,12 +7,16 @@ import {
   enteredLevel,
   likelierKind,
   withDistance,
-  withKind,
   withPrice,
 } from '../../helpers/journal/typed/planEntry.js'
-import { formatAmount, formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
+import {
+  formatAmountBriefly,
+  formatDistance,
+  KIND_NAMES,
+} from '../../helpers/journal/text/labels.js'
 import { numberEntry } from '../../helpers/values/entry.js'
 import { ASSET } from '../composables/props.js'
+import { guardTappedSpot } from '../composables/useSingleTaps.js'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
 import DecimalInput from '../form/DecimalInput.vue'
 import NoteInput from '../form/NoteInput.vue'
@@ -20,7 +24,6 @@ import AppIcon from '../ui/AppIcon.vue'
 import AmountInput from './AmountInput.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { Kind } from '../../helpers/journal/level.js' */
 /** @import { LevelEntry } from '../../helpers/journal/typed/planEntry.js' */
 
 const props = defineProps({
@@ -35,11 +38,10 @@ const props = defineProps({
   /** Its amount repeats an earlier level's, which is asked about there. */
   repeatsQuestion: Boolean,
 })
-const emit = defineEmits(['edit', 'remove'])
+const emit = defineEmits(['edit', 'kind', 'answer', 'remove'])
 
 const group = useTemplateRef('group')
 const hasNote = shallowRef(props.entry.note.text !== '')
-const freshPrice = computed(() => (props.fresh ? props.marketPrice : null))
 const isMeasured = computed(() => Boolean(props.entry.price.value && props.marketPrice))
 const distanceIsTyped = computed(
   () => props.entry.by === 'distance' && props.entry.distance.text !== '',
@@ -61,7 +63,7 @@ const amount = computed(() => {
   return repeatsQuestion ? { ...entry, amount: { text: entry.amount.text, value: null } } : entry
 })
 const amountHint = computed(() =>
-  props.repeatsQuestion ? 'As above' : formatAmount(enteredLevel(props.entry), props.asset),
+  props.repeatsQuestion ? 'As above' : formatAmountBriefly(enteredLevel(props.entry), props.asset),
 )
 
 // Every sell price is below the market while its first digits are typed.
@@ -85,6 +87,12 @@ onMounted(() => {
   group.value?.scrollIntoView({ block: 'end' })
 })
 
+function remove() {
+  // The next level's bin moves under the finger.
+  guardTappedSpot()
+  emit('remove')
+}
+
 async function addNote() {
   hasNote.value = true
   await nextTick()
@@ -101,15 +109,13 @@ async function addNote() {
         :options="KIND_NAMES"
         :disabled="readonly"
         compact
-        @update:model-value="
-          emit('edit', withKind(entry, /** @type {Kind} */ ($event), freshPrice))
-        "
+        @update:model-value="emit('kind', $event)"
       />
       <div v-if="!readonly" class="tools">
         <button type="button" class="link glyph" aria-label="Note" @click="addNote">
           <AppIcon name="note" />
         </button>
-        <button type="button" class="link glyph" aria-label="Remove level" @click="emit('remove')">
+        <button type="button" class="link glyph" aria-label="Remove level" @click="remove">
           <AppIcon name="trash" />
         </button>
       </div>
@@ -142,6 +148,7 @@ async function addNote() {
         :hint="amountHint"
         :readonly
         @edit="emit('edit', $event)"
+        @answer="emit('answer', $event)"
       />
     </div>
     <NoteInput
@@ -208,7 +215,7 @@ async function addNote() {
 }
 
 .fields > .switchable {
-  flex-basis: 7.25rem;
+  flex-basis: 7.75rem;
 }
 
 /* A coin this cheap has long prices and long amounts. */

@@ -116,6 +116,8 @@ const armPlan = () =>
         :wait-for-entry="plan.waitForEntry"
         :repeats-question="editor.repeatsQuestion(row)"
         @edit="editor.edit(row.key, $event)"
+        @kind="editor.setKind(row, $event)"
+        @answer="editor.answer(row, $event)"
         @remove="editor.remove(row.key)"
       />
     </div>

@@ -7,11 +7,13 @@ import {
   followPrice,
   levelEntry,
   nextEntry,
+  withKind,
 } from '../../helpers/journal/typed/planEntry.js'
 import { keptPlan, withUnsavedPlan } from '../../helpers/journal/typed/typing.js'
 import { useKeptTyping } from './useKeptTyping.js'
 
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
+/** @import { Kind } from '../../helpers/journal/level.js' */
 /** @import { LevelEntry } from '../../helpers/journal/typed/planEntry.js' */
 /** @typedef {LevelEntry & { key: number }} Row */
 
@@ -52,12 +54,9 @@ export function usePlanEntries(record, freshPrice) {
   const saved = shallowRef('')
   const dirty = computed(() => asTyped.value !== saved.value)
 
-  /** @param {LevelEntry[]} entries */
-  const setRows = (entries) => (rows.value = entries.map((entry) => ({ ...entry, key: keys++ })))
-
-  /** @param {Omit<Plan, 'version'>} from */
+  /** @param {{ levels: LevelEntry[], waitForEntry: boolean }} from */
   function fill(from) {
-    setRows(from.levels.map(levelEntry))
+    rows.value = from.levels.map((entry) => ({ ...entry, key: keys++ }))
     waitForEntry.value = from.waitForEntry
   }
 
@@ -68,7 +67,8 @@ export function usePlanEntries(record, freshPrice) {
       // Filling makes new fields, which would take the focus from an unchanged plan.
       if (latest === version.value && isLocked === locked.value) return
       if (storing.value || (version.value && dirty.value && !isLocked)) return
-      fill(record().cycle)
+      const { cycle } = record()
+      fill({ ...cycle, levels: cycle.levels.map(levelEntry) })
       saved.value = asTyped.value
       locked.value = isLocked
       version.value = latest
@@ -77,10 +77,7 @@ export function usePlanEntries(record, freshPrice) {
   )
 
   const kept = keptPlan(record())
-  if (kept) {
-    setRows(kept.levels)
-    waitForEntry.value = kept.waitForEntry
-  }
+  if (kept) fill(kept)
   useKeptTyping({
     asset: record().asset,
     isDirty: () => dirty.value,
@@ -97,6 +94,11 @@ export function usePlanEntries(record, freshPrice) {
     (price) => price && (rows.value = rows.value.map((row) => followPrice(row, price))),
     { immediate: true },
   )
+
+  /** @type {(key: number, change: Partial<LevelEntry>) => void} */
+  function edit(key, change) {
+    rows.value = rows.value.map((row) => (row.key === key ? { ...row, ...change } : row))
+  }
 
   return {
     rows,
@@ -133,16 +135,20 @@ export function usePlanEntries(record, freshPrice) {
       return added
     },
 
-    /** @type {(key: number, change: Partial<LevelEntry>) => void} */
-    edit(key, change) {
-      // The levels that repeat an ambiguous amount take its answer too.
-      const asked = rows.value.find((row) => row.key === key)?.amount
-      const answer = change.amount
-      const isAnswer = answer?.value && asked?.readings?.includes(answer.value)
-      rows.value = rows.value.map((row) => {
-        if (row.key === key) return { ...row, ...change }
-        return isAnswer && row.amount.text === asked?.text ? { ...row, amount: answer } : row
-      })
+    edit,
+
+    /** @type {(row: Row, kind: Kind) => void} */
+    setKind(row, kind) {
+      const above = rows.value.slice(0, rows.value.indexOf(row))
+      edit(row.key, withKind(row, kind, freshPrice() ?? null, above))
+    },
+
+    /**
+     * A reading that was tapped answers every level that repeats the ambiguous amount.
+     * @type {(asked: Row, amount: LevelEntry['amount']) => void}
+     */
+    answer({ amount: { text } }, amount) {
+      rows.value = rows.value.map((row) => (row.amount.text === text ? { ...row, amount } : row))
     },
 
     /** @param {Row} row */

@@ -3,7 +3,7 @@ import { IonButton } from '@ionic/vue'
 import { refDebounced } from '@vueuse/core'
 import { computed, useTemplateRef, watchSyncEffect } from 'vue'
 import { useAction } from '../composables/useAction.js'
-import { guardConfirmation } from '../composables/useSingleTaps.js'
+import { guardTappedSpot } from '../composables/useSingleTaps.js'
 import { useUnloadGuard } from '../composables/useUnloadGuard.js'
 import { useFieldCheck } from '../form/useFieldCheck.js'
 import ActionBar from './ActionBar.vue'
@@ -40,7 +40,7 @@ let done = false
 
 watchSyncEffect(() => emit('state', { dirty: props.dirty, busy: busy.value }))
 useUnloadGuard(() => props.dirty)
-if (props.final || props.destructive) guardConfirmation()
+if (props.final || props.destructive) guardTappedSpot()
 
 /**
  * Does some work, and closes the sheet with its result.

@@ -61,7 +61,10 @@ const COINS = [
 }))
 
 const STABLECOINS = 'USDT|USDC|FDUSD'
-const QUOTES = `${CURRENCIES.join('|')}|${STABLECOINS}|BUSD|BTC|ETH`
+const MONEY = `${CURRENCIES.join('|')}|${STABLECOINS}|BUSD`
+const QUOTES = `${MONEY}|BTC|ETH`
+/** As in BINANCE:BTCUSDT. In BTC:USDT the first word is the coin. */
+const EXCHANGE = RegExp(`^\\w+: ?(?!(?:${MONEY})$)(?=.)`)
 const PERPETUAL = /(\.P|[ _-]?PERP|[_-]SWAP)$/
 /** The end of SOLETH. STETH is a coin, so this is tried after built-in names alone. */
 const POSSIBLE_QUOTE = RegExp(`^ ?(?:${QUOTES})$`)
@@ -78,11 +81,27 @@ const tidy = (text) =>
   text.normalize('NFKC').trim().toUpperCase().replace(/^\$/, '').replace(/\s+/g, ' ')
 
 /**
+ * A trading symbol without its exchange or its kind of contract.
+ * @param {string} text
+ */
+const spotOf = (text) => tidy(text).replace(EXCHANGE, '').replace(PERPETUAL, '') || tidy(text)
+
+/**
+ * The currency of a pair such as BTC/EUR, which names this coin. A dollar coin stands for USD.
+ * @type {(text: string, coin: Coin) => string | undefined}
+ */
+export function pairCurrency(text, { symbol }) {
+  const [, base, quote] = spotOf(text).match(RegExp(`^(.+?)[ /_:-]*(${MONEY})(:\\w+)?$`)) ?? []
+  const names = COINS.find(({ coin }) => coin.symbol === symbol)?.names ?? [symbol]
+  if (names.includes(base)) return CURRENCIES.includes(quote) ? quote : 'USD'
+}
+
+/**
  * What to search for: the coin of a pair such as MOON/USDT or SOL-PERP, or else the text.
  * @param {string} text
  */
 export function searchTerm(text) {
-  const spot = tidy(text).replace(PERPETUAL, '') || tidy(text)
+  const spot = spotOf(text)
   const base = spot.match(CLEAR_PAIR)?.slice(1).find(Boolean) ?? spot
   return base === tidy(text) ? text.trim() : base
 }

@@ -81,6 +81,21 @@ export function formatAmount({ amount, value }, { symbol, quoteCurrency }) {
   return value ? `${formatPrice(value, quoteCurrency)}${coins && ` = ${coins}`}` : coins
 }
 
+/**
+ * The same for a narrow place, with four digits of the coins that money buys.
+ * @type {typeof formatAmount}
+ */
+export function formatAmountBriefly({ amount, value }, asset) {
+  const rounded =
+    value &&
+    amount &&
+    Decimal(amount)
+      .prec(Math.max(4, Decimal(amount).e + 1))
+      .toFixed()
+  const text = formatAmount({ amount: rounded || amount, value }, asset)
+  return rounded && rounded !== amount ? text.replace('=', '≈') : text
+}
+
 /** @type {(levelPrice: string, price: string) => string} */
 function formatPercent(levelPrice, price) {
   const percent = distance(levelPrice, price)

@@ -1,11 +1,12 @@
 import { boundPrice, Decimal } from '../../values/decimal.js'
 import { noteEntry, numberEntry } from '../../values/entry.js'
+import { formatEditable } from '../../values/format.js'
 import { coinsOf, plannedAmount } from './amountEntry.js'
-import { KINDS, kindOf, recentre } from '../level.js'
+import { directionOf, distance as distanceOf, isEntry, KINDS, kindOf } from '../level.js'
 
 /** @import { Entry } from '../../values/entry.js' */
 /** @import { Kind, PlannedLevel } from '../level.js' */
-/** @import { Cycle } from '../schema.js' */
+/** @import { AssetRecord } from '../schema.js' */
 
 /**
  * A level as it stands in the editor.
@@ -76,7 +77,7 @@ export function withDistance(entry, distance, freshPrice) {
   /** @type {LevelEntry} */
   const typed = { ...entry, by: 'distance', distance, price: numberEntry() }
   if (!distance.value || distanceError(typed)) return typed
-  const offset = Decimal(distance.value).times(KINDS[entry.kind].trigger === 'below' ? -1 : 1)
+  const offset = Decimal(distance.value).times(directionOf(KINDS[entry.kind]))
   return { ...typed, price: numberEntry(boundPrice(offset.plus(100).times(freshPrice).div(100))) }
 }
 
@@ -89,11 +90,25 @@ export const followPrice = (entry, freshPrice) =>
     ? { ...entry, ...withDistance(entry, entry.distance, freshPrice) }
     : entry
 
-/** @type {(entry: LevelEntry, kind: Kind, freshPrice: string | null) => LevelEntry} */
-export const withKind = (entry, kind, freshPrice) =>
-  entry.by === 'distance' && freshPrice
-    ? withDistance({ ...entry, kind }, entry.distance, freshPrice)
-    : withPrice({ ...entry, kind }, entry.price)
+/**
+ * An exit sells what its entry buys, so money that repeats an entry's becomes those coins.
+ * @type {(entry: LevelEntry, kind: Kind, above: LevelEntry[]) => Partial<LevelEntry> | undefined}
+ */
+function amountAsExit({ amount, inMoney, ...entry }, kind, above) {
+  if (!inMoney || !isEntry(KINDS[entry.kind]) || isEntry(KINDS[kind])) return
+  const coins = above
+    .map(enteredLevel)
+    .findLast((level) => isEntry(level) && level.value && level.value === amount.value)?.amount
+  return coins ? { amount: numberEntry(coins), inMoney: false } : undefined
+}
+
+/** @type {(entry: LevelEntry, kind: Kind, freshPrice: string | null, above: LevelEntry[]) => LevelEntry} */
+export function withKind(entry, kind, freshPrice, above) {
+  const changed = { ...entry, ...amountAsExit(entry, kind, above), kind }
+  return entry.by === 'distance' && freshPrice
+    ? withDistance(changed, entry.distance, freshPrice)
+    : withPrice(changed, entry.price)
+}
 
 /**
  * A Sell below the price is probably a Stop, and a Buy above it a Breakout.
@@ -106,15 +121,20 @@ export function likelierKind({ kind, price }, marketPrice) {
 }
 
 /**
- * Another asset's kinds and % offsets around a price. Without an anchor it has no offsets.
- * @type {(cycle: Cycle, price: string) => PlannedLevel[]}
+ * Another asset's kinds and % offsets around a price, as distances that follow it. Amounts in this
+ * currency's money come along. A plan with no anchor has no offsets.
+ * @type {(from: AssetRecord, currency: string, price: string) => LevelEntry[]}
  */
-export const copyPlan = ({ levels, anchorPrice }, price) =>
-  anchorPrice
-    ? levels.map((level) => ({
-        ...recentre(level, anchorPrice, price),
-        amount: null,
-        value: null,
-        note: null,
-      }))
-    : []
+export function copyPlan({ asset, cycle: { levels, anchorPrice } }, currency, price) {
+  if (!anchorPrice) return []
+  return levels.map((level) => {
+    const value = asset.quoteCurrency === currency ? level.value : null
+    const offset = Decimal(level.price).minus(anchorPrice).times(100).div(anchorPrice)
+    // The field shows it rounded, and keeps it exact until it is typed in.
+    const distance = {
+      text: formatEditable(distanceOf(level.price, anchorPrice).toFixed()),
+      value: offset.times(directionOf(level)).toFixed(),
+    }
+    return withDistance(levelEntry({ ...level, amount: null, value, note: null }), distance, price)
+  })
+}
