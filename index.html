@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'self'; script-src 'self' 'sha256-PzGCJ9VDvAA4tfi4/H0pjMon7sBQJDgFrrzSkJa8XP4='; style-src 'self' 'unsafe-inline'; img-src 'self' data:; connect-src 'self' https://api.coingecko.com https://www.alphavantage.co; object-src 'none'; base-uri 'none'; form-action 'none'"
+      content="default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data:; connect-src 'self' https://api.coingecko.com https://www.alphavantage.co; object-src 'none'; base-uri 'none'; form-action 'none'"
     />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
@@ -74,15 +74,6 @@
         }
       }
     </style>
-    <!-- Inline, to run before any file arrives. The policy above allows it by its hash. -->
-    <script>
-      // Version 1.0 had addresses with no #.
-      if (/^\/(asset\/.+|add|export|help|introduction)$/.test(location.pathname)) {
-        location.replace('/#' + location.pathname)
-      } else {
-        new Worker('warm-up.js')
-      }
-    </script>
     <script defer src="/guard.js"></script>
     <script type="module" src="/src/main.js"></script>
   </head>
@@ -105,8 +96,8 @@
         <section id="outdated">
           <h2>This browser needs an update</h2>
           <p>
-            The app needs Chrome 111, Safari 16.4 or Firefox 116, or a later version. On an iPhone
-            or iPad, update the system in Settings.
+            The app needs %OLDEST_BROWSERS%, or a later version. On an iPhone or iPad, update the
+            system in Settings.
           </p>
         </section>
         <section id="blocked">

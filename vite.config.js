@@ -1,9 +1,12 @@
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
 import { VitePWA } from 'vite-plugin-pwa'
-import { checkPrecachedFiles } from './scripts/precache.js'
+import { describeBuild } from './scripts/precache.js'
 
 const WEB_COMPONENTS = /[\\/](@ionic[\\/]core|ionicons)[\\/]components[\\/]/
+
+/** The native projects declare the same minimums, and public/guard.js tests for what each brought. */
+const OLDEST = { Chrome: 111, Safari: 16.4, Firefox: 121 }
 
 const vueOptions = {
   // Ionic's slide between screens finds the bars by these names. Its components of the same
@@ -60,27 +63,35 @@ const homeScreen = VitePWA({
     ),
   },
   includeManifestIcons: false,
-  integration: { beforeBuildServiceWorker: checkPrecachedFiles },
-  workbox: {
-    globPatterns: ['**/*.{html,js,css,woff2,svg,png,webmanifest}'],
-    ignoreURLParametersMatching: [/./],
-    // Only for the addresses of version 1.0, which index.html then corrects.
-    navigateFallbackAllowlist: [/^\/(asset\/.+|add|export|help|introduction)(\?|$)/],
-    inlineWorkboxRuntime: true,
-    // An open tab has loaded all that it needs, so a new version takes over without a reload.
-    skipWaiting: true,
-    clientsClaim: true,
+  strategies: 'injectManifest',
+  srcDir: 'worker',
+  integration: {
+    beforeBuildServiceWorker: describeBuild,
+    configureCustomSWViteBuild: (options) => void (options.logLevel = 'warn'),
+  },
+  injectManifest: {
+    globPatterns: ['index.html', '**/*.{js,css,woff2,svg,png,webmanifest}'],
+    rollupFormat: 'iife',
   },
 })
 
 export default defineConfig({
   base: './',
   plugins: [vue(vueOptions), fastStart, homeScreen],
+  // For index.html's message to an older browser.
+  define: {
+    'import.meta.env.OLDEST_BROWSERS': JSON.stringify(
+      new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(
+        Object.entries(OLDEST).map((one) => one.join(' ')),
+      ),
+    ),
+  },
   // The package ships its icons as plain SVG files, but does not export them.
   resolve: { alias: { 'ionicons/svg': '/node_modules/ionicons/dist/svg' } },
   build: {
-    // The native projects declare the same minimums.
-    target: ['chrome111', 'safari16.4', 'ios16.4', 'firefox116'],
+    target: Object.entries({ ...OLDEST, ios: OLDEST.Safari }).map(
+      ([name, version]) => name.toLowerCase() + version,
+    ),
     cssCodeSplit: false,
     // Only Safari 16 lacks module preloading, and it starts without.
     modulePreload: { polyfill: false },

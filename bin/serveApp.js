@@ -7,11 +7,6 @@ export function serveApp(folder) {
   return (request, response) => {
     // The app needs no ranges, and sirv throws on a malformed one.
     delete request.headers.range
-    files(request, response, () => {
-      // A screen's address may be typed or bookmarked without its #.
-      const isPage = request.headers.accept?.includes('text/html') && request.url !== '/'
-      if (isPage) response.writeHead(302, { location: `/#${request.url}` }).end()
-      else response.writeHead(404).end()
-    })
+    files(request, response)
   }
 }

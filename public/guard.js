@@ -7,9 +7,11 @@
   }
 
   function findFault() {
-    // These came with Chrome 111, Safari 16.4 and Firefox 115, in this order.
+    // These came last to the oldest Chrome, Safari and Firefox of vite.config.js, in this order.
     var hasColorMix = window.CSS && CSS.supports('color: color-mix(in srgb, red, red)')
-    if (!hasColorMix || !CSSStyleSheet.prototype.replaceSync || ![].toSorted) return 'outdated'
+    var isRecent =
+      hasColorMix && CSSStyleSheet.prototype.replaceSync && CSS.supports('selector(:has(a))')
+    if (!isRecent) return 'outdated'
     if (!navigator.locks) return isSecureContext ? 'lockdown' : 'insecure'
     try {
       void localStorage
@@ -19,11 +21,10 @@
   }
 
   function onError(event) {
+    // Other scripts can fail too, such as an extension's or one that the host adds.
+    if (!/assets\//.test(event.filename || event.target.src)) return
     if (event.target.type === 'module') show('loading')
-    // Other scripts can throw too, such as an extension's.
-    else if (/assets\//.test(event.filename) && document.querySelector('#app:empty')) {
-      show('starting')
-    }
+    else if (document.querySelector('#app:empty')) show('starting')
   }
 
   show(findFault())

@@ -2,20 +2,31 @@ import { createHash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 
+const hashOf = (content) => createHash('sha256').update(content).digest('base64')
+
 /**
- * Has the service worker check each file of a build against its hash. Workbox otherwise keeps any
- * reply with status 200, such as the last build's page or the host's fallback page.
- * Takes vite-plugin-pwa's resolved options.
+ * Tells worker/sw.js how to check each file of a build: by its hash, or for the page by the files
+ * that it names. The page's revision stands for the whole build. Takes vite-plugin-pwa's options.
  */
-export function checkPrecachedFiles({ workbox }) {
-  function withHash(entry) {
-    const content = readFileSync(resolve(workbox.globDirectory, entry.url))
-    const hash = createHash('sha256').update(content).digest('base64')
-    // Workbox reuses a cached file of the same revision unchecked. With the hash as its revision,
-    // it reuses only files that were checked.
-    return { ...entry, integrity: `sha256-${hash}`, revision: hash }
+export function describeBuild({ injectManifest }) {
+  const read = ({ url }) => readFileSync(resolve(injectManifest.globDirectory, url))
+  function describe(entries) {
+    const revision = hashOf(Buffer.concat(entries.map(read)))
+    const manifest = entries.map(({ url, size }) =>
+      url === 'index.html'
+        ? {
+            url,
+            size,
+            revision,
+            names: read({ url })
+              .toString()
+              .match(/assets\/[\w.-]+/g),
+          }
+        : { url, size, integrity: `sha256-${hashOf(read({ url }))}` },
+    )
+    return { manifest }
   }
-  workbox.manifestTransforms = [(entries) => ({ manifest: entries.map(withHash) })]
+  injectManifest.manifestTransforms = [describe]
   // The plugin lists the web manifest here, where no transform reaches. The glob finds it too.
-  workbox.additionalManifestEntries = []
+  injectManifest.additionalManifestEntries = []
 }

@@ -8,7 +8,7 @@ import MenuRow from '../components/ui/MenuRow.vue'
 import { useAction } from '../components/composables/useAction.js'
 import { useReturnTo } from '../components/composables/useReturnTo.js'
 import { HELP_TOPICS } from '../components/help/helpTopics.js'
-import { shareApp, storeUrl } from '../helpers/edge/sharing.js'
+import { privacyUrl, shareApp, storeUrl } from '../helpers/edge/sharing.js'
 
 const returnTo = useReturnTo()
 const { error, run } = useAction('Not shared')
@@ -19,9 +19,10 @@ const share = () =>
     status.value = (await shareApp()) ? 'A line about the app was copied to the clipboard.' : ''
   })
 
-function openStore() {
+/** @type {(url: string | undefined, what: string) => void} */
+function sayIfMissing(url, what) {
   error.value = ''
-  status.value = storeUrl ? '' : 'This build has no store listing.'
+  status.value = url ? '' : `This build has no ${what}.`
 }
 </script>
 
@@ -38,7 +39,15 @@ function openStore() {
           <div class="ruled">
             <MenuRow icon="play" @click="returnTo('/introduction')"> Replay introduction </MenuRow>
             <MenuRow icon="share" @click="share">Share the app</MenuRow>
-            <MenuRow icon="store" :href="storeUrl" @click="openStore"> Open store page </MenuRow>
+            <MenuRow icon="store" :href="storeUrl" @click="sayIfMissing(storeUrl, 'store listing')">
+              Open store page
+            </MenuRow>
+            <MenuRow
+              icon="note"
+              :href="privacyUrl"
+              @click="sayIfMissing(privacyUrl, 'link to its privacy policy')"
+              >Privacy policy</MenuRow
+            >
           </div>
         </section>
         <section class="leaf">

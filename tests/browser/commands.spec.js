@@ -18,7 +18,7 @@ async function start(script) {
 
 test('the server gives the app on its one port, and refuses a second start', async ({ app }) => {
   await start('bin/serve.js')
-  await app.page.goto('http://127.0.0.1:4747/asset/BTC')
+  await app.page.goto('http://127.0.0.1:4747/')
   await app.at('Welcome')
   const ranged = await fetch('http://127.0.0.1:4747/icon.svg', {
     headers: { range: 'bytes=50-10' },

@@ -121,10 +121,16 @@ test('Share the app invents no address', async ({ app }) => {
     .toEqual([{ title: 'Crypto Trading Journal', text: expect.not.stringContaining('http') }])
 })
 
-test('a build with a store link shares and opens it', async ({ app, page }) => {
+test('a build with a store link and a privacy link shares and opens them', async ({
+  app,
+  page,
+}) => {
   const url = 'https://store.example/journal'
   const outDir = test.info().outputPath('dist')
-  const define = { 'import.meta.env.VITE_PLAY_STORE_URL': JSON.stringify(url) }
+  const define = {
+    'import.meta.env.VITE_PLAY_STORE_URL': JSON.stringify(url),
+    'import.meta.env.VITE_PRIVACY_URL': JSON.stringify(`${url}/privacy.html`),
+  }
   await build({ define, build: { outDir }, logLevel: 'error' })
   const server = await serveBuild(outDir)
   await page.goto(server.url)
@@ -135,6 +141,12 @@ test('a build with a store link shares and opens it', async ({ app, page }) => {
   const link = page.getByRole('link', { name: 'Open store page' })
   await expect(link).toHaveAttribute('href', url)
   await expect(link).toHaveAttribute('target', '_blank')
+  await expect(page.getByRole('link', { name: 'Privacy policy' })).toHaveAttribute(
+    'href',
+    `${url}/privacy.html`,
+  )
+  await page.goto(`${server.url}/privacy.html`)
+  await app.at('Privacy policy')
   server.close()
 })
 

@@ -151,6 +151,8 @@ test('Help states the limits, and copes with no store or share sheet', async ({ 
   await expect(page.getByText('backups can hold the journal')).toBeVisible()
   await app.tap('Open store page')
   await expect(page.getByRole('status')).toHaveText('This build has no store listing.')
+  await app.tap('Privacy policy')
+  await expect(page.getByRole('status')).toHaveText('This build has no link to its privacy policy.')
   await app.tap('Share the app')
   await expect(page.getByRole('status')).toContainText('copied')
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(

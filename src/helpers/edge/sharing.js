@@ -14,6 +14,11 @@ export const storeUrl = /** @type {string | undefined} */ (
   }[Capacitor.getPlatform()] || undefined
 )
 
+/** Where the owner hosts public/privacy.html, once that is set. */
+export const privacyUrl = /** @type {string | undefined} */ (
+  import.meta.env.VITE_PRIVACY_URL || undefined
+)
+
 /** @typedef {'shared' | 'downloaded' | 'cancelled' | 'unknown'} Handover */
 
 /**
