@@ -1,5 +1,5 @@
 <script setup>
-import { IonApp, IonRouterOutlet, isPlatform, useBackButton } from '@ionic/vue'
+import { IonApp, IonRouterOutlet, useBackButton } from '@ionic/vue'
 import { usePreferredDark } from '@vueuse/core'
 import { watch, watchEffect } from 'vue'
 import { useRoute, useRouter } from 'vue-router'
@@ -9,7 +9,7 @@ import { useKeyboardRoom } from './components/composables/useKeyboardRoom.js'
 import { useSingleTaps } from './components/composables/useSingleTaps.js'
 import AttentionLog from './components/cycle/AttentionLog.vue'
 import StorageNotices from './components/storage/StorageNotices.vue'
-import { claimBackButton, leaveApp, matchSystemBars } from './helpers/edge/device.js'
+import { claimBackButton, isIosApp, leaveApp, matchSystemBars } from './helpers/edge/device.js'
 import { useDevice } from './stores/device.js'
 import { useFeed } from './stores/feed.js'
 
@@ -39,8 +39,8 @@ useBackButton(1, () => void goBack())
 
 <template>
   <IonApp>
-    <!-- Ionic's swipe back cannot stop to ask about unsaved edits, or to undo a step. -->
-    <IonRouterOutlet :swipe-gesture="isPlatform('ios') && !backIsTaken()" />
+    <!-- Ionic's swipe back would fight Safari's own, and cannot stop to ask about unsaved edits. -->
+    <IonRouterOutlet :swipe-gesture="isIosApp() && !backIsTaken()" />
   </IonApp>
   <footer>
     <StorageNotices />
@@ -69,12 +69,5 @@ footer {
   line-height: 1.2;
   color: var(--faint-ink);
   text-align: center;
-}
-
-/* A keyboard and large text together leave room for the field and its button only. */
-@container app (height < 12rem) {
-  .disclaimer {
-    display: none;
-  }
 }
 </style>

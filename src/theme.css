@@ -140,10 +140,26 @@ button {
   outline-offset: -2px;
 }
 
-/* A keyboard in landscape leaves room for the field alone. */
-@container app (height < 200px) {
-  #app :is(ion-header, ion-footer, .sheet > .head) {
-    display: none;
+/* A keyboard or a strong zoom can leave no room for fixed bars. They then scroll with the rest. */
+@container app (height < max(260px, 12rem)) {
+  #app :is(.ion-page, .sheet) {
+    justify-content: start;
+    overflow-y: auto;
+
+    > * {
+      flex: none;
+    }
+  }
+
+  #app ion-content {
+    height: auto;
+    min-height: 100%;
+    contain: none;
+  }
+
+  #app ion-content::part(scroll) {
+    position: relative;
+    overflow: visible;
   }
 }
 
@@ -339,4 +355,37 @@ button:disabled {
   height: 1px;
   overflow: hidden;
   clip-path: inset(50%);
+}
+
+/* Forced colours drop backgrounds, so what a background alone would show gets a system colour. */
+@media (forced-colors: active) {
+  [role='switch'],
+  ol > li::before {
+    --paper: Canvas;
+    --rule: Canvas;
+    --edge: CanvasText;
+    --accent: Highlight;
+    --on-accent: HighlightText;
+    forced-color-adjust: none;
+  }
+
+  [role='switch'] {
+    box-shadow: inset 0 0 0 1px CanvasText;
+  }
+
+  #app select {
+    appearance: auto;
+  }
+
+  .chosen {
+    outline: 2px solid Highlight;
+    outline-offset: -3px;
+  }
+
+  .offer,
+  .notice,
+  .tag:is(.attention, .away),
+  ion-button::part(native) {
+    border: 1px solid;
+  }
 }

@@ -66,7 +66,7 @@ async function remove() {
       </button>
     </template>
     <template v-if="record">
-      <IonContent>
+      <IonContent class="under-price">
         <div class="stack tight">
           <PriceLine :asset="record.asset" timestamp><FeedChip /></PriceLine>
           <FeedAlert />
@@ -103,10 +103,6 @@ async function remove() {
 </template>
 
 <style scoped>
-ion-content {
-  --padding-top: 6px;
-}
-
 .price-line {
   /* A long price shrinks to leave the chip its place. */
   --beside: 172px;
@@ -114,6 +110,7 @@ ion-content {
 
 section {
   padding-block: 8px 0;
+  border-top: 0;
 }
 
 .remove {

@@ -8,6 +8,7 @@ import {
   buy,
   choice,
   decided,
+  draft,
   NOW,
   renewed,
   stop,
@@ -193,6 +194,38 @@ for (const [mode, device] of Object.entries({ md: {}, ios: { userAgent: IPHONE_A
     })
   })
 }
+
+test('at 400% zoom, every control can be reached', async ({ app, page }) => {
+  test.slow()
+  await page.setViewportSize({ width: 320, height: 180 })
+  await tour(app, 3, async () => expect.soft(await page.evaluate(layoutFaults)).toEqual([]))
+})
+
+test('with forced colours, every state shows', async ({ app, page }) => {
+  /** Expects a control to look different after a change. */
+  async function expectChange(control, change) {
+    await control.scrollIntoViewIfNeeded()
+    const picture = async () => {
+      await page.evaluate(() => document.activeElement.blur())
+      return (await control.screenshot()).toString('base64')
+    }
+    const before = await picture()
+    await change()
+    expect(await picture()).not.toBe(before)
+  }
+  const option = (name) => page.locator('label').filter({ hasText: name }).last()
+
+  await page.emulateMedia({ forcedColors: 'active' })
+  await app.launch([arming(draft([buy('1'), stop('0.5')]))], { path: '/asset/BTC' })
+  await app.fillDecision('$1', 'Missed', { Amount: '1' })
+  await expectChange(option('Hesitated'), () => app.choose('Hesitated'))
+  await expectChange(page.getByRole('switch'), () => page.getByRole('switch').uncheck())
+  await app.confirm('Save decision')
+  await app.tap('New cycle')
+  await app.read()
+  await app.startCycle()
+  await expectChange(option('Breakout'), () => app.choose('Breakout', app.level(2)))
+})
 
 for (const [reducedMotion, moves] of [
   ['reduce', false],

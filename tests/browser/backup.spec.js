@@ -55,7 +55,7 @@ test('a restore over a newer second copy survives a relaunch, and flags nothing'
   await fakeBridge(page)
   await app.launch([{ ...decided(armed([buy('9'), buy('8')]), ['missed']), revision: 30 }], EXPORT)
   await app.chooseBackup(backupOf([{ ...armed([buy('9'), buy('8')]), quote: quote('1') }]))
-  await expect(app.sheet).toContainText(/Recorded\s*1 decision\s*0 decisions/)
+  await expect(app.sheet).toContainText(/Mine.*1 decision.*Backup.*0 decisions/s)
   await expect(app.button('Restore')).toBeDisabled()
   await app.choose('Use backup')
   await app.confirm('Restore')
@@ -174,7 +174,7 @@ test('the sheet names what Use backup would drop, and an asset can be left out',
   )
   await expect(app.sheet.getByRole('alert')).toContainText('left out: ADA')
   await expect(app.sheet).toContainText(
-    /Holdings\s*2 BTC\s*1 BTC\s*Current cycle\s*1, Armed, 1 reached\s*1, Armed.*Use backup deletes all that was recorded for BTC since this backup\. /s,
+    /Mine\s*2 BTC held\s*Cycle 1, Armed, 1 reached.*Backup\s*1 BTC held\s*Cycle 1, Armed\s*0.*Use backup deletes all that was recorded for BTC since this backup\. /s,
   )
   await app.choose('Leave out', app.sheet.getByRole('radiogroup', { name: 'ETH' }))
   await app.confirm('Restore')

@@ -101,8 +101,9 @@ for (const [way, open] of Object.entries({
 })) {
   test(`a format 3 ${way} opens whole`, async ({ app }) => {
     await open(app)
-    await expect(app.card('SOL')).toContainText('Came within 0.2% of Buy $140')
+    await expect(app.card('SOL')).toContainText('Not checked since Jan 1')
     await app.open('SOL')
+    await expect(app.rung('Pending')).toContainText('Came within 0.2%: 24-hour low $140.21')
     await expect(app.rung('$145')).toContainText('24-hour low $140.21 on CoinGecko')
     await app.back('Journal')
     await app.open('BTC')

@@ -25,7 +25,7 @@ test.describe('in Hebrew', () => {
     await app.launch([decided(armed([buy('1'), sell('60000')]), [choice('missed', { note })])])
     await expectOrder(page.getByText('% to go'), 'above', '60,000', '·', '17.6', '%', 'to go')
     await app.open('BTC')
-    await expectOrder(page.getByText(note), 'מוקדם', 'BTC', 'מכרתי')
+    await expectOrder(page.getByText(/מכרתי BTC/), 'מוקדם', 'BTC', 'מכרתי')
   })
 })
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from '../support/app.js'
+import { fakeBridge } from '../support/bridge.js'
 import { armed, buy, draft } from '../support/builders.js'
 import { IPHONE_AGENT } from '../support/phone.js'
 
@@ -79,6 +80,49 @@ for (const [mode, device] of Object.entries({ md: {}, ios: { userAgent: IPHONE_A
 
 test.describe('on an iPhone with motion', () => {
   test.use({ userAgent: IPHONE_AGENT, contextOptions: { reducedMotion: 'no-preference' } })
+
+  /** Opens BTC and its plan, and drags a finger in from the left edge. */
+  async function swipeFromPlan(app) {
+    await app.launch(journal())
+    await app.open('BTC')
+    await app.tap('View plan')
+    await expectScreenToMatchRoute(app)
+    // Real touches would also start Chromium's own swipe, which an iPhone does not have.
+    await app.screen.evaluate(async (target) => {
+      const xs = [4, 30, 70, 120, 180, 240, 300, 360, 360]
+      for (const [index, clientX] of xs.entries()) {
+        const type = index === 0 ? 'touchstart' : index < xs.length - 1 ? 'touchmove' : 'touchend'
+        const changedTouches = [new Touch({ identifier: 0, target, clientX, clientY: 400 })]
+        target.dispatchEvent(
+          new TouchEvent(type, { changedTouches, bubbles: true, composed: true }),
+        )
+        await new Promise((resolve) => setTimeout(resolve, 40))
+      }
+    })
+  }
+
+  test('a swipe from the edge in a browser is Safari’s alone, and goes one step back', async ({
+    app,
+    page,
+  }) => {
+    await swipeFromPlan(app)
+    // Safari's own gesture ends in this.
+    await go(page, -1)
+    await expectScreenToMatchRoute(app)
+    await app.at('BTC')
+    await app.back('Journal')
+  })
+
+  test('a swipe from the edge in the native app goes one step back', async ({ app, page }) => {
+    await fakeBridge(page, 'ios')
+    await swipeFromPlan(app)
+    await app.at('BTC')
+    await expectScreenToMatchRoute(app)
+    await app.tap('History')
+    await app.at('BTC history')
+    await app.back('BTC')
+    await app.back('Journal')
+  })
 
   test('a screen slides in with its title, its reminder and its buttons', async ({ app, page }) => {
     await app.launch(journal(), { safariNoticeSeen: false })

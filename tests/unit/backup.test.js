@@ -5,7 +5,7 @@ import { launch, onPhone } from '../support/stores.js'
 import { shareFile } from '../../src/helpers/edge/sharing.js'
 import { Refusal } from '../../src/helpers/journal/refusal.js'
 import { countsChecksum } from '../../src/helpers/journal/schema.js'
-import { factsOfBoth } from '../../src/helpers/journal/text/differences.js'
+import { factsOf } from '../../src/helpers/journal/text/differences.js'
 import { isSameRecord } from '../../src/helpers/journal/stored/backup.js'
 import { decodeAsset } from '../../src/helpers/journal/stored/decode.js'
 import { backupIsDue } from '../../src/helpers/journal/stored/reminder.js'
@@ -270,19 +270,12 @@ test('a record differs by what was recorded or reached, and not by a price that 
 
 test('both sides get the same facts, with the decisions of replaced cycles', () => {
   const before = armed([buy('9'), buy('8')], { holdings: '1' })
-  const lines = (mine) =>
-    factsOfBoth([mine, before], () => 'then').map(({ label, texts }) =>
-      [label, ...texts].join(' | '),
-    )
-  expect(lines(renewed(decided(before, ['missed'])))).toEqual([
-    'Holdings | 1 BTC | 1 BTC',
-    'Current cycle | 2, Draft | 1, Armed',
-    'Recorded | 1 decision | 0 decisions',
-    'Last change | then | then',
+  const facts = (record) => factsOf(record, before, () => 'then')
+  expect([facts(renewed(decided(before, ['missed']))), facts(before)]).toEqual([
+    ['1 BTC held', 'Cycle 2, Draft', '1 decision', 'Changed then'],
+    ['1 BTC held', 'Cycle 1, Armed', '0 decisions', 'Changed then'],
   ])
-  expect(lines(armed([buy('9')], { quoteCurrency: 'EUR' }))[0]).toBe(
-    'Coin | Bitcoin (BTC) in EUR | Bitcoin (BTC) in USD',
-  )
+  expect(facts(armed([buy('9')], { quoteCurrency: 'EUR' }))[0]).toBe('Bitcoin (BTC) in EUR')
 })
 
 test('a file past 100 MB is refused unread', async () => {

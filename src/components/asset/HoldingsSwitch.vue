@@ -19,12 +19,13 @@ const props = defineProps({
 })
 
 /** @param {Choice | null} after */
-function changeBy(after) {
-  const { asset, level, earlier } = props
-  return formatHoldingsChange(asset, withTrade(asset, level, { before: earlier, after }))
-}
-const onSave = computed(() => props.choice.outcome && changeBy(props.choice))
-const onTakeBack = computed(() => props.canTakeBack && changeBy(null))
+const assetAfter = (after) => withTrade(props.asset, props.level, { before: props.earlier, after })
+const onSave = computed(
+  () => props.choice.outcome && formatHoldingsChange(props.asset, assetAfter(props.choice)),
+)
+const onTakeBack = computed(
+  () => props.canTakeBack && assetAfter(null) !== props.asset && formatHeld(assetAfter(null)),
+)
 const unchanged = computed(() => {
   const { outcome, amount } = props.choice
   const lacksAmount = outcome === 'followed' && !amount
@@ -35,7 +36,7 @@ const unchanged = computed(() => {
 <template>
   <SwitchRow v-if="onSave || onTakeBack" v-model="isOn" label="Update holdings" class="holdings">
     <p>{{ (isOn && onSave) || unchanged }}</p>
-    <p v-if="isOn && onTakeBack">{{ `If you take it back: ${onTakeBack}` }}</p>
+    <p v-if="isOn && onTakeBack">{{ `If taken back: ${onTakeBack}` }}</p>
   </SwitchRow>
   <p v-else-if="choice.outcome" class="small holdings">{{ unchanged }}</p>
 </template>

@@ -1,5 +1,10 @@
 import { useEventListener } from '@vueuse/core'
 
+export function showFocusedField() {
+  const { activeElement } = document
+  if (activeElement?.matches('input, textarea')) activeElement.scrollIntoView({ block: 'nearest' })
+}
+
 /**
  * iOS lays its keyboard over the page. Fitting the page to what stays visible keeps the
  * main button above the keys, and the field in view.
@@ -11,8 +16,6 @@ export function useKeyboardRoom() {
     const covered = viewport.scale === 1 && viewport.height < document.documentElement.clientHeight
     document.body.style.height = covered ? `${viewport.height}px` : ''
     document.body.style.top = covered ? `${viewport.offsetTop}px` : ''
-    if (type === 'resize' && document.activeElement?.matches('input, textarea')) {
-      document.activeElement.scrollIntoView({ block: 'nearest' })
-    }
+    if (type === 'resize') showFocusedField()
   })
 }

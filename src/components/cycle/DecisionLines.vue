@@ -2,6 +2,7 @@
 import { computed } from 'vue'
 import { REASON_LABELS } from '../../helpers/journal/text/labels.js'
 import { formatGap, formatTrade } from '../../helpers/journal/text/levelFacts.js'
+import { isolate } from '../../helpers/values/format.js'
 import { ASSET, LEVEL } from '../composables/props.js'
 
 /** @import { Decision } from '../../helpers/journal/schema.js' */
@@ -19,13 +20,17 @@ const trade = computed(() => {
   const parts = decision && [formatTrade(decision, asset), formatGap(decision, level, asset.symbol)]
   return parts?.filter(Boolean).join(' · ')
 })
-const note = computed(() => props.decision?.note ?? (props.brief ? props.level.note : null))
 </script>
 
 <template>
   <p v-if="decision?.reason" class="minor strong">{{ REASON_LABELS[decision.reason] }}</p>
   <p v-if="trade" class="minor">{{ trade }}</p>
-  <p v-if="note" class="small note" :class="{ opening: brief }" dir="auto">{{ note }}</p>
+  <p v-if="decision?.note" class="small note" :class="{ opening: brief }" dir="auto">
+    {{ decision.note }}
+  </p>
+  <p v-else-if="brief && level.note" class="small opening">
+    {{ `Plan note: ${isolate(level.note)}` }}
+  </p>
 </template>
 
 <style scoped>

@@ -6,6 +6,7 @@ import { canTakeBack, findLevel, needsNote, NOTE_NEEDED } from '../../helpers/jo
 import { decisionOn } from '../../helpers/journal/status.js'
 import {
   formatAmount,
+  formatAmountBriefly,
   OUTCOME_LABELS,
   outcomeHint,
   REASON_LABELS,
@@ -13,7 +14,7 @@ import {
 import {
   correctionFacts,
   formatGap,
-  markFacts,
+  formatReached,
   noteFacts,
 } from '../../helpers/journal/text/levelFacts.js'
 import { useDevice } from '../../stores/device.js'
@@ -81,11 +82,12 @@ async function save(made) {
       <LevelRow
         :level="subject.level"
         :currency="asset.quoteCurrency"
-        :amount="formatAmount(level, asset)"
+        :amount="formatAmountBriefly(level, asset)"
       >
         <button type="button" class="offer" @click="fillAsPlanned">As planned</button>
       </LevelRow>
-      <LevelFacts :facts="[...noteFacts(subject), ...markFacts(subject, device.format)]" brief />
+      <p class="minor">{{ formatReached(subject, device.format.nearTime) }}</p>
+      <LevelFacts :facts="noteFacts(subject)" brief />
     </div>
     <div class="stack tight">
       <ChoiceGroup v-model="form.outcome" label="Outcome" :options="OUTCOME_LABELS" />
@@ -139,3 +141,9 @@ async function save(made) {
     </template>
   </AppSheet>
 </template>
+
+<style scoped>
+.offer {
+  margin-block: 6px 2px;
+}
+</style>

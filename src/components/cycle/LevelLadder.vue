@@ -1,38 +1,23 @@
 <script setup>
 import { computed, onMounted, useTemplateRef } from 'vue'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
-import { decisionOn } from '../../helpers/journal/status.js'
-import { formatAmount, formatWayToGo, unitHint } from '../../helpers/journal/text/labels.js'
-import {
-  correctionFacts,
-  formatClosest,
-  markFacts,
-  noteFacts,
-} from '../../helpers/journal/text/levelFacts.js'
-import { useDevice } from '../../stores/device.js'
+import { formatWayToGo } from '../../helpers/journal/text/labels.js'
 import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'
 import { usePrice } from '../feed/usePrice.js'
-import DecisionButton from './DecisionButton.vue'
-import DecisionLines from './DecisionLines.vue'
-import LevelFacts from './LevelFacts.vue'
-import LevelRow from './LevelRow.vue'
+import LevelRung from './LevelRung.vue'
 
 /** @import { Level } from '../../helpers/journal/schema.js' */
 
 const props = defineProps({ record: RECORD })
 
-const device = useDevice()
 const prices = usePrices()
 const asset = computed(() => props.record.asset)
 const cycle = computed(() => props.record.cycle)
 const ladder = useTemplateRef('ladder')
 const market = usePrice(() => asset.value)
 const closest = computed(() => prices.closest(props.record))
-
-/** @param {Level} level */
-const subjectOf = (level) => ({ asset: asset.value, level })
 
 const rungs = computed(() => {
   const price = market.value?.quote?.price
@@ -53,8 +38,14 @@ const drawn = useGradual(
 
 onMounted(async () => {
   const reached = ladder.value?.querySelector('.reached')
-  await reached?.closest('ion-content')?.getScrollElement()
-  requestAnimationFrame(() => reached?.scrollIntoView({ block: 'nearest' }))
+  const scroller = await reached?.closest('ion-content')?.getScrollElement()
+  requestAnimationFrame(() => {
+    if (!reached || !scroller) return
+    if (reached.getBoundingClientRect().bottom <= scroller.getBoundingClientRect().bottom) return
+    // Past the picture first, which would otherwise be cut in half.
+    reached.closest('section')?.scrollIntoView()
+    reached.scrollIntoView({ block: 'nearest' })
+  })
 })
 </script>
 
@@ -65,33 +56,7 @@ onMounted(async () => {
       :key="level?.id ?? 0"
       :class="level ? (needsAnswer(level) ? 'reached' : level.status) : 'market'"
     >
-      <template v-if="level">
-        <LevelRow
-          :level
-          :currency="asset.quoteCurrency"
-          :amount="
-            formatAmount(distance && level.value ? { ...level, amount: null } : level, asset)
-          "
-          :distance
-        >
-          <DecisionButton v-if="!needsAnswer(level)" :asset :cycle :level />
-        </LevelRow>
-        <p v-if="closest[level.id]" class="small">
-          {{ formatClosest(closest[level.id], level, asset.quoteCurrency, device.format.nearTime) }}
-        </p>
-        <p v-if="needsAnswer(level) && unitHint(cycle, level)" class="small">
-          {{ unitHint(cycle, level) }}
-        </p>
-        <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" />
-        <LevelFacts
-          :facts="
-            [noteFacts, markFacts, correctionFacts].flatMap((facts) =>
-              facts(subjectOf(level), device.format),
-            )
-          "
-        />
-        <DecisionButton v-if="needsAnswer(level)" :asset :cycle :level />
-      </template>
+      <LevelRung v-if="level" :asset :cycle :level :distance :closest="closest[level.id]" />
       <p v-else class="row">
         <span>{{ market?.isLive ? 'Current price' : 'Last price' }}</span>
         <span>{{ market?.text }}</span>
@@ -135,23 +100,6 @@ li:nth-child(n + 8):not(.reached, :has(~ .reached)) {
 
 ol {
   margin-top: 8px;
-}
-
-.link {
-  justify-content: end;
-  margin-block: -8px;
-  font-size: 0.875rem;
-}
-
-.reached .link {
-  justify-content: center;
-  width: 100%;
-  margin-block: 8px 0;
-  border-radius: var(--radius);
-  background: var(--accent);
-  color: var(--on-accent);
-  font-size: 1rem;
-  text-align: center;
 }
 
 .market {

@@ -26,7 +26,7 @@ const shown = shallowRef(3)
   <section v-if="rows.length > 0" aria-label="Misses by reason">
     <h2 class="major">Misses by reason</h2>
     <ul class="reasons">
-      <li v-for="{ label, text } in reasons" :key="label" class="minor">
+      <li v-for="{ label, text } in reasons" :key="label" class="row minor">
         <span>{{ `${label} ` }}</span> <b>{{ text }}</b>
       </li>
     </ul>
@@ -57,14 +57,20 @@ h2 {
 }
 
 .reasons {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(9.5rem, 100%), 1fr));
   gap: 6px;
 
   li {
-    padding: 4px 10px;
+    flex-wrap: nowrap;
+    gap: 4px;
+    padding: 6px 10px;
     border-radius: var(--radius);
     background: var(--wash);
+  }
+
+  b {
+    flex: none;
   }
 }
 

@@ -28,6 +28,29 @@ const origin = computed(() => {
 </template>
 
 <style scoped>
+.price-line {
+  top: 0;
+  z-index: 2;
+  padding-block: 4px;
+  border-bottom: 1px solid var(--rule);
+  background: var(--paper);
+}
+
+/* The price stays in view unless a keyboard or large text leaves no room for it. */
+@container app (height > 22rem) {
+  .price-line {
+    position: sticky;
+  }
+
+  :global(.under-price::part(scroll)) {
+    scroll-padding-top: 4.5rem;
+  }
+}
+
+:global(ion-content.under-price) {
+  --padding-top: 0;
+}
+
 .row {
   gap: 0 8px;
 

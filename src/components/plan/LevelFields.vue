@@ -211,6 +211,17 @@ async function addNote() {
 
   &:nth-child(2) {
     flex: 0.5 1 5.25rem;
+    /* A label that wrapped would push this field below its neighbours. */
+    min-width: min-content;
+
+    :deep(label) {
+      white-space: nowrap;
+    }
+
+    :deep(input) {
+      width: 0;
+      min-width: 100%;
+    }
   }
 }
 

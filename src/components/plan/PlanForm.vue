@@ -90,7 +90,7 @@ const armPlan = () =>
 </script>
 
 <template>
-  <IonContent>
+  <IonContent class="under-price">
     <PriceLine :asset class="market"><StatusTag :status="record.cycle.state" /></PriceLine>
     <div v-if="locked || rows.length === 0" class="stack about">
       <AppNotice>
@@ -149,28 +149,11 @@ const armPlan = () =>
 
 <style scoped>
 ion-content {
-  --padding-top: 0;
   --padding-bottom: 12px;
 }
 
 .market {
   --price-size: 1.375rem;
-  top: 0;
-  z-index: 2;
-  padding-block: 4px;
-  border-bottom: 1px solid var(--rule);
-  background: var(--paper);
-}
-
-/* The price stays in view unless a keyboard or large text leaves no room for it. */
-@container app (height > 22rem) {
-  .market {
-    position: sticky;
-  }
-
-  ion-content::part(scroll) {
-    scroll-padding-top: 3.5rem;
-  }
 }
 
 .about {

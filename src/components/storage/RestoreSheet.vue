@@ -1,6 +1,6 @@
 <script setup>
 import { computed, reactive, shallowRef } from 'vue'
-import { factsOfBoth, formatContents } from '../../helpers/journal/text/differences.js'
+import { factsOf, formatContents } from '../../helpers/journal/text/differences.js'
 import { formatCoin } from '../../helpers/journal/text/labels.js'
 import { hasTyping } from '../../helpers/journal/typed/typing.js'
 import { isolate } from '../../helpers/values/format.js'
@@ -12,6 +12,7 @@ import AppNotice from '../ui/AppNotice.vue'
 import AppSheet from '../ui/AppSheet.vue'
 import { useProgress } from './useProgress.js'
 
+/** @import { AssetRecord } from '../../helpers/journal/schema.js' */
 /** @import { Backup } from '../../helpers/journal/stored/backup.js' */
 /** @import { Pairing } from '../../stores/backup.js' */
 
@@ -61,7 +62,13 @@ const chosen = computed(() =>
   }),
 )
 
-/** @param {import('../../helpers/journal/schema.js').AssetRecord} own */
+/** @type {(own: AssetRecord, theirs: AssetRecord) => Record<string, string[]>} */
+const bothSides = (own, theirs) => ({
+  Mine: factsOf(own, theirs, device.format.nearTime),
+  Backup: factsOf(theirs, own, device.format.nearTime),
+})
+
+/** @param {AssetRecord} own */
 const deletes = (own) =>
   `Use backup deletes all that was recorded for ${isolate(own.asset.symbol)} since this backup${
     hasTyping(own) ? ', and your typing that is not saved' : ''
@@ -95,27 +102,12 @@ const restore = () =>
       <li v-for="pairing in pairings" :key="pairing.record.asset.symbol" class="stack tight">
         <h3>{{ formatCoin(pairing.record.asset) }}</h3>
         <p class="small">{{ PLACES[pairing.place].remark }}</p>
-        <table v-if="pairing.own && pairing.place === 'different'" class="minor">
-          <thead>
-            <tr>
-              <td />
-              <th>Mine</th>
-              <th>Backup</th>
-            </tr>
-          </thead>
-          <tbody>
-            <tr
-              v-for="{ label, texts } in factsOfBoth(
-                [pairing.own, pairing.record],
-                device.format.nearTime,
-              )"
-              :key="label"
-            >
-              <th class="small" scope="row">{{ label }}</th>
-              <td v-for="(text, side) in texts" :key="side">{{ text }}</td>
-            </tr>
-          </tbody>
-        </table>
+        <div v-if="pairing.own && pairing.place === 'different'" class="pair minor">
+          <div v-for="(facts, side) in bothSides(pairing.own, pairing.record)" :key="side">
+            <b>{{ side }}</b>
+            <p v-for="fact in facts" :key="fact">{{ fact }}</p>
+          </div>
+        </div>
         <ChoiceGroup
           v-if="PLACES[pairing.place].options"
           :model-value="sideOf(pairing)"
@@ -133,23 +125,3 @@ const restore = () =>
     </ul>
   </AppSheet>
 </template>
-
-<style scoped>
-table {
-  width: 100%;
-  margin-bottom: 4px;
-  table-layout: fixed;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  padding: 2px 6px 2px 0;
-  text-align: start;
-  vertical-align: top;
-}
-
-.small {
-  font-weight: 400;
-}
-</style>

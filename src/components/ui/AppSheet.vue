@@ -1,8 +1,9 @@
 <script setup>
 import { IonButton } from '@ionic/vue'
-import { refDebounced } from '@vueuse/core'
+import { refDebounced, useResizeObserver } from '@vueuse/core'
 import { computed, useTemplateRef, watchSyncEffect } from 'vue'
 import { useAction } from '../composables/useAction.js'
+import { showFocusedField } from '../composables/useKeyboardRoom.js'
 import { guardTappedSpot } from '../composables/useSingleTaps.js'
 import { useUnloadGuard } from '../composables/useUnloadGuard.js'
 import { useFieldCheck } from '../form/useFieldCheck.js'
@@ -40,6 +41,8 @@ let done = false
 
 watchSyncEffect(() => emit('state', { dirty: props.dirty, busy: busy.value }))
 useUnloadGuard(() => props.dirty)
+// What stands beside the buttons can grow over the field that is being typed in.
+useResizeObserver(form, showFocusedField)
 if (props.final || props.destructive) guardTappedSpot()
 
 /**

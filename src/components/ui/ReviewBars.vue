@@ -46,6 +46,16 @@ li {
     no-repeat;
 }
 
+@media (forced-colors: active) {
+  li {
+    --accent: Highlight;
+    --rule: Canvas;
+    --faint-ink: CanvasText;
+    color: CanvasText;
+    forced-color-adjust: none;
+  }
+}
+
 .label {
   flex: auto;
 }

@@ -10,6 +10,8 @@ export const tapLightly = () => void Haptics.impact({ style: ImpactStyle.Light }
 
 const isBrowser = () => !Capacitor.isNativePlatform()
 
+export const isIosApp = () => Capacitor.getPlatform() === 'ios'
+
 /** @param {boolean} dark */
 export function matchSystemBars(dark) {
   StatusBar.setStyle({ style: dark ? Style.Dark : Style.Light }).catch(ignore)

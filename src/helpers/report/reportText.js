@@ -2,7 +2,7 @@ import { tallyDecisions } from '../journal/score.js'
 import { cached, formatCount, isolate } from '../values/format.js'
 import { localDay, localTime } from '../values/time.js'
 import { formatCoin, formatLevel, STATUS_LABELS } from '../journal/text/labels.js'
-import { levelFacts } from '../journal/text/levelFacts.js'
+import { levelFacts, markFacts } from '../journal/text/levelFacts.js'
 
 /** @import { Range, Row } from './report.js' */
 /** @import { Asset, Cycle } from '../journal/schema.js' */
@@ -56,7 +56,7 @@ const cycleHeading = ({ number, state, score }) =>
 function decisionBlock(row) {
   const { asset, level, decision } = row
   const lines = [`  ${STATUS_LABELS[decision.outcome]}: ${formatLevel(level, asset.quoteCurrency)}`]
-  for (const { label, text, isNote } of levelFacts(row, TIMES)) {
+  for (const { label, text, isNote } of levelFacts(row, TIMES, markFacts)) {
     const shown = isNote ? text.replace(/.+/g, isolate) : text
     lines.push(margin(label) + (shown.includes('\n') ? shown.replaceAll('\n', INDENT) : shown))
   }

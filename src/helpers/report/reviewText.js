@@ -8,13 +8,13 @@ import { formatNumber, isolate } from '../values/format.js'
 const bar = (label, tally) => ({ label, text: formatTally(tally), percent: scoreOf(tally) })
 
 /** @param {ReturnType<typeof import('./review.js').review>} counts */
-export const reviewBars = ({ months, kinds, assets, reasons, missed }) => ({
+export const reviewBars = ({ months, kinds, assets, reasons }) => ({
   months: months.map((month) => bar(month.label, month)),
   kinds: kinds.map((kind) => bar(KIND_NAMES[kind.kind], kind)),
   assets: assets.map((asset) => bar(isolate(asset.symbol), asset)),
   reasons: reasons.map(({ reason, count }) => ({
     label: reason ? REASON_LABELS[reason] : 'No reason given',
-    text: `${formatNumber(count)} of ${formatNumber(missed.length)}`,
+    text: formatNumber(count),
   })),
 })
 

@@ -6,26 +6,23 @@ import { formatCoin, STATUS_LABELS } from './labels.js'
 
 /** @import { AssetRecord } from '../schema.js' */
 
-/** @type {Record<string, (record: AssetRecord, time: (time: string) => string) => string>} */
-const FACTS = {
-  Coin: ({ asset }) => `${formatCoin(asset)} in ${asset.quoteCurrency}`,
-  Holdings: ({ asset }) => formatHeld(asset),
-  'Current cycle': ({ cycle: { number, state, levels } }) => {
-    const reached = levels.filter(needsAnswer).length
-    return `${number}, ${STATUS_LABELS[state]}${reached ? `, ${formatNumber(reached)} reached` : ''}`
-  },
-  Recorded: (record) => formatCount(countDecisions(record), 'decision'),
-  'Last change': ({ changedAt }, time) => time(changedAt),
-}
-
 /**
- * The same few facts about both records of an asset. Their coin is among them only if it differs.
- * @type {(records: AssetRecord[], time: (time: string) => string) => { label: string, texts: string[] }[]}
+ * The same few facts about each side of a restore. Its coin is among them only if that differs.
+ * @type {(record: AssetRecord, other: AssetRecord, time: (time: string) => string) => string[]}
  */
-export const factsOfBoth = (records, time) =>
-  Object.entries(FACTS)
-    .map(([label, fact]) => ({ label, texts: records.map((record) => fact(record, time)) }))
-    .filter(({ label, texts }) => label !== 'Coin' || texts[0] !== texts[1])
+export function factsOf(record, other, time) {
+  const { asset, cycle, changedAt } = record
+  const isOtherCoin =
+    asset.coinId !== other.asset.coinId || asset.quoteCurrency !== other.asset.quoteCurrency
+  const reached = cycle.levels.filter(needsAnswer).length
+  return [
+    ...(isOtherCoin ? [`${formatCoin(asset)} in ${asset.quoteCurrency}`] : []),
+    `${formatHeld(asset)} held`,
+    `Cycle ${cycle.number}, ${STATUS_LABELS[cycle.state]}${reached ? `, ${formatNumber(reached)} reached` : ''}`,
+    formatCount(countDecisions(record), 'decision'),
+    `Changed ${time(changedAt)}`,
+  ]
+}
 
 /** @param {AssetRecord[]} records */
 export const formatContents = (records) =>

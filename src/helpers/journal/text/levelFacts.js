@@ -1,5 +1,12 @@
 import { coinsFor } from '../../values/decimal.js'
-import { formatCoins, formatMarketPrice, formatNumber, formatPrice } from '../../values/format.js'
+import {
+  formatCoins,
+  formatMarketPrice,
+  formatNumber,
+  formatPrice,
+  isolate,
+} from '../../values/format.js'
+import { reachedAt } from '../level.js'
 import {
   formatAmount,
   formatPercentOff,
@@ -52,10 +59,24 @@ function formatMarkPrice({ price, fromRange }, level, currency) {
   return `24-hour ${level.trigger === 'below' ? 'low' : 'high'} ${formatPrice(price, currency)}`
 }
 
-/** @type {(mark: Mark, subject: Subject, format: Format) => string} */
-const formatMark = (mark, { asset, level }, format) =>
-  `${formatMarkPrice(mark, level, asset.quoteCurrency)} on ${mark.source}\n` +
-  `${mark.fromRange ? 'up to ' : ''}${format.time(mark.providerTime)}`
+/** @type {(mark: Mark, subject: Subject, time: Format['time'], joint?: string) => string} */
+const formatMark = (mark, { asset, level }, time, joint = '\n') =>
+  `${formatMarkPrice(mark, level, asset.quoteCurrency)} on ${mark.source}${joint}` +
+  `${mark.fromRange ? 'up to ' : ''}${time(mark.providerTime)}`
+
+/**
+ * What reached a level, as one fact: the price, source and time, and history's if that was sooner.
+ * @type {(subject: Subject, time: Format['time']) => string}
+ */
+export function formatReached(subject, time) {
+  const { asset, level } = subject
+  const { flaggedBy, reachedAway: first } = level
+  const mark = flaggedBy ?? first
+  if (!mark) return ''
+  const text = formatMark(mark, subject, time, ', ')
+  if (!first || first === mark || first.fromRange) return text
+  return `${text};\nfirst reached at ${formatMarkPrice(first, level, asset.quoteCurrency)}, ${time(first.providerTime)}`
+}
 
 /**
  * As in "Came within 0.2%: $1.245, 3:10 AM".
@@ -70,11 +91,17 @@ export function formatClosest(closest, level, currency, time) {
 export const noteFacts = ({ level }) => fact('Plan note', level.note, true)
 
 /** @type {(subject: Subject, format: Format) => Fact[]} */
+const reachedFact = (subject, { time }) => fact('Reached', formatReached(subject, time))
+
+/**
+ * A report gives each mark a line of its own.
+ * @type {typeof reachedFact}
+ */
 export function markFacts(subject, format) {
   const { reachedAway, flaggedBy } = subject.level
   return [
-    ...fact('While away', reachedAway && formatMark(reachedAway, subject, format)),
-    ...fact('Flagged', flaggedBy && formatMark(flaggedBy, subject, format)),
+    ...fact('While away', reachedAway && formatMark(reachedAway, subject, format.time)),
+    ...fact('Flagged', flaggedBy && formatMark(flaggedBy, subject, format.time)),
   ]
 }
 
@@ -107,12 +134,34 @@ export const correctionFacts = ({ asset, level }, format) =>
 
 /**
  * All that is known about a level and its decision, in order.
- * @type {(subject: Subject, format: Format) => Fact[]}
+ * @type {(subject: Subject, format: Format, marks?: typeof reachedFact) => Fact[]}
  */
-export const levelFacts = (subject, format) => [
+export const levelFacts = (subject, format, marks = reachedFact) => [
   ...fact('Planned', formatAmount(subject.level, subject.asset)),
   ...noteFacts(subject),
-  ...markFacts(subject, format),
+  ...marks(subject, format),
   ...decisionFacts(subject, format),
   ...correctionFacts(subject, format),
 ]
+
+/**
+ * The one line that stands for a level's detail on the ladder. Empty if there is nothing to say.
+ * @type {(subject: Subject, format: Format) => string}
+ */
+export function briefLine(subject, format) {
+  const { asset, level, decision } = subject
+  const answer = decision && [
+    decision.reason && REASON_LABELS[decision.reason],
+    formatTrade(decision, asset),
+    formatGap(decision, level, asset.symbol),
+    decision.note && isolate(decision.note),
+  ]
+  const [correction] = correctionFacts(subject, format)
+  const others = [
+    correction && `${correction.label} ${correction.text}`,
+    level.note && `Plan note: ${isolate(level.note)}`,
+  ]
+  const reached = decision && reachedAt(level)
+  const joined = (/** @type {unknown[]} */ parts = []) => parts.filter(Boolean).join(' · ')
+  return joined(answer) || joined(others) || (reached ? `Reached ${format.day(reached)}` : '')
+}
