@@ -163,19 +163,6 @@ button {
   }
 }
 
-/* Ionic turns off pointer events for a change of screen. They are inherited, so that styles every
-   element of both screens twice. A cover keeps taps off as well. */
-ion-router-outlet > .ion-page[style*='pointer-events'] {
-  pointer-events: auto !important;
-
-  &::after {
-    content: '';
-    position: absolute;
-    z-index: 1000;
-    inset: 0;
-  }
-}
-
 ion-content {
   --padding-top: 16px;
   --padding-bottom: 24px;

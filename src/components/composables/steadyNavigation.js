@@ -1,4 +1,3 @@
-import { h } from 'vue'
 import { afterPaint } from '../ui/afterPaint.js'
 import { backIsTaken, mayLeave } from './backStack.js'
 
@@ -57,16 +56,8 @@ export function steadyNavigation(browser) {
       },
     }),
 
-    /** @type {(view: any) => import('vue').ComponentOptions} */
-    screen: (view) => ({
-      inheritAttrs: false,
-      ionViewDidEnter: () => arrive(),
-      setup(_, { attrs }) {
-        // Ionic makes this callback anew at each move, which would redraw every screen in its stack.
-        const { registerIonPage } = attrs
-        return () => h(view, { ...attrs, registerIonPage })
-      },
-    }),
+    /** @type {<View>(view: View) => View} */
+    screen: (view) => ({ ...view, ionViewDidEnter: () => arrive() }),
 
     /** @param {Router} router */
     attach(router) {
