@@ -7,17 +7,17 @@ export const HELP_TOPICS = {
       title: 'Plans',
       paragraphs: [
         'A plan holds up to 20 levels for one asset. A Buy or a Stop is reached when the price falls to it, and a Sell or a Breakout when the price rises to it. You can plan a purchase while you hold nothing.',
-        'Type a level as a price, or as a distance in % from the live price. Its amount is optional, and the arrows in that field switch it between coins and money. Copy plan starts from another asset’s levels, at the same distances.',
-        'With Wait for entry on, Sells and Stops are watched only once a Buy or a Breakout is reached or traded. If you then record that you did not trade it, they wait again.',
+        'Type a level as a price, or as a distance in % from the live price. Its amount is optional, and the arrows in that field switch it between coins and money. Copy plan starts from another asset’s levels, at the same distances and with its amounts in money.',
+        'With Wait for entry on, Sells and Stops are watched only once a Buy or a Breakout is reached, or you record it as Followed or Missed. From then on they stay watched, whatever you answer.',
         'Save plan keeps it as a Draft. You can change a Draft, and it is not watched.',
-        'New cycle opens the same levels as a new Draft. Move with price puts each as far from today’s price as it was from the price at arming. Keep prices leaves them where they are.',
+        'New cycle opens the same levels as a new Draft. Move with price puts each as far from today’s price as it was from the price at arming. Keep prices leaves them where they are, without the Followed levels of an unfinished cycle. Wait for entry comes along only if you hold nothing, and never from an unfinished cycle whose wait has ended.',
       ],
     },
     {
       title: 'Arming',
       paragraphs: [
         'Arming locks the levels for this cycle and starts watching them. A level shows Needs attention once a live price reaches it, and keeps that if the price moves back.',
-        'When you come back to the app, it reads CoinGecko’s history for the time that you were away. A level that was reached in that time shows Reached while away. The Dashboard says how far that check has come.',
+        'When you come back to the app, it reads CoinGecko’s history for the time that you were away. A level that was reached in that time shows Reached while away. The Dashboard says how far that check has come. Without a key it reads about four coins a minute, those nearest to a level first. A free CoinGecko key makes it immediate.',
         '“Came within 0.2%” means that the price nearly reached a level. A brief move can fall between two prices, so an order there may have filled.',
         'The app never marks a level as missed. Only you do, with Record decision.',
       ],
@@ -38,7 +38,7 @@ export const HELP_TOPICS = {
       paragraphs: [
         'Followed means that you did what the level said. Missed means that you did not, which includes selling in a panic before your stop and chasing a price that never came. You can add a reason. It changes no score.',
         'Did not apply is for a level that the price never came to, or that another trade made unnecessary. It counts in no score. Finish cycle gives it to every level that is still pending.',
-        'A cycle completes when every level has a decision. Its score is the share of Followed among Followed and Missed. The ring counts completed cycles only. Review also counts open and replaced ones, by month, kind of level, asset and reason.',
+        'A cycle completes when every level has a decision. Its score is the share of Followed among Followed and Missed. The ring counts completed cycles only. Review also counts open and replaced ones, each decision in the month when its level was reached.',
         'The score measures how closely you kept to your own rules. It does not measure profit, investment quality or future results.',
       ],
     },
@@ -70,13 +70,14 @@ export const HELP_TOPICS = {
     {
       title: 'Can I change an armed level or a saved decision?',
       paragraphs: [
-        'To change a level, start a new cycle and choose Keep prices. Correct changes a decision, in History too, and Take back undoes one in the current cycle. Your earlier answer stays visible.',
+        'To change a level, start a new cycle and choose Keep prices. The replaced cycle’s levels can still be answered in History. Correct changes any decision, and Take back undoes one in the current cycle or a replaced one. Your earlier answer stays visible.',
       ],
     },
     {
       title: 'When do my holdings change?',
       paragraphs: [
-        'When you save a decision with an amount and leave Update holdings on. Correct and Take back then change them only by the difference, so a trade counts once. You can also type your holdings on the asset’s screen.',
+        'They are what you last typed on the asset’s screen, plus your trades since. With Update holdings on, a decision adds its amount and takes away the one that it replaces. Turn it off for a trade that your holdings already include.',
+        'You can record trades in any order. While sales exceed your holdings, they show as 0 and the screen says by how much.',
       ],
     },
     {
