@@ -5,7 +5,8 @@ import { armed, buy, decided } from '../support/builders.js'
 import { fakeBridge } from '../support/bridge.js'
 
 // The app itself wrote the fixtures. They never change: every later release must open them.
-const format1 = JSON.parse(readFileSync('tests/fixtures/format-1.json', 'utf8'))
+const fixture = (name) => readFileSync(`tests/fixtures/${name}.json`, 'utf8')
+const format1 = JSON.parse(fixture('format-1'))
 
 test.beforeEach(({ standIn }) => (standIn.mode = 'hang'))
 
@@ -48,16 +49,17 @@ test('format 1 copies on a phone restore an empty database', async ({ app, page 
   await expect(app.card('PEPE')).toContainText('Draft')
 })
 
-const format2 = JSON.parse(readFileSync('tests/fixtures/format-2.json', 'utf8'))
+const waysIn = (format) =>
+  Object.entries({
+    journal: (app) => app.launch([], { raw: JSON.parse(fixture(`format-${format}`)) }),
+    async backup(app) {
+      await app.launch()
+      await app.chooseBackup(fixture(`format-${format}-backup`))
+      await app.confirm('Restore')
+    },
+  })
 
-for (const [way, open] of Object.entries({
-  journal: (app) => app.launch([], { raw: format2 }),
-  async backup(app) {
-    await app.launch()
-    await app.chooseBackup(readFileSync('tests/fixtures/format-2-backup.json', 'utf8'))
-    await app.confirm('Restore')
-  },
-})) {
+for (const [way, open] of waysIn(2)) {
   test(`a format 2 ${way} opens whole`, async ({ app, page }) => {
     await open(app)
     await expect(page.getByRole('img', { name: 'Discipline: 50%' })).toBeVisible()
@@ -90,15 +92,7 @@ for (const [way, open] of Object.entries({
   })
 }
 
-for (const [way, open] of Object.entries({
-  journal: (app) =>
-    app.launch([], { raw: JSON.parse(readFileSync('tests/fixtures/format-3.json', 'utf8')) }),
-  async backup(app) {
-    await app.launch()
-    await app.chooseBackup(readFileSync('tests/fixtures/format-3-backup.json', 'utf8'))
-    await app.confirm('Restore')
-  },
-})) {
+for (const [way, open] of waysIn(3)) {
   test(`a format 3 ${way} opens whole`, async ({ app }) => {
     await open(app)
     await expect(app.card('SOL')).toContainText('Not checked since Jan 1')
@@ -120,6 +114,26 @@ for (const [way, open] of Object.entries({
         earlier_outcomes: 'followed',
       },
       { outcome: 'did_not_apply' },
+    ])
+  })
+}
+
+for (const [way, open] of waysIn(4)) {
+  test(`a format 4 ${way} opens whole`, async ({ app, page }) => {
+    await open(app)
+    await expect(app.card('BTC')).toContainText(way === 'journal' ? 'not saved' : /No levels yet$/)
+    await app.open('ETH')
+    await expect(page.getByText('Recorded sales exceed your holdings by 0.25 ETH')).toBeVisible()
+    await expect(app.rung('Came within 0.3%')).toContainText('$2,800')
+    await app.tap('Record decision', app.rung('$2,800'))
+    await expect(app.field('Executed price')).toHaveValue(way === 'journal' ? '2,801' : '')
+    await page.goto('/icon.svg')
+    await page.goto('/#/export')
+    expect(Papa.parse(await app.download(), { header: true }).data).toMatchObject([
+      { cycle_state: 'replaced', level_value: '1450', away_price: '144.9941' },
+      { missed_reason: 'acted_early', decision_note: "'=nervous\nsecond line 🙂" },
+      { cycle_score: '50', executed_price: '156.8', earlier_outcomes: 'followed' },
+      { asset: 'ETH', executed_amount: '0.25' },
     ])
   })
 }

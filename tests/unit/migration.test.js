@@ -133,6 +133,21 @@ test.each(['database', 'copies'])('format 3 opens whole from the %s', async (pla
   })
 })
 
+test.each(['database', 'copies'])('format 4 opens unchanged from the %s', async (place) => {
+  const { settings: before, ...records } = fixture('format-4')
+  const { journal, settings } = await launchFrom(place, fixture('format-4'))
+  expect(settings.current).toEqual(before)
+  expect(journal.records).toHaveLength(3)
+  for (const record of Object.values(records)) {
+    expect(journal.find(record.asset.symbol)).toEqual(record)
+  }
+  expect(allCycles(journal.find('SOL'))[0]).toMatchObject({
+    state: 'replaced',
+    enteredAt: '2026-12-20T06:50:00.000Z',
+    levels: [{ value: '1450', status: 'followed' }, { status: 'pending' }, { status: 'pending' }],
+  })
+})
+
 describe('a cycle of format 3', () => {
   const day = (number) => `2027-01-0${number}T00:00:00.000Z`
   const gap = (from, to, kind) => ({ from: day(from), to: day(to), kind })
