@@ -401,10 +401,13 @@ describe('charts go', () => {
     expect(away.summary).toBe('BTC and ETH not checked since Jan 2: CoinGecko sent no history')
   })
 
-  test('to a coin that failed once in its turn again, after a day', async () => {
+  test.each([
+    [23, 'bitcoin'],
+    [25, 'hyperliquid'],
+  ])('past the nearest coin if it failed within a day: after %i hours, to %s', async (ago, id) => {
     const records = ten(3 * DAY, (index) => ({ level: index === 9 ? '100' : '90' }))
-    records[9].chartFailedAt = iso(NOW - 25 * HOUR)
-    expect(await first(records, 1)).toEqual(['hyperliquid'])
+    records[9].chartFailedAt = iso(NOW - ago * HOUR)
+    expect(await first(records, 1)).toEqual([id])
   })
 })
 
