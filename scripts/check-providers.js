@@ -16,9 +16,9 @@ const BTC = { ...findCoin('BTC'), quoteCurrency: 'USD' }
 const ETH = { ...findCoin('ETH'), quoteCurrency: 'EUR' }
 const now = Date.now()
 
-const quoteFacts = ({ answers }) => ({
-  'each asset has a price and a time': answers.every(({ price }) => price),
-  'the prices are under five minutes old': answers.every((one) => isFresh(one, Date.now(), 300)),
+const quoteFacts = ({ results }) => ({
+  'each asset has a price and a time': results.every(({ price }) => price),
+  'the prices are under five minutes old': results.every((one) => isFresh(one, Date.now(), 300)),
 })
 
 const chartFacts = (days, stepMinutes) => (points) => {

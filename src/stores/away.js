@@ -19,7 +19,7 @@ import { useSettings } from './settings.js'
 
 /** @import { AssetRecord } from '../helpers/journal/schema.js' */
 /** @import { ChartRequest, Check } from '../helpers/market/away/check.js' */
-/** @import { Subject } from '../helpers/market/away/queue.js' */
+/** @import { AssetToCheck } from '../helpers/market/away/queue.js' */
 /** @import { Series } from '../helpers/market/away/series.js' */
 
 /** Asks CoinGecko for history, to check the time that the app did not see and to draw the picture. */
@@ -39,7 +39,7 @@ export const useAway = defineStore('away', () => {
   /** The later of the two clocks, so that neither can make an absence look short. */
   const now = computed(() => Math.max(device.now, prices.providerNow(device.now)))
 
-  /** @type {(record: AssetRecord) => Subject | undefined} */
+  /** @type {(record: AssetRecord) => AssetToCheck | undefined} */
   function subjectOf(record) {
     const { asset, cycle } = record
     const { quote, isCached, run } = prices.trackOf(record)
@@ -49,7 +49,7 @@ export const useAway = defineStore('away', () => {
     return { record, price: quote.price, check, series: series.value[asset.id] }
   }
 
-  /** @type {(subjects: Subject[], rule: (check: Check, index: number) => Check) => void} */
+  /** @type {(subjects: AssetToCheck[], rule: (check: Check, index: number) => Check) => void} */
   function changeChecks(subjects, rule) {
     const changed = subjects.map(({ record, check }, index) => [
       record.asset.id,
@@ -58,7 +58,7 @@ export const useAway = defineStore('away', () => {
     checks.value = { ...checks.value, ...Object.fromEntries(changed) }
   }
 
-  /** @type {(wanted: Subject[], passedOver: Subject[]) => Promise<void>} */
+  /** @type {(wanted: AssetToCheck[], passedOver: AssetToCheck[]) => Promise<void>} */
   async function readRanges(wanted, passedOver) {
     const assets = wanted.map(({ record }) => record.asset)
     const count = coinGecko.pairsPerRequest(assets, settings.current.keys.coinGecko)
@@ -78,7 +78,7 @@ export const useAway = defineStore('away', () => {
     }))
   }
 
-  /** @type {(subject: Subject, request: ChartRequest) => Promise<void>} */
+  /** @type {(subject: AssetToCheck, request: ChartRequest) => Promise<void>} */
   async function readChart(subject, request) {
     const { asset } = subject.record
     const reply = await feed.askCoinGecko(chart(asset, request))
@@ -94,14 +94,14 @@ export const useAway = defineStore('away', () => {
         await journal.observe([[asset, (latest) => ({ ...latest, chartFailedAt })]])
       return noteFailure([subject])
     }
-    const read = { points, source: coinGecko.name, answersFrom: request.answersFrom }
+    const read = { points, source: coinGecko.name, coversFrom: request.coversFrom }
     const [stored] = await journal.observe([[asset, (latest, at) => applyChart(latest, read, at)]])
     if (!stored) return noteFailure([subject])
     series.value = { ...series.value, [asset.id]: joinSeries(subject.series, request, points) }
     changeChecks([subject], (check) => afterChart(check, request, stored.cycle))
   }
 
-  /** @param {Subject[]} subjects */
+  /** @param {AssetToCheck[]} subjects */
   const noteFailure = (subjects) =>
     changeChecks(subjects, (check) => afterFailure(check, now.value))
 
@@ -115,11 +115,11 @@ export const useAway = defineStore('away', () => {
     busy.value = true
     try {
       await ('chart' in step
-        ? readChart(step.subject, step.chart)
+        ? readChart(step.one, step.chart)
         : readRanges(step.ranged, step.passedOver))
     } catch (cause) {
       logUnexpected(cause)
-      noteFailure('chart' in step ? [step.subject] : step.ranged)
+      noteFailure('chart' in step ? [step.one] : step.ranged)
     } finally {
       busy.value = false
     }

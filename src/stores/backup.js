@@ -18,7 +18,7 @@ import { useSettings } from './settings.js'
 import { useStorageAudit } from './storageAudit.js'
 
 /** @import { AssetRecord } from '../helpers/journal/schema.js' */
-/** @import { Backup, Entry } from '../helpers/journal/stored/backup.js' */
+/** @import { Backup, BackupItem } from '../helpers/journal/stored/backup.js' */
 
 /** @typedef {(done: number, total: number) => Promise<unknown>} Progress */
 
@@ -46,7 +46,7 @@ export const useBackup = defineStore('backup', () => {
    * Notes that a backup holds these records, bar any that has been changed since.
    * @param {AssetRecord[]} records
    */
-  const noteHeld = (records) =>
+  const noteBackedUp = (records) =>
     journal.observe(
       records.map(({ asset, changedAt }) => [
         asset,
@@ -60,23 +60,23 @@ export const useBackup = defineStore('backup', () => {
   /** @param {() => Promise<boolean>} askIfKept For a share sheet that does not tell. */
   async function backUp(askIfKept) {
     const { records, isPartlyRead } = journal
-    /** @type {Entry[]} */
-    const entries = records.map((record) => ({
+    /** @type {BackupItem[]} */
+    const items = records.map((record) => ({
       symbol: record.asset.symbol,
       raw: { ...record, ...NO_TYPING },
     }))
     for (const { symbol } of journal.damaged) {
-      entries.push({ symbol, raw: JSON.parse(JSON.stringify(await journal.readRaw(symbol))) })
+      items.push({ symbol, raw: JSON.parse(JSON.stringify(await journal.readRaw(symbol))) })
     }
-    if (entries.length === 0) throw new Refusal('There is no asset to back up.')
+    if (items.length === 0) throw new Refusal('There is no asset to back up.')
     const createdAt = new Date().toISOString()
     const name = `journal-backup-${localDay(createdAt)}.json`
-    const text = writeBackup(entries, createdAt)
+    const text = writeBackup(items, createdAt)
     requireBackupSize(new Blob([text]))
     const result = await shareFile({ name, type: 'application/json', text })
     const isKept = result === 'unknown' ? await askIfKept() : result !== 'cancelled'
     if (isKept && !isPartlyRead) await noteBackup(createdAt)
-    if (isKept) await noteHeld(records)
+    if (isKept) await noteBackedUp(records)
     return { name, result }
   }
 
@@ -86,13 +86,11 @@ export const useBackup = defineStore('backup', () => {
    */
   async function read(file, progress) {
     requireBackupSize(file)
-    const { createdAt, entries, hasUnplacedDamage } = openBackup(
-      await file.text().catch(blameDevice),
-    )
+    const { createdAt, items, hasUnplacedDamage } = openBackup(await file.text().catch(blameDevice))
     /** @type {Backup} */
     const backup = { createdAt, records: [], damaged: [], isUnverified: hasUnplacedDamage }
-    for (const [index, { symbol, raw }] of entries.entries()) {
-      await progress(index, entries.length)
+    for (const [index, { symbol, raw }] of items.entries()) {
+      await progress(index, items.length)
       const record = readRecord(raw, backup.records)
       if (record) backup.records.push(record)
       else backup.damaged.push(symbol)

@@ -5,7 +5,7 @@ import { logUnexpected } from '../helpers/edge/faults.js'
 import { SOURCES } from '../helpers/edge/sources.js'
 import { feedState } from '../helpers/market/feedStatus.js'
 import {
-  afterAnswers,
+  afterResults,
   afterFailure,
   afterReconnecting,
   backoffLeft,
@@ -83,19 +83,19 @@ export const useFeed = defineStore('feed', () => {
   async function takeReply(asked, reply) {
     // A key or a limit stops the whole feed. Any other failure may be these assets' alone.
     if ('failure' in reply && reply.failure !== 'failure') return fail(reply.failure, asked)
-    const answers =
-      'answers' in reply ? reply.answers : asked.map(() => /** @type {const} */ ('failed'))
+    const results =
+      'results' in reply ? reply.results : asked.map(() => /** @type {const} */ ('failed'))
     const before = polling.value
-    const after = afterAnswers(
+    const after = afterResults(
       before,
-      { assets: assets.value, asked, askedAt, answers },
+      { assets: assets.value, asked, askedAt, results },
       Date.now(),
     )
     // Only a write shows that storage works again.
     if (before.failure?.cause !== 'storage') polling.value = after
 
     const quotes = new Map()
-    answers.forEach((one, index) => typeof one === 'object' && quotes.set(asked[index].id, one))
+    results.forEach((one, index) => typeof one === 'object' && quotes.set(asked[index].id, one))
     const sent = request.value
     const isStored = await prices.take(quotes, !after.failure && journal.lost.length === 0)
     if (sent !== request.value) return

@@ -64,7 +64,7 @@ export const usePlanning = defineStore('planning', () => {
       settings.remember({ defaultQuote: asset.quoteCurrency }).catch(logUnexpected)
     },
 
-    // These read the price once the lock is held, since it can lapse while a write waits.
+    // These read the price once they have the lock, since it can lapse while a write waits.
 
     /** @type {(asset: Asset, plan: Plan) => Promise<unknown>} */
     savePlan: (asset, plan) =>

@@ -16,7 +16,7 @@ import AppPage from '../components/ui/AppPage.vue'
 import { SOURCES } from '../helpers/edge/sources.js'
 import { formatCoin } from '../helpers/journal/text/labels.js'
 import { CURRENCIES } from '../helpers/values/currencies.js'
-import { numberEntry } from '../helpers/values/entry.js'
+import { numberField } from '../helpers/values/field.js'
 import { useJournal } from '../stores/journal.js'
 import { usePlanning } from '../stores/planning.js'
 import { useSettings } from '../stores/settings.js'
@@ -35,7 +35,7 @@ const { error, run } = useAction()
 const coin = shallowRef(/** @type {Coin | null} */ (null))
 const step = shallowRef(/** @type {'list' | 'form' | 'saved'} */ ('list'))
 const clash = shallowRef('')
-const holdings = shallowRef(numberEntry())
+const holdings = shallowRef(numberField())
 const currency = shallowRef(settings.current.defaultQuote)
 const picked = computed(() => (step.value === 'list' ? null : coin.value))
 
@@ -49,7 +49,7 @@ useUnloadGuard(() => step.value === 'form' && holdings.value.text !== '')
 function pick(next, pairCurrency) {
   if (pairCurrency) currency.value = pairCurrency
   // Holdings are in one coin, and mean nothing in another.
-  if (next.coinId !== coin.value?.coinId) holdings.value = numberEntry()
+  if (next.coinId !== coin.value?.coinId) holdings.value = numberField()
   coin.value = next
   clash.value = journal.clashOf(next)
   error.value = ''

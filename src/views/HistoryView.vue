@@ -4,7 +4,7 @@ import { useIntersectionObserver } from '@vueuse/core'
 import { computed, shallowRef, useTemplateRef } from 'vue'
 import MissingAsset from '../components/asset/MissingAsset.vue'
 import { assetPath } from '../components/composables/assetPath.js'
-import CycleEntry from '../components/cycle/CycleEntry.vue'
+import CycleCard from '../components/cycle/CycleCard.vue'
 import AppPage from '../components/ui/AppPage.vue'
 import { newestCycles } from '../helpers/journal/past.js'
 import { useJournal } from '../stores/journal.js'
@@ -26,7 +26,7 @@ useIntersectionObserver(useTemplateRef('more'), ([end]) => end.isIntersecting &&
   <AppPage :title="`${symbol} history`" :back="assetPath(symbol)">
     <IonContent v-if="record">
       <div class="stack" tabindex="0">
-        <CycleEntry v-for="cycle in cycles" :key="cycle.id" :asset="record.asset" :cycle />
+        <CycleCard v-for="cycle in cycles" :key="cycle.id" :asset="record.asset" :cycle />
         <IonButton
           v-if="shown <= record.past.cycles"
           ref="more"

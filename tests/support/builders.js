@@ -87,7 +87,7 @@ export function priced(record, price, at = NOW) {
 
 /** Judges a record by `[time, price]` points of history. */
 export const charted = (record, points) =>
-  applyChart(record, { points, source: 'CoinGecko', answersFrom: 0 }, NOW)
+  applyChart(record, { points, source: 'CoinGecko', coversFrom: 0 }, NOW)
 
 /** Judges a record by a day's range. */
 export const ranged = (record, low, high, end = NOW) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { echoOf, noteEntry, numberEntry } from '../../src/helpers/values/entry.js'
+import { echoOf, noteField, numberField } from '../../src/helpers/values/field.js'
 import { parseNumber } from '../../src/helpers/values/parseNumber.js'
 
 const PRICE = { kind: 'price', unit: 'USD' }
@@ -131,16 +131,16 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (decimalMark
 })
 
 test('a prefilled field has no grouping and already holds its value', () => {
-  expect(numberEntry('85000')).toEqual({ text: '85000', value: '85000' })
+  expect(numberField('85000')).toEqual({ text: '85000', value: '85000' })
 })
 
 test('a note takes 2,000 characters, and a longer one is kept but refused', () => {
-  expect(noteEntry('🙂'.repeat(2000)).error).toBeUndefined()
+  expect(noteField('🙂'.repeat(2000)).error).toBeUndefined()
   const text = 'a'.repeat(2001)
-  expect(noteEntry(text)).toEqual({ text, value: null, error: expect.stringMatching(/2.000/) })
+  expect(noteField(text)).toEqual({ text, value: null, error: expect.stringMatching(/2.000/) })
 })
 
 test('a number is echoed as it was read, grouped and with its unit', () => {
-  expect(echoOf(numberEntry('750.5'), 'amount', 'PEPE')).toBe('750.5 PEPE')
-  expect(echoOf(numberEntry('250000000'), 'amount', 'PEPE')).toBe('250,000,000 PEPE')
+  expect(echoOf(numberField('750.5'), 'amount', 'PEPE')).toBe('750.5 PEPE')
+  expect(echoOf(numberField('250000000'), 'amount', 'PEPE')).toBe('250,000,000 PEPE')
 })

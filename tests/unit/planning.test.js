@@ -3,26 +3,26 @@ import {
   amountError,
   typedAmount,
   withOtherUnit,
-} from '../../src/helpers/journal/typed/amountEntry.js'
+} from '../../src/helpers/journal/typed/typedAmount.js'
 import {
   copyPlan,
   followPrice,
   distanceError,
-  enteredLevel,
-  levelEntry,
+  readLevel,
+  typedLevel,
   likelierKind,
-  nextEntry,
+  nextLevel,
   withDistance,
   withKind,
-} from '../../src/helpers/journal/typed/planEntry.js'
+} from '../../src/helpers/journal/typed/typedLevel.js'
 import { answersFirst, badgesOf, cardSummary } from '../../src/helpers/journal/text/card.js'
 import { formatAmountBriefly } from '../../src/helpers/journal/text/labels.js'
 import { noHoldingsWarning, planWarnings } from '../../src/helpers/journal/text/warnings.js'
-import { typedNumber } from '../../src/helpers/values/entry.js'
+import { typedNumber } from '../../src/helpers/values/field.js'
 import { armed, buy, draft, priced, sell, stop } from '../support/builders.js'
 
 const byDistance = (kind, text) =>
-  withDistance({ ...levelEntry(), kind }, typedNumber(text, 'percent', '%'), '92000')
+  withDistance({ ...typedLevel(), kind }, typedNumber(text, 'percent', '%'), '92000')
 
 describe('entry by distance from 92000', () => {
   test.each([
@@ -31,7 +31,7 @@ describe('entry by distance from 92000', () => {
     ['sell', '7,5', '98900'],
     ['breakout', '+150%', '230000'],
   ])('a %s at %s is %s', (kind, text, price) =>
-    expect(enteredLevel(byDistance(kind, text)).price).toBe(price),
+    expect(readLevel(byDistance(kind, text)).price).toBe(price),
   )
 
   test.each([
@@ -54,16 +54,16 @@ describe('entry by distance from 92000', () => {
 })
 
 test('a typed distance follows the fresh price, so that a copy keeps it', () => {
-  const typed = withDistance(levelEntry(), typedNumber('5', 'percent', '%'), '2.50')
-  const level = enteredLevel(followPrice(typed, '2.575'))
-  expect(copyPlan(armed([level], { anchor: '2.575' }), 'USD', '3000').map(enteredLevel)).toEqual([
+  const typed = withDistance(typedLevel(), typedNumber('5', 'percent', '%'), '2.50')
+  const level = readLevel(followPrice(typed, '2.575'))
+  expect(copyPlan(armed([level], { anchor: '2.575' }), 'USD', '3000').map(readLevel)).toEqual([
     buy('2850'),
   ])
 })
 
 describe('an amount in money', () => {
   const inMoney = (text, price) => ({
-    ...levelEntry(buy(price)),
+    ...typedLevel(buy(price)),
     ...typedAmount(text, true, draft().asset),
   })
 
@@ -72,7 +72,7 @@ describe('an amount in money', () => {
     ['$250', '50000', '0.005'],
     ['250', '37500', '0.00666666'],
   ])('of %s at %s is %s BTC, rounded down', (text, price, amount) => {
-    expect(enteredLevel(inMoney(text, price))).toMatchObject({ value: '250', amount })
+    expect(readLevel(inMoney(text, price))).toMatchObject({ value: '250', amount })
   })
 
   test('is refused if it buys less than a field can hold', () => {
@@ -120,11 +120,11 @@ test.each([
 
 test('a new level repeats the last one’s kind, amount and way of entry', () => {
   const last = withDistance(
-    levelEntry(stop('1', { amount: '2', note: 'Mine' })),
+    typedLevel(stop('1', { amount: '2', note: 'Mine' })),
     typedNumber('5', 'percent', '%'),
     '9',
   )
-  expect(nextEntry(last)).toMatchObject({
+  expect(nextLevel(last)).toMatchObject({
     kind: 'stop',
     by: 'distance',
     amount: { value: '2' },
@@ -140,7 +140,7 @@ test.each([
   [sell('110'), undefined],
   [stop('110'), undefined],
 ])('at 100, %o is offered %s', (level, kind) =>
-  expect(likelierKind(levelEntry(level), '100')).toBe(kind),
+  expect(likelierKind(typedLevel(level), '100')).toBe(kind),
 )
 
 describe('Copy plan', () => {
@@ -150,12 +150,12 @@ describe('Copy plan', () => {
   })
 
   test('keeps kinds and offsets, and amounts in the same currency’s money', () => {
-    expect(copyPlan(from, 'USD', '3000').map(enteredLevel)).toEqual([
+    expect(copyPlan(from, 'USD', '3000').map(readLevel)).toEqual([
       buy('2850', { value: '250', amount: '0.08771929' }),
       stop('2771.74'),
       sell('2940'),
     ])
-    expect(enteredLevel(copyPlan(from, 'EUR', '3000')[0])).toEqual(buy('2850'))
+    expect(readLevel(copyPlan(from, 'EUR', '3000')[0])).toEqual(buy('2850'))
     expect(copyPlan(armed([buy('1')]), 'USD', '3000')).toEqual([])
   })
 
@@ -177,8 +177,8 @@ test.each([
 ])(
   'after a Buy of $250 at 145, a %s with $%s is in money: %s, with %s',
   (kind, value, inMoney, amount) => {
-    const bought = levelEntry(buy('145', { value: '250' }))
-    const next = nextEntry(levelEntry(buy('145', { value })))
+    const bought = typedLevel(buy('145', { value: '250' }))
+    const next = nextLevel(typedLevel(buy('145', { value })))
     expect(withKind(next, kind, null, [bought])).toMatchObject({
       inMoney,
       amount: { value: amount },

@@ -19,14 +19,14 @@ const FAILURES = ['key', 'rateLimit', 'dailyLimit', 'failure']
 
 afterEach(() => vi.unstubAllEnvs())
 
-/** A reply is a named failure, or an answer that can be stored and has a price above 0. */
+/** A reply is a named failure, or an result that can be stored and has a price above 0. */
 function expectSound(reply) {
   if ('failure' in reply) return void expect(FAILURES).toContain(reply.failure)
-  const [answer] = reply.answers
-  if (typeof answer === 'string')
-    return void expect(['bad', 'unsupported', 'missing']).toContain(answer)
-  expect(Number(answer.price)).toBeGreaterThan(0)
-  expect(decodeAsset({ ...draft(), quote: answer }).record).toBeDefined()
+  const [result] = reply.results
+  if (typeof result === 'string')
+    return void expect(['bad', 'unsupported', 'missing']).toContain(result)
+  expect(Number(result.price)).toBeGreaterThan(0)
+  expect(decodeAsset({ ...draft(), quote: result }).record).toBeDefined()
 }
 
 describe('Alpha Vantage', () => {
@@ -45,7 +45,7 @@ describe('Alpha Vantage', () => {
   test('reads a quote, whatever the fields that it does not need hold', () => {
     const expected = { at: '2027-01-05T14:03:01Z', fetched: NOW, source: 'Alpha Vantage' }
     expect(read(rate({ '2. From_Currency Name': null, '8. Bid Price': '-' }))).toEqual({
-      answers: [quote('91320.01', expected)],
+      results: [quote('91320.01', expected)],
     })
   })
 
@@ -53,9 +53,9 @@ describe('Alpha Vantage', () => {
     'a time is live at 14:04Z and stale at 14:13Z on a device in %s',
     (zone) => {
       vi.stubEnv('TZ', zone)
-      const [answer] = read(rate()).answers
-      expect(isFresh(answer, Date.parse('2027-01-05T14:04Z'), 300)).toBe(true)
-      expect(isFresh(answer, Date.parse('2027-01-05T14:13Z'), 300)).toBe(false)
+      const [result] = read(rate()).results
+      expect(isFresh(result, Date.parse('2027-01-05T14:04Z'), 300)).toBe(true)
+      expect(isFresh(result, Date.parse('2027-01-05T14:13Z'), 300)).toBe(false)
     },
   )
 
@@ -65,8 +65,8 @@ describe('Alpha Vantage', () => {
     ['2027-01-05 19:33:01', 'Asia/Kolkata', '2027-01-05T14:03:01.000Z'],
     ['2027-01-05 14:03:01', 'GMT', '2027-01-05T14:03:01.000Z'],
   ])('reads %s in %s', (time, zone, utc) => {
-    const { answers } = read(rate({ '6. Last Refreshed': time, '7. Time Zone': zone }))
-    expect(answers[0].providerTime).toBe(utc)
+    const { results } = read(rate({ '6. Last Refreshed': time, '7. Time Zone': zone }))
+    expect(results[0].providerTime).toBe(utc)
   })
 
   test.each([
@@ -80,10 +80,10 @@ describe('Alpha Vantage', () => {
     { '6. Last Refreshed': '2027-02-30 10:00:00' },
     { '7. Time Zone': undefined },
     { '7. Time Zone': 'Nowhere' },
-  ])('a quote with %o is bad', (change) => expect(read(rate(change))).toEqual({ answers: ['bad'] }))
+  ])('a quote with %o is bad', (change) => expect(read(rate(change))).toEqual({ results: ['bad'] }))
 
   test('any other Error Message is an unsupported pair', () => {
-    expect(read({ 'Error Message': 'Invalid API call.' })).toEqual({ answers: ['unsupported'] })
+    expect(read({ 'Error Message': 'Invalid API call.' })).toEqual({ results: ['unsupported'] })
   })
 
   test.each([
@@ -137,7 +137,7 @@ describe('CoinGecko', () => {
 
   test('reads each asset by id, in its own currency, unrounded and with no exponent', () => {
     expect(read({ bitcoin: { usd: 83250.90730785819, last_updated_at }, ethereum })).toEqual({
-      answers: [quote('83250.90730785819'), goodEth],
+      results: [quote('83250.90730785819'), goodEth],
     })
   })
 
@@ -149,8 +149,8 @@ describe('CoinGecko', () => {
     [{ usd: null, last_updated_at }, 'bad'],
     [{ usd: 5 }, 'bad'],
     [{ usd: 5, last_updated_at: null }, 'bad'],
-  ])('%o is %s, and does not spoil the others', (bitcoin, answer) => {
-    expect(read({ bitcoin, ethereum })).toEqual({ answers: [answer, goodEth] })
+  ])('%o is %s, and does not spoil the others', (bitcoin, result) => {
+    expect(read({ bitcoin, ethereum })).toEqual({ results: [result, goodEth] })
   })
 
   test.each([

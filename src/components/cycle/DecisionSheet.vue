@@ -43,7 +43,7 @@ const record = computed(() => journal.find(asset.symbol) ?? props.opened)
 /** The decision that is being corrected, if there is one. */
 const earlier = decisionOn(props.cycle.decisions, props.level)
 /** A price can reach the level while the sheet is open. */
-const subject = computed(() => ({
+const full = computed(() => ({
   asset,
   level: findLevel(record.value.cycle, props.level.id) ?? props.level,
 }))
@@ -61,7 +61,7 @@ const amountHint = computed(() => {
   const text = formatAmount({ amount: choice.value.amount, value }, asset)
   return value && !form.price.value ? `${text} at the level’s price` : text
 })
-const about = computed(() => outcomeHint(form.outcome, subject.value.level))
+const about = computed(() => outcomeHint(form.outcome, full.value.level))
 
 /** @param {Choice | null} made Null takes the decision back. */
 async function save(made) {
@@ -80,14 +80,14 @@ async function save(made) {
   <AppSheet action="Save decision" :submit="() => save(choice)" :disabled="!form.outcome" :dirty>
     <div>
       <LevelRow
-        :level="subject.level"
+        :level="full.level"
         :currency="asset.quoteCurrency"
         :amount="formatAmountBriefly(level, asset)"
       >
         <button type="button" class="offer" @click="fillAsPlanned">As planned</button>
       </LevelRow>
-      <p class="minor">{{ formatReached(subject, device.format.nearTime) }}</p>
-      <LevelFacts :facts="noteFacts(subject)" brief />
+      <p class="minor">{{ formatReached(full, device.format.nearTime) }}</p>
+      <LevelFacts :facts="noteFacts(full)" brief />
     </div>
     <div class="stack tight">
       <ChoiceGroup v-model="form.outcome" label="Outcome" :options="OUTCOME_LABELS" />
@@ -106,7 +106,7 @@ async function save(made) {
           :unit="asset.quoteCurrency"
         />
         <AmountInput
-          :entry="form"
+          :typed="form"
           :asset
           :price
           :hint="amountHint"
@@ -117,10 +117,10 @@ async function save(made) {
     </div>
     <NoteInput
       v-model="form.note"
-      :required="needsNote(subject.level, form.outcome, record.asset) ? NOTE_NEEDED : ''"
+      :required="needsNote(full.level, form.outcome, record.asset) ? NOTE_NEEDED : ''"
     />
     <div v-if="level.corrections.length > 0">
-      <LevelFacts :facts="correctionFacts(subject, device.format)" />
+      <LevelFacts :facts="correctionFacts(full, device.format)" />
     </div>
     <template #other="{ finish, busy }">
       <HoldingsSwitch

@@ -28,16 +28,16 @@ const props = defineProps({
 
 const { format } = useDevice()
 const isOpen = shallowRef(false)
-const subject = computed(() => {
+const full = computed(() => {
   const { asset, cycle, level } = props
   return { asset, level, decision: decisionOn(cycle.decisions, level) }
 })
-const line = computed(() => briefLine(subject.value, format))
+const line = computed(() => briefLine(full.value, format))
 
 /** Money needs no coins beside it here. A trade stands for the plan's, and leaves room for an earlier answer. */
 const amount = computed(() => {
   const { level, asset } = props
-  const { decision } = subject.value
+  const { decision } = full.value
   const coins = level.value || decision?.amount ? null : level.amount
   return (decision && formatEarlier(level)) || formatAmount({ ...level, amount: coins }, asset)
 })
@@ -51,14 +51,14 @@ const amount = computed(() => {
     {{ formatClosest(closest, level, asset.quoteCurrency, format.nearTime) }}
   </p>
   <template v-if="needsAnswer(level)">
-    <p class="minor">{{ formatReached(subject, format.nearTime) }}</p>
+    <p class="minor">{{ formatReached(full, format.nearTime) }}</p>
     <p v-if="unitHint(cycle, level)" class="small">{{ unitHint(cycle, level) }}</p>
   </template>
   <template v-if="line">
     <button type="button" class="small more" :aria-expanded="isOpen" @click="isOpen = !isOpen">
       <span>{{ isOpen ? 'Hide detail' : line }}</span> <AppIcon name="chevronDown" />
     </button>
-    <LevelFacts v-if="isOpen" :facts="levelFacts(subject, format)" />
+    <LevelFacts v-if="isOpen" :facts="levelFacts(full, format)" />
   </template>
   <DecisionButton v-if="needsAnswer(level)" :asset :cycle :level class="main" />
 </template>

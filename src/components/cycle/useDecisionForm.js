@@ -1,7 +1,7 @@
 import { computed, shallowReactive, watch } from 'vue'
-import { coinsOf, plannedAmount } from '../../helpers/journal/typed/amountEntry.js'
+import { coinsOf, plannedAmount } from '../../helpers/journal/typed/typedAmount.js'
 import { withUnsavedDecision } from '../../helpers/journal/typed/typing.js'
-import { noteEntry, numberEntry } from '../../helpers/values/entry.js'
+import { noteField, numberField } from '../../helpers/values/field.js'
 import { useKeptTyping } from '../plan/useKeptTyping.js'
 
 /** @import { Choice } from '../../helpers/journal/decisions.js' */
@@ -18,17 +18,17 @@ const asTyped = ({ price, amount, inMoney, note }) =>
  * @param {Decision} [earlier] The decision that is being corrected.
  */
 export function useDecisionForm(record, level, earlier) {
-  const planned = { price: numberEntry(level.price), ...plannedAmount(level) }
-  const noFigures = { ...planned, price: numberEntry(), amount: numberEntry() }
+  const planned = { price: numberField(level.price), ...plannedAmount(level) }
+  const noFigures = { ...planned, price: numberField(), amount: numberField() }
   /** @type {UnsavedDecision} */
   const saved = {
     outcome: earlier?.outcome ?? '',
     reason: earlier?.reason ?? '',
-    price: numberEntry(earlier?.executedPrice),
-    amount: numberEntry(earlier?.amount),
+    price: numberField(earlier?.executedPrice),
+    amount: numberField(earlier?.amount),
     // A stored amount is in coins.
     inMoney: planned.inMoney && !earlier?.amount,
-    note: noteEntry(earlier?.note),
+    note: noteField(earlier?.note),
   }
   const form = shallowReactive({ ...saved, ...record.unsavedDecisions[level.id] })
   const dirty = computed(() => asTyped(form) !== asTyped(saved))

@@ -1,6 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { echoOf, numberEntry, typedNumber } from '../../helpers/values/entry.js'
+import { echoOf, numberField, typedNumber } from '../../helpers/values/field.js'
 import { formatEditable } from '../../helpers/values/format.js'
 import FormField from './FormField.vue'
 import { pasteNumber } from './pasteNumber.js'
@@ -9,8 +9,8 @@ import { typedText } from './typedText.js'
 /** @import { PropType } from 'vue' */
 /** @import { NumberKind } from '../../helpers/values/parseNumber.js' */
 
-const entry = defineModel({
-  type: /** @type {PropType<import('../../helpers/values/entry.js').Entry>} */ (Object),
+const field = defineModel({
+  type: /** @type {PropType<import('../../helpers/values/field.js').Field>} */ (Object),
   required: true,
 })
 const props = defineProps({
@@ -26,13 +26,13 @@ const props = defineProps({
 const emit = defineEmits(['change', 'answer'])
 
 const error = computed(
-  () => entry.value.error ?? (props.required && !entry.value.value ? 'Enter a number.' : ''),
+  () => field.value.error ?? (props.required && !field.value.value ? 'Enter a number.' : ''),
 )
 
 /** @param {string} reading */
 function choose(reading) {
-  emit('answer', numberEntry(reading))
-  entry.value = numberEntry(reading)
+  emit('answer', numberField(reading))
+  field.value = numberField(reading)
   emit('change')
 }
 </script>
@@ -40,15 +40,15 @@ function choose(reading) {
 <template>
   <FormField
     :label="`${label} (${unit})`"
-    :hint="hint || echoOf(entry, kind, unit) || ' '"
+    :hint="hint || echoOf(field, kind, unit) || ' '"
     :error
-    :is-mistyped="Boolean(entry.error)"
-    :digits="entry.text.length - (/\D/.test(entry.text) ? 0.4 : 0)"
+    :is-mistyped="Boolean(field.error)"
+    :digits="field.text.length - (/\D/.test(field.text) ? 0.4 : 0)"
   >
     <template #default="{ control }">
       <!-- A number input would turn a typed "0,5" into "05". -->
       <input
-        :value="entry.text"
+        :value="field.text"
         v-bind="control"
         type="text"
         inputmode="decimal"
@@ -57,17 +57,17 @@ function choose(reading) {
         :placeholder="readonly ? '' : placeholder"
         :aria-required="required"
         :readonly
-        :style="{ '--length': entry.text.length || 1 }"
-        @input="entry = typedNumber(typedText($event), kind, unit)"
+        :style="{ '--length': field.text.length || 1 }"
+        @input="field = typedNumber(typedText($event), kind, unit)"
         @paste="readonly || pasteNumber($event)"
         @change="emit('change')"
       />
       <slot />
     </template>
     <template #remedy>
-      <div v-if="entry.readings" class="readings">
+      <div v-if="field.readings" class="readings">
         <button
-          v-for="value in entry.readings"
+          v-for="value in field.readings"
           :key="value"
           type="button"
           class="offer"

@@ -1,12 +1,12 @@
 <script setup>
-import { noteEntry } from '../../helpers/values/entry.js'
+import { noteField } from '../../helpers/values/field.js'
 import FormField from './FormField.vue'
 import { typedText } from './typedText.js'
 
-/** @import { Entry } from '../../helpers/values/entry.js' */
+/** @import { Field } from '../../helpers/values/field.js' */
 
-const entry = defineModel({
-  type: /** @type {import('vue').PropType<Entry>} */ (Object),
+const field = defineModel({
+  type: /** @type {import('vue').PropType<Field>} */ (Object),
   required: true,
 })
 defineProps({
@@ -20,16 +20,16 @@ defineProps({
   <FormField
     v-slot="{ control }"
     label="Note"
-    :error="entry.error ?? (entry.value ? '' : required)"
+    :error="field.error ?? (field.value ? '' : required)"
   >
     <textarea
-      :value="entry.text"
+      :value="field.text"
       v-bind="control"
       :placeholder="readonly ? '' : required ? 'Why it did not apply' : 'Optional'"
       :readonly
       dir="auto"
       rows="1"
-      @input="entry = noteEntry(typedText($event))"
+      @input="field = noteField(typedText($event))"
     />
   </FormField>
 </template>

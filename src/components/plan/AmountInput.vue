@@ -5,16 +5,16 @@ import {
   typedAmount,
   unitOf,
   withOtherUnit,
-} from '../../helpers/journal/typed/amountEntry.js'
+} from '../../helpers/journal/typed/typedAmount.js'
 import { ASSET } from '../composables/props.js'
 import DecimalInput from '../form/DecimalInput.vue'
 import AppIcon from '../ui/AppIcon.vue'
 
-/** @import { AmountEntry } from '../../helpers/journal/typed/amountEntry.js' */
-/** @import { Entry } from '../../helpers/values/entry.js' */
+/** @import { TypedAmount } from '../../helpers/journal/typed/typedAmount.js' */
+/** @import { Field } from '../../helpers/values/field.js' */
 
 const props = defineProps({
-  entry: { type: /** @type {import('vue').PropType<AmountEntry>} */ (Object), required: true },
+  typed: { type: /** @type {import('vue').PropType<TypedAmount>} */ (Object), required: true },
   asset: ASSET,
   /** At which money becomes coins. */
   price: { type: /** @type {import('vue').PropType<string | null>} */ (String), default: null },
@@ -22,19 +22,19 @@ const props = defineProps({
 })
 const emit = defineEmits(['edit'])
 
-const unit = computed(() => unitOf(props.entry.inMoney, props.asset))
+const unit = computed(() => unitOf(props.typed.inMoney, props.asset))
 
-/** @param {Entry} amount */
+/** @param {Field} amount */
 function edit(amount) {
-  const { entry, asset } = props
+  const { typed, asset } = props
   // Only a text that this unit refuses can be in the other.
-  emit('edit', amount.error ? typedAmount(amount.text, entry.inMoney, asset) : { amount })
+  emit('edit', amount.error ? typedAmount(amount.text, typed.inMoney, asset) : { amount })
 }
 </script>
 
 <template>
   <DecimalInput
-    :model-value="{ ...entry.amount, error: amountError(entry, price) }"
+    :model-value="{ ...typed.amount, error: amountError(typed, price) }"
     label="Amount"
     kind="amount"
     :unit
@@ -47,7 +47,7 @@ function edit(amount) {
       type="button"
       class="link glyph unit"
       :aria-label="`Amount unit: ${unit}`"
-      @click="emit('edit', withOtherUnit(entry))"
+      @click="emit('edit', withOtherUnit(typed))"
     >
       <AppIcon name="swap" />
     </button>

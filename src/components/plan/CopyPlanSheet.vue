@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import { carriesWait } from '../../helpers/journal/cycle.js'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
-import { copyPlan, enteredLevel } from '../../helpers/journal/typed/planEntry.js'
+import { copyPlan, readLevel } from '../../helpers/journal/typed/typedLevel.js'
 import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
 import { useJournal } from '../../stores/journal.js'
 import { ASSET } from '../composables/props.js'
@@ -20,12 +20,12 @@ const plans = computed(() =>
     const { asset } = props
     const around = price.value
     if (!around || other.asset.id === asset.id) return []
-    const entries = copyPlan(other, asset.quoteCurrency, around)
-    const levels = entries.map(enteredLevel)
+    const rows = copyPlan(other, asset.quoteCurrency, around)
+    const levels = rows.map(readLevel)
     const stages = highestFirst(levels).map(
       (level) => `${KIND_NAMES[kindOf(level)]} ${formatDistance(level.price, around)}`,
     )
-    const plan = { levels: entries, waitForEntry: carriesWait(other.cycle, levels, asset) }
+    const plan = { levels: rows, waitForEntry: carriesWait(other.cycle, levels, asset) }
     return levels.length > 0 ? { symbol: other.asset.symbol, plan, text: stages.join(' · ') } : []
   }),
 )

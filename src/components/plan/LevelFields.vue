@@ -4,17 +4,17 @@ import { computed, nextTick, onMounted, shallowRef, useTemplateRef } from 'vue'
 import { distance as distanceOf, KINDS } from '../../helpers/journal/level.js'
 import {
   distanceError,
-  enteredLevel,
+  readLevel,
   likelierKind,
   withDistance,
   withPrice,
-} from '../../helpers/journal/typed/planEntry.js'
+} from '../../helpers/journal/typed/typedLevel.js'
 import {
   formatAmountBriefly,
   formatDistance,
   KIND_NAMES,
 } from '../../helpers/journal/text/labels.js'
-import { numberEntry } from '../../helpers/values/entry.js'
+import { numberField } from '../../helpers/values/field.js'
 import { ASSET } from '../composables/props.js'
 import { guardTappedSpot } from '../composables/useSingleTaps.js'
 import ChoiceGroup from '../form/ChoiceGroup.vue'
@@ -24,10 +24,10 @@ import AppIcon from '../ui/AppIcon.vue'
 import AmountInput from './AmountInput.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { LevelEntry } from '../../helpers/journal/typed/planEntry.js' */
+/** @import { TypedLevel } from '../../helpers/journal/typed/typedLevel.js' */
 
 const props = defineProps({
-  entry: { type: /** @type {PropType<LevelEntry>} */ (Object), required: true },
+  row: { type: /** @type {PropType<TypedLevel>} */ (Object), required: true },
   number: { type: Number, required: true },
   asset: ASSET,
   marketPrice: { type: String, default: '' },
@@ -41,38 +41,38 @@ const props = defineProps({
 const emit = defineEmits(['edit', 'kind', 'answer', 'remove'])
 
 const group = useTemplateRef('group')
-const hasNote = shallowRef(props.entry.note.text !== '')
-const isMeasured = computed(() => Boolean(props.entry.price.value && props.marketPrice))
+const hasNote = shallowRef(props.row.note.text !== '')
+const isMeasured = computed(() => Boolean(props.row.price.value && props.marketPrice))
 const distanceIsTyped = computed(
-  () => props.entry.by === 'distance' && props.entry.distance.text !== '',
+  () => props.row.by === 'distance' && props.row.distance.text !== '',
 )
 
 const distance = computed(() => {
-  const { entry, marketPrice } = props
-  if (entry.by === 'distance') return { ...entry.distance, error: distanceError(entry) }
-  const percent = entry.price.value && marketPrice && distanceOf(entry.price.value, marketPrice)
-  return numberEntry(percent ? percent.toFixed() : null)
+  const { row, marketPrice } = props
+  if (row.by === 'distance') return { ...row.distance, error: distanceError(row) }
+  const percent = row.price.value && marketPrice && distanceOf(row.price.value, marketPrice)
+  return numberField(percent ? percent.toFixed() : null)
 })
 const distanceHint = computed(() => {
-  if (isMeasured.value) return formatDistance(props.entry.price.value ?? '', props.marketPrice)
+  if (isMeasured.value) return formatDistance(props.row.price.value ?? '', props.marketPrice)
   return props.fresh || props.readonly ? '' : 'Needs price'
 })
 
 const amount = computed(() => {
-  const { entry, repeatsQuestion } = props
-  return repeatsQuestion ? { ...entry, amount: { text: entry.amount.text, value: null } } : entry
+  const { row, repeatsQuestion } = props
+  return repeatsQuestion ? { ...row, amount: { text: row.amount.text, value: null } } : row
 })
 const amountHint = computed(() =>
-  props.repeatsQuestion ? 'As above' : formatAmountBriefly(enteredLevel(props.entry), props.asset),
+  props.repeatsQuestion ? 'As above' : formatAmountBriefly(readLevel(props.row), props.asset),
 )
 
 // Every sell price is below the market while its first digits are typed.
 const afterPause = refDebounced(
-  computed(() => props.entry),
+  computed(() => props.row),
   900,
 )
 const offer = computed(() => {
-  const kind = likelierKind(props.entry, props.marketPrice)
+  const kind = likelierKind(props.row, props.marketPrice)
   // A Sell that waits for a lower entry may well lie below today's price.
   if (props.readonly || (props.waitForEntry && kind === 'stop')) return undefined
   return kind === likelierKind(afterPause.value, props.marketPrice) ? kind : undefined
@@ -80,7 +80,7 @@ const offer = computed(() => {
 
 onMounted(() => {
   if (!props.isAdded) return
-  const name = props.entry.by === 'distance' && props.fresh ? 'percent' : 'price'
+  const name = props.row.by === 'distance' && props.fresh ? 'percent' : 'price'
   group.value
     ?.querySelector(/** @type {'input'} */ (`[name=${name}]`))
     ?.focus({ preventScroll: true })
@@ -104,7 +104,7 @@ async function addNote() {
   <div ref="group" class="level" role="group" :aria-label="`Level ${number}`">
     <div class="head">
       <ChoiceGroup
-        :model-value="entry.kind"
+        :model-value="row.kind"
         label="Kind"
         :options="KIND_NAMES"
         :disabled="readonly"
@@ -122,14 +122,14 @@ async function addNote() {
     </div>
     <div class="fields" :class="{ wide: marketPrice.startsWith('0.00') }">
       <DecimalInput
-        :model-value="entry.price"
+        :model-value="row.price"
         label="Price"
         kind="price"
         :unit="asset.quoteCurrency"
-        :placeholder="`At or ${KINDS[entry.kind].trigger}`"
+        :placeholder="`At or ${KINDS[row.kind].trigger}`"
         :required="!distanceIsTyped"
         :readonly
-        @update:model-value="emit('edit', withPrice(entry, $event))"
+        @update:model-value="emit('edit', withPrice(row, $event))"
       />
       <DecimalInput
         :model-value="distance"
@@ -139,12 +139,12 @@ async function addNote() {
         placeholder=""
         :hint="distanceHint"
         :readonly="readonly || !fresh"
-        @update:model-value="emit('edit', withDistance(entry, $event, marketPrice))"
+        @update:model-value="emit('edit', withDistance(row, $event, marketPrice))"
       />
       <AmountInput
-        :entry="amount"
+        :typed="amount"
         :asset
-        :price="entry.price.value"
+        :price="row.price.value"
         :hint="amountHint"
         :readonly
         @edit="emit('edit', $event)"
@@ -152,8 +152,8 @@ async function addNote() {
       />
     </div>
     <NoteInput
-      v-if="hasNote || entry.note.text"
-      :model-value="entry.note"
+      v-if="hasNote || row.note.text"
+      :model-value="row.note"
       :readonly
       @update:model-value="((hasNote = true), emit('edit', { note: $event }))"
     />
@@ -162,7 +162,7 @@ async function addNote() {
       <button
         type="button"
         class="offer"
-        @click="emit('edit', withPrice({ ...entry, kind: offer }, entry.price))"
+        @click="emit('edit', withPrice({ ...row, kind: offer }, row.price))"
       >
         Make it a {{ KIND_NAMES[offer] }}
       </button>

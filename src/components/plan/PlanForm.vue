@@ -23,7 +23,7 @@ import ArmSheet from './ArmSheet.vue'
 import CopyPlanSheet from './CopyPlanSheet.vue'
 import LevelFields from './LevelFields.vue'
 import NoHoldingsSheet from './NoHoldingsSheet.vue'
-import { usePlanEntries } from './usePlanEntries.js'
+import { useTypedPlan } from './useTypedPlan.js'
 import WaitForEntry from './WaitForEntry.vue'
 
 const props = defineProps({ record: RECORD })
@@ -34,7 +34,7 @@ const planning = usePlanning()
 // Each write makes a new object, which would redraw every level.
 const asset = computed(keepIfSame(() => props.record.asset))
 const price = usePrice(() => asset.value)
-const editor = usePlanEntries(
+const editor = useTypedPlan(
   () => props.record,
   () => price.value?.freshPrice,
 )
@@ -106,7 +106,7 @@ const armPlan = () =>
       <LevelFields
         v-for="(row, index) in drawn"
         :key="row.key"
-        :entry="row"
+        :row
         :number="index + 1"
         :asset
         :market-price="price?.quote?.price"

@@ -28,7 +28,7 @@ export function readReply({ status, body }, pair, now) {
   const notice = body.Note ?? body.Information
   const text = JSON.stringify([error, body.Note, body.Information])
   if (text.includes('apikey')) return { failure: 'key' }
-  if (error !== undefined) return { answers: ['unsupported'] }
+  if (error !== undefined) return { results: ['unsupported'] }
   if (notice !== undefined) {
     return { failure: NOTICES.find(([phrase]) => phrase.test(text))?.[1] ?? 'rateLimit' }
   }
@@ -40,7 +40,7 @@ export function readReply({ status, body }, pair, now) {
     rate['3. To_Currency Code'] === pair.quoteCurrency
   const time = parseZonedTime(rate['6. Last Refreshed'], rate['7. Time Zone'])
   const sent = { price: rate['5. Exchange Rate'], time, source: NAME }
-  return { answers: [isPair ? createQuote(pair, sent, now) : 'bad'] }
+  return { results: [isPair ? createQuote(pair, sent, now) : 'bad'] }
 }
 
 /** @type {(pair: Pair, apikey: string) => string} */

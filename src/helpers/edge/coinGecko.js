@@ -46,14 +46,14 @@ export const prices = (pairs) => ({
   path: `/simple/price?ids=${idsOf(pairs)}&vs_currencies=${[...new Set(pairs.map(currencyOf))]}&include_last_updated_at=true&precision=full`,
   read(body, now) {
     if (Array.isArray(body)) return
-    const answers = pairs.map((pair) => {
+    const results = pairs.map((pair) => {
       const coin = body[pair.coinId]
       const price = coin?.[currencyOf(pair)]
       if (price === undefined) return 'missing'
       const time = typeof coin.last_updated_at === 'number' ? coin.last_updated_at * 1000 : NaN
       return createQuote(pair, { price, time, source: NAME }, now)
     })
-    return { answers }
+    return { results }
   },
 })
 

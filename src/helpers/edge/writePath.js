@@ -126,7 +126,7 @@ export function createWritePath(prefix, decode, publish) {
 
   /**
    * Reads every record. One that fails does not keep the others from opening.
-   * @returns {Promise<void>} Settles once they show, while the lock is still held to catch up.
+   * @returns {Promise<void>} Settles once they show, and keeps the lock to catch up.
    */
   const load = () =>
     new Promise((shown) =>

@@ -23,13 +23,13 @@ function holesIn(span, times) {
  * Closes the holes that a chart covers, and moves the checked time to its last point. A chart that
  * answers only for later time moves nothing: the cycle changed while it was on its way.
  * @param {Cycle} cycle An armed one.
- * @param {{ answersFrom: number, times: number[] }} chart Its times are in order.
+ * @param {{ coversFrom: number, times: number[] }} chart Its times are in order.
  * @returns {Cycle}
  */
-export function checkByChart(cycle, { answersFrom, times }) {
+export function checkByChart(cycle, { coversFrom, times }) {
   const from = cycle.checkedTo ?? ''
   const last = isoOf(times[times.length - 1])
-  const checkedTo = answersFrom <= Date.parse(from) && last > from ? last : from
+  const checkedTo = coversFrom <= Date.parse(from) && last > from ? last : from
   const holes = [...cycle.holes, { from, to: checkedTo }].flatMap((span) => holesIn(span, times))
   const isSame = checkedTo === from && JSON.stringify(holes) === JSON.stringify(cycle.holes)
   return isSame ? cycle : { ...cycle, checkedTo, holes }

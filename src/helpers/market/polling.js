@@ -2,7 +2,7 @@ import { MINUTE, timeLeft } from '../values/time.js'
 import { isLimit } from './quote.js'
 
 /** @import { Asset } from '../journal/schema.js' */
-/** @import { Answer, Failure } from './quote.js' */
+/** @import { PairResult, Failure } from './quote.js' */
 
 /** @typedef {'quote' | 'unsupported' | 'missing' | 'bad' | 'failed'} Outcome */
 
@@ -96,18 +96,18 @@ export function afterFailure(polling, { cause, asked, leastWaitMs = 0 }, now) {
  * A pair that fails while others answer backs off alone. A round with only failures and bad quotes
  * is a failure of the feed, and only one with none of the feed's failures resets its backoff.
  * @param {Polling} polling
- * @param {{ assets: Asset[], asked: Asset[], askedAt: number, answers: (Answer | 'failed')[] }} reply
+ * @param {{ assets: Asset[], asked: Asset[], askedAt: number, results: (PairResult | 'failed')[] }} reply
  * @param {number} now
  * @returns {Polling}
  */
-export function afterAnswers(polling, { assets, asked, askedAt, answers }, now) {
+export function afterResults(polling, { assets, asked, askedAt, results }, now) {
   const asks = { ...polling.asks }
   asked.forEach(({ id }, index) => {
-    const answer = answers[index]
+    const result = results[index]
     asks[id] =
-      answer === 'failed'
-        ? { at: now, outcome: answer, failures: (asks[id]?.failures ?? 0) + 1 }
-        : { at: askedAt, outcome: typeof answer === 'string' ? answer : 'quote', failures: 0 }
+      result === 'failed'
+        ? { at: now, outcome: result, failures: (asks[id]?.failures ?? 0) + 1 }
+        : { at: askedAt, outcome: typeof result === 'string' ? result : 'quote', failures: 0 }
   })
   const round = assets.map(({ id }) => asks[id])
   const isFaulty = (/** @type {Ask | undefined} */ ask) =>

@@ -7,9 +7,9 @@ import { Decimal, MAX_PRICE, MIN_PRICE } from '../values/decimal.js'
 
 /**
  * A source has no prices for an `unsupported` pair. A `missing` one was left out of this reply.
- * @typedef {PriceQuote | 'unsupported' | 'missing' | 'bad'} Answer
+ * @typedef {PriceQuote | 'unsupported' | 'missing' | 'bad'} PairResult
  */
-/** @typedef {{ failure: Failure } | { answers: Answer[] }} Reply One answer per pair asked for. */
+/** @typedef {{ failure: Failure } | { results: PairResult[] }} Reply One result per pair asked for. */
 
 /** A price this many times off its neighbours is more likely a glitch than a move. */
 export const WILD_TIMES = 5

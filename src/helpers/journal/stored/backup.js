@@ -9,7 +9,7 @@ import { decodeAsset } from './decode.js'
 /** @import { AssetRecord } from '../schema.js' */
 
 /** @typedef {{ createdAt: string, records: AssetRecord[], damaged: string[], isUnverified: boolean }} Backup */
-/** @typedef {{ symbol: string, raw: unknown }} Entry An asset's record as it is stored. */
+/** @typedef {{ symbol: string, raw: unknown }} BackupItem An asset's record as it is stored. */
 
 const KIND = 'crypto-trading-journal-backup'
 const MAX_BYTES = 100_000_000
@@ -53,16 +53,16 @@ export function requireBackupSize({ size }) {
 
 /**
  * Each asset has its own checksum, so that damage to one spares the others.
- * @type {(entries: Entry[], createdAt: string) => string}
+ * @type {(items: BackupItem[], createdAt: string) => string}
  */
-export const writeBackup = (entries, createdAt) =>
+export const writeBackup = (items, createdAt) =>
   JSON.stringify({
     kind: KIND,
     format: FORMAT,
     createdAt,
-    checksum: fingerprint([createdAt, entries.length]),
-    contents: entries.map(({ symbol, raw }) => ({ symbol, checksum: fingerprint(raw) })),
-    records: entries.map(({ raw }) => raw),
+    checksum: fingerprint([createdAt, items.length]),
+    contents: items.map(({ symbol, raw }) => ({ symbol, checksum: fingerprint(raw) })),
+    records: items.map(({ raw }) => raw),
   })
 
 export const damagedFile = () =>
@@ -81,7 +81,7 @@ function parse(text) {
 /**
  * Checks a file as a whole, and lists its assets. One that was changed is listed with no record.
  * Format 2 has only one checksum: if that fails, `hasUnplacedDamage` is set.
- * @type {(text: string) => { createdAt: string, entries: Entry[], hasUnplacedDamage: boolean }}
+ * @type {(text: string) => { createdAt: string, items: BackupItem[], hasUnplacedDamage: boolean }}
  */
 export function openBackup(text) {
   if (REPORT.test(text)) throw new Refusal('This is a report. Only a backup can be restored.')
@@ -93,17 +93,17 @@ export function openBackup(text) {
   if (!v.is(file, sent)) throw damagedFile()
   const { createdAt, records } = sent
   if (sent.format === 2) {
-    const entries = records.map((raw) => ({ symbol: `${raw?.asset?.symbol ?? 'An asset'}`, raw }))
+    const items = records.map((raw) => ({ symbol: `${raw?.asset?.symbol ?? 'An asset'}`, raw }))
     const hasUnplacedDamage = fingerprint([createdAt, records]) !== sent.checksum
-    return { createdAt, entries, hasUnplacedDamage }
+    return { createdAt, items, hasUnplacedDamage }
   }
   if (fingerprint([createdAt, sent.contents.length]) !== sent.checksum) throw damagedFile()
   const whole = new Map(records.map((raw) => [fingerprint(raw), raw]))
-  const entries = sent.contents.map(({ symbol, checksum }) => ({
+  const items = sent.contents.map(({ symbol, checksum }) => ({
     symbol,
     raw: whole.get(checksum),
   }))
-  return { createdAt, entries, hasUnplacedDamage: false }
+  return { createdAt, items, hasUnplacedDamage: false }
 }
 
 /**

@@ -21,7 +21,7 @@ import {
  * One line about a level. `isNote` is the user's own text.
  * @typedef {{ label: string, text: string, isNote?: boolean }} Fact
  */
-/** @typedef {{ asset: Asset, level: Level, decision?: Decision }} Subject */
+/** @typedef {{ asset: Asset, level: Level, decision?: Decision }} LevelInFull */
 /** @typedef {Record<'time' | 'day', (time: string) => string>} Format */
 /** @typedef {Pick<Decision, 'amount' | 'executedPrice'>} Trade */
 
@@ -59,21 +59,21 @@ function formatMarkPrice({ price, fromRange }, level, currency) {
   return `24-hour ${level.trigger === 'below' ? 'low' : 'high'} ${formatPrice(price, currency)}`
 }
 
-/** @type {(mark: Mark, subject: Subject, time: Format['time'], joint?: string) => string} */
+/** @type {(mark: Mark, full: LevelInFull, time: Format['time'], joint?: string) => string} */
 const formatMark = (mark, { asset, level }, time, joint = '\n') =>
   `${formatMarkPrice(mark, level, asset.quoteCurrency)} on ${mark.source}${joint}` +
   `${mark.fromRange ? 'up to ' : ''}${time(mark.providerTime)}`
 
 /**
  * What reached a level, as one fact: the price, source and time, and history's if that was sooner.
- * @type {(subject: Subject, time: Format['time']) => string}
+ * @type {(full: LevelInFull, time: Format['time']) => string}
  */
-export function formatReached(subject, time) {
-  const { asset, level } = subject
+export function formatReached(full, time) {
+  const { asset, level } = full
   const { flaggedBy, reachedAway: first } = level
   const mark = flaggedBy ?? first
   if (!mark) return ''
-  const text = formatMark(mark, subject, time, ', ')
+  const text = formatMark(mark, full, time, ', ')
   if (!first || first === mark || first.fromRange) return text
   return `${text};\nfirst reached at ${formatMarkPrice(first, level, asset.quoteCurrency)}, ${time(first.providerTime)}`
 }
@@ -87,25 +87,25 @@ export function formatClosest(closest, level, currency, time) {
   return `${formatWithin(closest, level)}: ${formatMarkPrice(closest, level, currency)}${when}`
 }
 
-/** @type {(subject: Subject) => Fact[]} */
+/** @type {(full: LevelInFull) => Fact[]} */
 export const noteFacts = ({ level }) => fact('Plan note', level.note, true)
 
-/** @type {(subject: Subject, format: Format) => Fact[]} */
-const reachedFact = (subject, { time }) => fact('Reached', formatReached(subject, time))
+/** @type {(full: LevelInFull, format: Format) => Fact[]} */
+const reachedFact = (full, { time }) => fact('Reached', formatReached(full, time))
 
 /**
  * A report gives each mark a line of its own.
  * @type {typeof reachedFact}
  */
-export function markFacts(subject, format) {
-  const { reachedAway, flaggedBy } = subject.level
+export function markFacts(full, format) {
+  const { reachedAway, flaggedBy } = full.level
   return [
-    ...fact('While away', reachedAway && formatMark(reachedAway, subject, format.time)),
-    ...fact('Flagged', flaggedBy && formatMark(flaggedBy, subject, format.time)),
+    ...fact('While away', reachedAway && formatMark(reachedAway, full, format.time)),
+    ...fact('Flagged', flaggedBy && formatMark(flaggedBy, full, format.time)),
   ]
 }
 
-/** @type {(subject: Subject, format: Format) => Fact[]} */
+/** @type {(full: LevelInFull, format: Format) => Fact[]} */
 function decisionFacts({ asset, level, decision }, format) {
   if (!decision) return []
   return [
@@ -117,7 +117,7 @@ function decisionFacts({ asset, level, decision }, format) {
   ]
 }
 
-/** @type {(subject: Subject, format: Format) => Fact[]} */
+/** @type {(full: LevelInFull, format: Format) => Fact[]} */
 export const correctionFacts = ({ asset, level }, format) =>
   level.corrections.toReversed().flatMap((earlier) => {
     const was = [
@@ -134,29 +134,29 @@ export const correctionFacts = ({ asset, level }, format) =>
 
 /**
  * All that is known about a level and its decision, in order.
- * @type {(subject: Subject, format: Format, marks?: typeof reachedFact) => Fact[]}
+ * @type {(full: LevelInFull, format: Format, marks?: typeof reachedFact) => Fact[]}
  */
-export const levelFacts = (subject, format, marks = reachedFact) => [
-  ...fact('Planned', formatAmount(subject.level, subject.asset)),
-  ...noteFacts(subject),
-  ...marks(subject, format),
-  ...decisionFacts(subject, format),
-  ...correctionFacts(subject, format),
+export const levelFacts = (full, format, marks = reachedFact) => [
+  ...fact('Planned', formatAmount(full.level, full.asset)),
+  ...noteFacts(full),
+  ...marks(full, format),
+  ...decisionFacts(full, format),
+  ...correctionFacts(full, format),
 ]
 
 /**
  * The one line that stands for a level's detail on the ladder. Empty if there is nothing to say.
- * @type {(subject: Subject, format: Format) => string}
+ * @type {(full: LevelInFull, format: Format) => string}
  */
-export function briefLine(subject, format) {
-  const { asset, level, decision } = subject
+export function briefLine(full, format) {
+  const { asset, level, decision } = full
   const answer = decision && [
     decision.reason && REASON_LABELS[decision.reason],
     formatTrade(decision, asset),
     formatGap(decision, level, asset.symbol),
     decision.note && isolate(decision.note),
   ]
-  const [correction] = correctionFacts(subject, format)
+  const [correction] = correctionFacts(full, format)
   const others = [
     correction && `${correction.label} ${correction.text}`,
     level.note && `Plan note: ${isolate(level.note)}`,

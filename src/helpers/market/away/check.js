@@ -20,8 +20,8 @@ import { backoffMs } from '../polling.js'
 
 /**
  * Five-minute points for the last `day`, or hourly ones for a `span`. The reply answers for the
- * time from `answersFrom`, which is before `from` where no prices can be had in between.
- * @typedef {{ kind: 'day' | 'span', from: number, to: number, answersFrom: number, isLast: boolean }} ChartRequest
+ * time from `coversFrom`, which is before `from` where no prices can be had in between.
+ * @typedef {{ kind: 'day' | 'span', from: number, to: number, coversFrom: number, isLast: boolean }} ChartRequest
  */
 
 /** CoinGecko's free history goes back 365 days, and is hourly for up to 90 at a time. */
@@ -61,14 +61,14 @@ export function chartFrom(start, now) {
   const kind = now - start <= FINE_MS ? 'day' : 'span'
   const from = kind === 'day' ? now - DAY : Math.max(start, now - HISTORY_MS)
   const to = Math.min(from + HOURLY_MS, now)
-  return { kind, from, to, answersFrom: Math.min(start, from), isLast: to === now }
+  return { kind, from, to, coversFrom: Math.min(start, from), isLast: to === now }
 }
 
 /** @type {(cycle: Cycle, check: Check, now: number) => ChartRequest} */
 export function chartToCheck(cycle, { askedTo }, now) {
   // A part that had no prices did not move the checked time, and is not asked for again.
   const chart = chartFrom(Math.max(checkedTime(cycle), askedTo), now)
-  return { ...chart, answersFrom: Math.min(chart.answersFrom, checkedTime(cycle)) }
+  return { ...chart, coversFrom: Math.min(chart.coversFrom, checkedTime(cycle)) }
 }
 
 /** @type {(check: Check, chart: ChartRequest, cycle: Cycle) => Check} */

@@ -12,25 +12,24 @@ import { pictureNeeds } from './series.js'
 
 /**
  * An asset that was armed and has had a price in this session.
- * @typedef {{ record: AssetRecord, price: string, check: Check, series?: Series }} Subject
+ * @typedef {{ record: AssetRecord, price: string, check: Check, series?: Series }} AssetToCheck
  */
 
 /**
  * A chart of one asset, or the day's range of several.
- * @typedef {{ priority: Priority } & ({ subject: Subject, chart: ChartRequest }
- *   | { ranged: Subject[], passedOver: Subject[] })} Step
+ * @typedef {{ priority: Priority } & ({ one: AssetToCheck, chart: ChartRequest }
+ *   | { ranged: AssetToCheck[], passedOver: AssetToCheck[] })} Step
  */
 
-/** @type {(stage: Check['stage']) => (subject: Subject) => boolean} */
-const isAt = (stage) => (subject) =>
-  subject.record.cycle.state === 'armed' && subject.check.stage === stage
+/** @type {(stage: Check['stage']) => (one: AssetToCheck) => boolean} */
+const isAt = (stage) => (one) => one.record.cycle.state === 'armed' && one.check.stage === stage
 
 export const isDue = isAt('due')
 
 /**
  * The lower it is, the likelier the unchecked time holds a crossing: prices wander with the root
  * of time. A coin whose history failed counts its time from then, or it would soon lead again.
- * @type {(subject: Subject, now: number) => number}
+ * @type {(one: AssetToCheck, now: number) => number}
  */
 function unlikeliness({ record: { cycle, chartFailedAt }, price, check: { range } }, now) {
   const distances = cycle.levels.filter(isPending).flatMap((level) => {
@@ -42,24 +41,24 @@ function unlikeliness({ record: { cycle, chartFailedAt }, price, check: { range 
   return (0.002 + Math.max(Math.min(1, ...distances), 0)) / Math.sqrt(hours)
 }
 
-/** @type {(subjects: Subject[], now: number) => Subject | undefined} */
-const likeliest = (subjects, now) =>
-  subjects
-    .map((subject) => ({
-      subject,
-      failed: Number(hasFailed(subject.record, now)),
-      score: unlikeliness(subject, now),
+/** @type {(assets: AssetToCheck[], now: number) => AssetToCheck | undefined} */
+const likeliest = (assets, now) =>
+  assets
+    .map((one) => ({
+      one,
+      failed: Number(hasFailed(one.record, now)),
+      score: unlikeliness(one, now),
     }))
-    .sort((a, b) => a.failed - b.failed || a.score - b.score)[0]?.subject
+    .sort((a, b) => a.failed - b.failed || a.score - b.score)[0]?.one
 
 /**
  * One range for a check, in the currency with the most assets. It is not worth a request if
  * five-minute charts can check them all at once.
- * @type {(due: Subject[], freeRequests: number, now: number) => Step | undefined}
+ * @type {(due: AssetToCheck[], freeRequests: number, now: number) => Step | undefined}
  */
 function rangeStep(due, freeRequests, now) {
   const unranged = due.filter(({ check }) => check.range === undefined && !check.failures)
-  const isFine = (/** @type {Subject} */ { record, check }) =>
+  const isFine = (/** @type {AssetToCheck} */ { record, check }) =>
     chartToCheck(record.cycle, check, now).kind === 'day'
   if (unranged.length === 0 || (due.length <= freeRequests && unranged.every(isFine))) return
 
@@ -73,28 +72,28 @@ function rangeStep(due, freeRequests, now) {
 /**
  * The asset on screen goes first, then the range, then the likeliest crossing. When nothing else
  * waits, the last day of an hourly check is read again in five-minute points.
- * @param {Subject[]} subjects
+ * @param {AssetToCheck[]} assets
  * @param {{ symbolOnScreen: string | null, freeRequests: number }} facts
  * @param {number} now
  * @returns {Step | undefined}
  */
-export function nextStep(subjects, { symbolOnScreen, freeRequests }, now) {
-  const ready = subjects.filter(({ check }) => !mustWait(check, now))
+export function nextStep(assets, { symbolOnScreen, freeRequests }, now) {
+  const ready = assets.filter(({ check }) => !mustWait(check, now))
   const shown = ready.find(({ record }) => record.asset.symbol === symbolOnScreen)
   if (shown) {
     const { record, check, series } = shown
     const chart = isDue(shown)
       ? chartToCheck(record.cycle, check, now)
       : pictureNeeds(record.cycle, series, now)
-    if (chart) return { priority: 'visible', subject: shown, chart }
+    if (chart) return { priority: 'visible', one: shown, chart }
   }
 
   const due = ready.filter(isDue)
   const range = rangeStep(due, freeRequests, now)
   if (range) return range
-  const subject = likeliest(due.length > 0 ? due : ready.filter(isAt('hourly')), now)
-  if (!subject) return
-  const { record, check } = subject
-  const chart = isDue(subject) ? chartToCheck(record.cycle, check, now) : chartFrom(now, now)
-  return { priority: 'background', subject, chart }
+  const one = likeliest(due.length > 0 ? due : ready.filter(isAt('hourly')), now)
+  if (!one) return
+  const { record, check } = one
+  const chart = isDue(one) ? chartToCheck(record.cycle, check, now) : chartFrom(now, now)
+  return { priority: 'background', one, chart }
 }

@@ -3,26 +3,26 @@ import { computed, shallowRef, watch } from 'vue'
 import { planVersion } from '../../helpers/journal/cycle.js'
 import { canWaitForEntry } from '../../helpers/journal/level.js'
 import {
-  enteredLevel,
+  readLevel,
   followPrice,
-  levelEntry,
-  nextEntry,
+  typedLevel,
+  nextLevel,
   withKind,
-} from '../../helpers/journal/typed/planEntry.js'
+} from '../../helpers/journal/typed/typedLevel.js'
 import { keptPlan, withUnsavedPlan } from '../../helpers/journal/typed/typing.js'
 import { useKeptTyping } from './useKeptTyping.js'
 
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
 /** @import { Kind } from '../../helpers/journal/level.js' */
-/** @import { LevelEntry } from '../../helpers/journal/typed/planEntry.js' */
-/** @typedef {LevelEntry & { key: number }} Row */
+/** @import { TypedLevel } from '../../helpers/journal/typed/typedLevel.js' */
+/** @typedef {TypedLevel & { key: number }} Row */
 
 /**
  * The plan as it stands in the editor, which may differ from the saved one.
  * @param {() => import('../../helpers/journal/schema.js').AssetRecord} record
  * @param {() => string | null | undefined} freshPrice
  */
-export function usePlanEntries(record, freshPrice) {
+export function useTypedPlan(record, freshPrice) {
   const rows = shallowRef(/** @type {Row[]} */ ([]))
   const waitForEntry = shallowRef(false)
   const version = shallowRef('')
@@ -32,7 +32,7 @@ export function usePlanEntries(record, freshPrice) {
   let keys = 0
 
   const plan = computed(() => {
-    const levels = rows.value.map(enteredLevel)
+    const levels = rows.value.map(readLevel)
     return {
       version: version.value,
       levels,
@@ -54,9 +54,9 @@ export function usePlanEntries(record, freshPrice) {
   const saved = shallowRef('')
   const dirty = computed(() => asTyped.value !== saved.value)
 
-  /** @param {{ levels: LevelEntry[], waitForEntry: boolean }} from */
+  /** @param {{ levels: TypedLevel[], waitForEntry: boolean }} from */
   function fill(from) {
-    rows.value = from.levels.map((entry) => ({ ...entry, key: keys++ }))
+    rows.value = from.levels.map((row) => ({ ...row, key: keys++ }))
     waitForEntry.value = from.waitForEntry
   }
 
@@ -68,7 +68,7 @@ export function usePlanEntries(record, freshPrice) {
       if (latest === version.value && isLocked === locked.value) return
       if (storing.value || (version.value && dirty.value && !isLocked)) return
       const { cycle } = record()
-      fill({ ...cycle, levels: cycle.levels.map(levelEntry) })
+      fill({ ...cycle, levels: cycle.levels.map(typedLevel) })
       saved.value = asTyped.value
       locked.value = isLocked
       version.value = latest
@@ -95,7 +95,7 @@ export function usePlanEntries(record, freshPrice) {
     { immediate: true },
   )
 
-  /** @type {(key: number, change: Partial<LevelEntry>) => void} */
+  /** @type {(key: number, change: Partial<TypedLevel>) => void} */
   function edit(key, change) {
     rows.value = rows.value.map((row) => (row.key === key ? { ...row, ...change } : row))
   }
@@ -130,7 +130,7 @@ export function usePlanEntries(record, freshPrice) {
     discard: () => void (saved.value = asTyped.value),
 
     add() {
-      const added = { ...nextEntry(rows.value.at(-1)), key: keys++ }
+      const added = { ...nextLevel(rows.value.at(-1)), key: keys++ }
       rows.value = [...rows.value, added]
       return added
     },
@@ -145,7 +145,7 @@ export function usePlanEntries(record, freshPrice) {
 
     /**
      * A reading that was tapped answers every level that repeats the ambiguous amount.
-     * @type {(asked: Row, amount: LevelEntry['amount']) => void}
+     * @type {(asked: Row, amount: TypedLevel['amount']) => void}
      */
     answer({ amount: { text } }, amount) {
       rows.value = rows.value.map((row) => (row.amount.text === text ? { ...row, amount } : row))

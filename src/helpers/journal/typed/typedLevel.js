@@ -1,49 +1,49 @@
 import { boundPrice, Decimal } from '../../values/decimal.js'
-import { noteEntry, numberEntry } from '../../values/entry.js'
+import { noteField, numberField } from '../../values/field.js'
 import { formatEditable } from '../../values/format.js'
-import { coinsOf, plannedAmount } from './amountEntry.js'
+import { coinsOf, plannedAmount } from './typedAmount.js'
 import { directionOf, distance as distanceOf, isEntry, KINDS, kindOf } from '../level.js'
 
-/** @import { Entry } from '../../values/entry.js' */
+/** @import { Field } from '../../values/field.js' */
 /** @import { Kind, PlannedLevel } from '../level.js' */
 /** @import { AssetRecord } from '../schema.js' */
 
 /**
  * A level as it stands in the editor.
- * @typedef {object} LevelEntry
+ * @typedef {object} TypedLevel
  * @property {Kind} kind
  * @property {'price' | 'distance'} by Which of the two was typed. It fills the other.
- * @property {Entry} price
- * @property {Entry} distance
- * @property {Entry} amount
+ * @property {Field} price
+ * @property {Field} distance
+ * @property {Field} amount
  * @property {boolean} inMoney Whether the amount is in the quote currency, and not in coins.
- * @property {Entry} note
+ * @property {Field} note
  */
 
-/** @type {(level?: PlannedLevel) => LevelEntry} */
-export const levelEntry = (level) => ({
+/** @type {(level?: PlannedLevel) => TypedLevel} */
+export const typedLevel = (level) => ({
   kind: level ? kindOf(level) : 'buy',
   by: 'price',
-  price: numberEntry(level?.price),
-  distance: numberEntry(),
+  price: numberField(level?.price),
+  distance: numberField(),
   ...plannedAmount(level),
-  note: noteEntry(level?.note),
+  note: noteField(level?.note),
 })
 
 /**
  * A new level repeats the last one's kind, amount and way of entry.
- * @type {(last?: LevelEntry) => LevelEntry}
+ * @type {(last?: TypedLevel) => TypedLevel}
  */
-export const nextEntry = ({ kind, by, amount, inMoney } = levelEntry()) => ({
-  ...levelEntry(),
+export const nextLevel = ({ kind, by, amount, inMoney } = typedLevel()) => ({
+  ...typedLevel(),
   kind,
   by,
   amount,
   inMoney,
 })
 
-/** @type {(entry: LevelEntry) => PlannedLevel} */
-export const enteredLevel = ({ kind, price, amount, inMoney, note }) => ({
+/** @type {(row: TypedLevel) => PlannedLevel} */
+export const readLevel = ({ kind, price, amount, inMoney, note }) => ({
   ...KINDS[kind],
   price: price.value ?? '',
   amount: coinsOf({ amount, inMoney }, price.value),
@@ -51,17 +51,17 @@ export const enteredLevel = ({ kind, price, amount, inMoney, note }) => ({
   note: note.value,
 })
 
-/** @type {(entry: LevelEntry, price: Entry) => LevelEntry} */
-export const withPrice = (entry, price) => ({
-  ...entry,
+/** @type {(row: TypedLevel, price: Field) => TypedLevel} */
+export const withPrice = (row, price) => ({
+  ...row,
   by: 'price',
   price,
-  distance: numberEntry(),
+  distance: numberField(),
 })
 
 /**
  * Why a distance that reads as a number gives no price.
- * @param {LevelEntry} entry
+ * @param {TypedLevel} row
  */
 export function distanceError({ kind, distance }) {
   if (!distance.value) return distance.error
@@ -72,47 +72,47 @@ export function distanceError({ kind, distance }) {
   if (isBelow && Decimal(distance.value).gte(100)) return 'Below the price, use less than 100%.'
 }
 
-/** @type {(entry: LevelEntry, distance: Entry, freshPrice: string) => LevelEntry} */
-export function withDistance(entry, distance, freshPrice) {
-  /** @type {LevelEntry} */
-  const typed = { ...entry, by: 'distance', distance, price: numberEntry() }
+/** @type {(row: TypedLevel, distance: Field, freshPrice: string) => TypedLevel} */
+export function withDistance(row, distance, freshPrice) {
+  /** @type {TypedLevel} */
+  const typed = { ...row, by: 'distance', distance, price: numberField() }
   if (!distance.value || distanceError(typed)) return typed
-  const offset = Decimal(distance.value).times(directionOf(KINDS[entry.kind]))
-  return { ...typed, price: numberEntry(boundPrice(offset.plus(100).times(freshPrice).div(100))) }
+  const offset = Decimal(distance.value).times(directionOf(KINDS[row.kind]))
+  return { ...typed, price: numberField(boundPrice(offset.plus(100).times(freshPrice).div(100))) }
 }
 
 /**
  * A typed distance follows the fresh price until it is saved.
- * @type {<T extends LevelEntry>(entry: T, freshPrice: string) => T}
+ * @type {<T extends TypedLevel>(row: T, freshPrice: string) => T}
  */
-export const followPrice = (entry, freshPrice) =>
-  entry.by === 'distance' && entry.distance.value
-    ? { ...entry, ...withDistance(entry, entry.distance, freshPrice) }
-    : entry
+export const followPrice = (row, freshPrice) =>
+  row.by === 'distance' && row.distance.value
+    ? { ...row, ...withDistance(row, row.distance, freshPrice) }
+    : row
 
 /**
- * An exit sells what its entry buys, so money that repeats an entry's becomes those coins.
- * @type {(entry: LevelEntry, kind: Kind, above: LevelEntry[]) => Partial<LevelEntry> | undefined}
+ * An exit sells what its row buys, so money that repeats an row's becomes those coins.
+ * @type {(row: TypedLevel, kind: Kind, above: TypedLevel[]) => Partial<TypedLevel> | undefined}
  */
-function amountAsExit({ amount, inMoney, ...entry }, kind, above) {
-  if (!inMoney || !isEntry(KINDS[entry.kind]) || isEntry(KINDS[kind])) return
+function amountAsExit({ amount, inMoney, ...row }, kind, above) {
+  if (!inMoney || !isEntry(KINDS[row.kind]) || isEntry(KINDS[kind])) return
   const coins = above
-    .map(enteredLevel)
+    .map(readLevel)
     .findLast((level) => isEntry(level) && level.value && level.value === amount.value)?.amount
-  return coins ? { amount: numberEntry(coins), inMoney: false } : undefined
+  return coins ? { amount: numberField(coins), inMoney: false } : undefined
 }
 
-/** @type {(entry: LevelEntry, kind: Kind, freshPrice: string | null, above: LevelEntry[]) => LevelEntry} */
-export function withKind(entry, kind, freshPrice, above) {
-  const changed = { ...entry, ...amountAsExit(entry, kind, above), kind }
-  return entry.by === 'distance' && freshPrice
-    ? withDistance(changed, entry.distance, freshPrice)
-    : withPrice(changed, entry.price)
+/** @type {(row: TypedLevel, kind: Kind, freshPrice: string | null, above: TypedLevel[]) => TypedLevel} */
+export function withKind(row, kind, freshPrice, above) {
+  const changed = { ...row, ...amountAsExit(row, kind, above), kind }
+  return row.by === 'distance' && freshPrice
+    ? withDistance(changed, row.distance, freshPrice)
+    : withPrice(changed, row.price)
 }
 
 /**
  * A Sell below the price is probably a Stop, and a Buy above it a Breakout.
- * @type {(entry: LevelEntry, marketPrice: string | undefined) => Kind | undefined}
+ * @type {(row: TypedLevel, marketPrice: string | undefined) => Kind | undefined}
  */
 export function likelierKind({ kind, price }, marketPrice) {
   if (!price.value || !marketPrice) return
@@ -123,7 +123,7 @@ export function likelierKind({ kind, price }, marketPrice) {
 /**
  * Another asset's kinds and % offsets around a price, as distances that follow it. Amounts in this
  * currency's money come along. A plan with no anchor has no offsets.
- * @type {(from: AssetRecord, currency: string, price: string) => LevelEntry[]}
+ * @type {(from: AssetRecord, currency: string, price: string) => TypedLevel[]}
  */
 export function copyPlan({ asset, cycle: { levels, anchorPrice } }, currency, price) {
   if (!anchorPrice) return []
@@ -135,6 +135,6 @@ export function copyPlan({ asset, cycle: { levels, anchorPrice } }, currency, pr
       text: formatEditable(distanceOf(level.price, anchorPrice).toFixed()),
       value: offset.times(directionOf(level)).toFixed(),
     }
-    return withDistance(levelEntry({ ...level, amount: null, value, note: null }), distance, price)
+    return withDistance(typedLevel({ ...level, amount: null, value, note: null }), distance, price)
   })
 }
