@@ -1,14 +1,16 @@
 <script setup>
 import { IonApp, IonRouterOutlet, useBackButton } from '@ionic/vue'
 import { usePreferredDark } from '@vueuse/core'
-import { watch, watchEffect } from 'vue'
+import { provide, watch, watchEffect } from 'vue'
 import { useRoute, useRouter } from 'vue-router'
 import { backIsTaken, mayLeave } from './components/composables/backStack.js'
+import { laterPart } from './components/composables/laterPart.js'
 import { useKeptFocus } from './components/composables/useKeptFocus.js'
 import { useKeyboardRoom } from './components/composables/useKeyboardRoom.js'
 import { useSingleTaps } from './components/composables/useSingleTaps.js'
 import AttentionLog from './components/cycle/AttentionLog.vue'
 import StorageNotices from './components/storage/StorageNotices.vue'
+import { TITLE_LINE } from './components/ui/titleLine.js'
 import { claimBackButton, isIosApp, leaveApp, matchSystemBars } from './helpers/edge/device.js'
 import { useDevice } from './stores/device.js'
 import { useFeed } from './stores/feed.js'
@@ -19,6 +21,7 @@ const router = useRouter()
 
 // Prices are watched on every screen.
 useFeed()
+provide(TITLE_LINE, laterPart('ReachedLine'))
 useKeptFocus()
 useSingleTaps()
 useKeyboardRoom()

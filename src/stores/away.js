@@ -2,12 +2,11 @@ import { defineStore } from 'pinia'
 import { computed, shallowRef, watch } from 'vue'
 import { chart, coinGecko, dayRanges } from '../helpers/edge/coinGecko.js'
 import { logUnexpected } from '../helpers/edge/faults.js'
-import { HOLE_MS } from '../helpers/journal/checkedTime.js'
-import { afterChart, afterFailure, presentCheck } from '../helpers/market/away/check.js'
+import { afterChart, afterFailure } from '../helpers/market/away/check.js'
+import { presentCheck } from '../helpers/market/away/due.js'
 import { isDue, nextStep } from '../helpers/market/away/queue.js'
 import { applyChart, applyRange, cleanPoints, cleanRange } from '../helpers/market/away/replies.js'
-import { joinSeries, pictureNeeds } from '../helpers/market/away/series.js'
-import * as words from '../helpers/market/away/status.js'
+import { joinSeries } from '../helpers/market/away/series.js'
 import { isLimit } from '../helpers/market/quote.js'
 import { isoOf } from '../helpers/values/time.js'
 import { useBudget } from './budget.js'
@@ -40,23 +39,24 @@ export const useAway = defineStore('away', () => {
   const now = computed(() => Math.max(device.now, prices.providerNow(device.now)))
 
   /** @type {(record: AssetRecord) => AssetToCheck | undefined} */
-  function subjectOf(record) {
+  function toCheck(record) {
     const { asset, cycle } = record
-    const { quote, isCached, run } = prices.trackOf(record)
-    if (!quote || isCached || !run || !cycle.armedAt) return
-    const facts = { cycle, returnedAt: run.since, restores: journal.restores }
+    const [{ quote, isCached }, visit] = [prices.trackOf(record), prices.visits[asset.id]]
+    if (!quote || isCached || !cycle.armedAt) return
+    const facts = { cycle, visit, restarts: feed.restarts, restores: journal.restores }
     const check = presentCheck(checks.value[asset.id], facts, now.value)
-    return { record, price: quote.price, check, series: series.value[asset.id] }
+    const { awayFrom } = visit
+    return { record, price: quote.price, awayFrom, check, series: series.value[asset.id] }
   }
 
-  /** @type {(subjects: AssetToCheck[], rule: (check: Check, index: number) => Check) => void} */
-  function changeChecks(subjects, rule) {
-    const changed = subjects.map(({ record, check }, index) => [
-      record.asset.id,
-      rule(check, index),
-    ])
+  /** @type {(some: AssetToCheck[], rule: (check: Check, index: number) => Check) => void} */
+  function changeChecks(some, rule) {
+    const changed = some.map(({ record, check }, index) => [record.asset.id, rule(check, index)])
     checks.value = { ...checks.value, ...Object.fromEntries(changed) }
   }
+
+  /** @type {(some: AssetToCheck[], of: 'source' | 'device') => void} */
+  const noteFailure = (some, of) => changeChecks(some, (one) => afterFailure(one, of, now.value))
 
   /** @type {(wanted: AssetToCheck[], passedOver: AssetToCheck[]) => Promise<void>} */
   async function readRanges(wanted, passedOver) {
@@ -78,38 +78,34 @@ export const useAway = defineStore('away', () => {
     }))
   }
 
-  /** @type {(subject: AssetToCheck, request: ChartRequest) => Promise<void>} */
-  async function readChart(subject, request) {
-    const { asset } = subject.record
+  /** @type {(one: AssetToCheck, request: ChartRequest) => Promise<void>} */
+  async function readChart(one, request) {
+    const { asset } = one.record
     const reply = await feed.askCoinGecko(chart(asset, request))
-    // Nor does a request that was cut off by leaving the app.
-    const isCutOff = !feed.isWatching || prices.trackOf(subject.record).isCached
+    // A rate limit, or a request that was cut off by leaving the app, is not this coin's failure.
+    const isCutOff = !feed.isWatching || prices.trackOf(one.record).isCached
     if ('failure' in reply && (isLimit(reply.failure) || isCutOff)) return
 
-    const points = 'found' in reply ? cleanPoints(reply.found, Number(subject.price)) : []
+    const points = 'found' in reply ? cleanPoints(reply.found, Number(one.price)) : []
     // A coin can be younger than its plan's first 90 days, but its last chart must have points.
     if ('failure' in reply || (points.length === 0 && request.isLast)) {
       const chartFailedAt = isoOf(now.value)
-      if (isDue(subject))
-        await journal.observe([[asset, (latest) => ({ ...latest, chartFailedAt })]])
-      return noteFailure([subject])
+      if (isDue(one)) await journal.observe([[asset, (latest) => ({ ...latest, chartFailedAt })]])
+      return noteFailure([one], 'source')
     }
-    const read = { points, source: coinGecko.name, coversFrom: request.coversFrom }
+    const { coversFrom } = request
+    const read = { points, source: coinGecko.name, coversFrom, awayFrom: one.awayFrom }
     const [stored] = await journal.observe([[asset, (latest, at) => applyChart(latest, read, at)]])
-    if (!stored) return noteFailure([subject])
-    series.value = { ...series.value, [asset.id]: joinSeries(subject.series, request, points) }
-    changeChecks([subject], (check) => afterChart(check, request, stored.cycle))
+    if (!stored) return noteFailure([one], 'device')
+    series.value = { ...series.value, [asset.id]: joinSeries(one.series, request, points) }
+    changeChecks([one], (check) => afterChart(check, request, stored.cycle))
   }
-
-  /** @param {AssetToCheck[]} subjects */
-  const noteFailure = (subjects) =>
-    changeChecks(subjects, (check) => afterFailure(check, now.value))
 
   async function work() {
     if (busy.value || !feed.mayAskHistory()) return
-    const subjects = journal.records.flatMap((record) => subjectOf(record) ?? [])
+    const all = journal.records.flatMap((record) => toCheck(record) ?? [])
     const facts = { symbolOnScreen: device.symbolOnScreen, freeRequests: budget.freeRequests() }
-    const step = nextStep(subjects, facts, now.value)
+    const step = nextStep(all, facts, now.value)
     if (!step || !budget.spend(step.priority)) return
 
     busy.value = true
@@ -119,7 +115,7 @@ export const useAway = defineStore('away', () => {
         : readRanges(step.ranged, step.passedOver))
     } catch (cause) {
       logUnexpected(cause)
-      noteFailure('chart' in step ? [step.one] : step.ranged)
+      noteFailure('chart' in step ? [step.one] : step.ranged, 'device')
     } finally {
       busy.value = false
     }
@@ -127,52 +123,7 @@ export const useAway = defineStore('away', () => {
   watch([now, () => feed.isAsking, () => device.symbolOnScreen, busy], work, { immediate: true })
 
   /** @param {AssetRecord} record */
-  const statusOf = (record) =>
-    words.awayStatus(
-      { record, check: subjectOf(record)?.check, feed: feed.state.status },
-      now.value,
-    )
-  const waitOnScreen = () => (busy.value ? 0 : budget.waitMs('visible', device.now))
+  const checkOf = (record) => toCheck(record)?.check
 
-  const summary = computed(() => {
-    const armed = journal.records.filter(({ cycle }) => cycle.state === 'armed')
-    if (armed.length > 0 && !feed.isCoinGecko) return words.NOT_WITH_ALPHA_VANTAGE
-    const all = armed.map(statusOf)
-    // Until the first prices are in, it is not known which checks are due.
-    const count = feed.state.status === 'warming' ? 0 : all.filter(words.isChecking).length
-    const waitMs = count && budget.waitForAll(count, device.now)
-    return words.awaySummary(all, { waitMs, hasKey: budget.hasKey }, now.value)
-  })
-
-  return {
-    series,
-    summary,
-
-    /**
-     * Whether all the time until this visit is checked.
-     * @param {AssetRecord} record
-     */
-    isChecked(record) {
-      const { isOver, holes, upTo } = statusOf(record)
-      const begunAt = subjectOf(record)?.check.begunAt ?? Infinity
-      return feed.isCoinGecko && isOver && holes.length === 0 && upTo > begunAt - HOLE_MS
-    },
-
-    /** @param {AssetRecord} record */
-    textOf: (record) =>
-      feed.isCoinGecko
-        ? words.awayText(statusOf(record), waitOnScreen(), now.value)
-        : words.NOT_WITH_ALPHA_VANTAGE,
-
-    /**
-     * What stands in the picture's place while there is none.
-     * @param {AssetRecord} record
-     */
-    placeholderOf(record) {
-      const subject = feed.isWatching ? subjectOf(record) : undefined
-      const isNeeded = pictureNeeds(record.cycle, series.value[record.asset.id], now.value)
-      const isComing = feed.state.status === 'warming' || (subject && !subject.check.failures)
-      return words.placeholderText(Boolean(isNeeded && isComing), waitOnScreen())
-    },
-  }
+  return { series, busy, now, checkOf }
 })

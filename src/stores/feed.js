@@ -39,12 +39,26 @@ export const useFeed = defineStore('feed', () => {
 
   const polling = shallowRef(NEW_POLLING)
   const request = shallowRef(/** @type {AbortController | null} */ (null))
+  /** How often the feed was started anew, other than by a return to the app. */
+  const restarts = shallowRef(0)
+  const isPaused = shallowRef(false)
+  /** A browser can report offline while requests work. This is set by one that proves it wrong. */
+  const worksOffline = shallowRef(false)
   let askedAt = 0
 
   const source = computed(() => SOURCES[settings.current.source])
   const key = computed(() => settings.current.keys[settings.current.source])
   const isCoinGecko = computed(() => source.value === SOURCES.coinGecko)
-  const active = computed(() => device.foreground && device.online && settings.isKnown)
+  const active = computed(() => device.foreground && settings.isKnown && !isPaused.value)
+  const online = computed(() => device.online || worksOffline.value)
+
+  /** @type {<R extends {}>(replying: Promise<R>) => Promise<R>} */
+  async function noteReply(replying) {
+    const wasOffline = !device.online
+    const reply = await replying
+    if (wasOffline && Reflect.get(reply, 'failure') !== 'failure') worksOffline.value = true
+    return reply
+  }
 
   /** The assets to ask for, armed ones first. */
   const assets = computed(() => {
@@ -66,7 +80,7 @@ export const useFeed = defineStore('feed', () => {
     const { signal } = (request.value = new AbortController())
     askedAt = Date.now()
     try {
-      const reply = await fetchQuotes(asked, key.value, signal)
+      const reply = await noteReply(fetchQuotes(asked, key.value, signal))
       if (signal.aborted) return
       device.tick()
       await takeReply(asked, reply)
@@ -109,14 +123,12 @@ export const useFeed = defineStore('feed', () => {
     polling.value = afterFailure(polling.value, { cause, asked, leastWaitMs }, Date.now())
   }
 
-  /**
-   * Starts a new session. A return to the app keeps the backoff, and checks the time away only if
-   * that was long. Nothing resets the budget.
-   */
+  /** Starts a new session. A return to the app keeps the backoff. Nothing resets the budget. */
   function restart({ isReturn = false } = {}) {
     request.value?.abort()
     request.value = null
-    prices.endSession({ keepRuns: isReturn })
+    prices.endSession()
+    if (!isReturn) restarts.value++
     polling.value = isReturn ? newSession(polling.value) : { ...NEW_POLLING }
   }
 
@@ -131,7 +143,10 @@ export const useFeed = defineStore('feed', () => {
   watch([source, key], () => restart(), { flush: 'sync' })
   watch(
     () => device.online,
-    (online) => online && (polling.value = afterReconnecting(polling.value)),
+    (isBack) => {
+      if (isBack) polling.value = afterReconnecting(polling.value)
+      else worksOffline.value = false
+    },
   )
   watch(
     () => journal.lost.length === 0,
@@ -147,7 +162,7 @@ export const useFeed = defineStore('feed', () => {
       ? polling.value.asks[record.asset.id]?.outcome
       : 'unsupported',
   })
-  const facts = () => ({ online: device.online, staleAfterSec: settings.current.staleAfterSec })
+  const facts = () => ({ online: online.value, staleAfterSec: settings.current.staleAfterSec })
 
   const state = computed(
     keepIfSame(() =>
@@ -173,15 +188,27 @@ export const useFeed = defineStore('feed', () => {
   })
   /** Whether a fresh price may flag a level. */
   const isWatching = computed(
-    () => active.value && !polling.value.failure && journal.lost.length === 0,
+    () => active.value && online.value && !polling.value.failure && journal.lost.length === 0,
   )
 
   return {
     state,
     isCoinGecko,
-    backoffMs,
+    online,
+    /** How long CoinGecko's limit, if it was met, keeps every request back. */
+    limitMs: computed(() => {
+      const { failure } = polling.value
+      return isCoinGecko.value && failure && isLimit(failure.cause) ? backoffMs.value : 0
+    }),
     nextTrySec,
+    restarts,
     restart,
+
+    /** @type {<R>(work: () => Promise<R>) => Promise<R>} */
+    pauseFor(work) {
+      isPaused.value = true
+      return work().finally(() => (isPaused.value = false))
+    },
 
     /**
      * Asks for history or a search. Their failure leaves the live feed alone, unless it is a limit.
@@ -190,7 +217,7 @@ export const useFeed = defineStore('feed', () => {
      * @param {AbortSignal} [signal]
      */
     async askCoinGecko(endpoint, signal) {
-      const reply = await ask(endpoint, settings.current.keys.coinGecko, signal)
+      const reply = await noteReply(ask(endpoint, settings.current.keys.coinGecko, signal))
       if ('failure' in reply && isLimit(reply.failure) && isCoinGecko.value) fail(reply.failure, [])
       return reply
     },

@@ -2,8 +2,9 @@ import { defineStore } from 'pinia'
 import { computed, shallowRef } from 'vue'
 import { deleteShared } from '../helpers/edge/sharing.js'
 import { createWritePath, LOADING } from '../helpers/edge/writePath.js'
-import { changeCycle, createRecord, findTwin, startCycle } from '../helpers/journal/asset.js'
+import { createRecord, findTwin, startCycle } from '../helpers/journal/asset.js'
 import { answerLevel, finish } from '../helpers/journal/decisions.js'
+import { withHoldings } from '../helpers/journal/holdings.js'
 import { decodeAsset } from '../helpers/journal/stored/decode.js'
 import { Refusal } from '../helpers/journal/refusal.js'
 import { MAX_ASSETS } from '../helpers/journal/schema.js'
@@ -140,17 +141,16 @@ export const useJournal = defineStore('journal', () => {
     /** @type {(symbol: string, choose: Parameters<typeof path.replace>[1]) => Promise<unknown>} */
     replace: (symbol, choose) => path.replace(PREFIX + symbol, choose).then(() => restores.value++),
 
-    /** @type {(asset: Asset, holdings: string) => Promise<unknown>} */
-    setHoldings: (asset, holdings) =>
-      change(asset, (record) => ({ ...record, asset: { ...record.asset, holdings } })),
+    /** @type {(asset: Asset, holdings: string, providerNow: number) => Promise<unknown>} */
+    setHoldings: (asset, holdings, providerNow) =>
+      change(asset, (record) => withHoldings(record, holdings, providerNow)),
 
     /** @type {(asset: Asset, answer: Answer) => Promise<unknown>} */
     answerLevel: (asset, answer) =>
       change(asset, (record, now) => answerLevel(record, answer, now)),
 
     /** @type {(asset: Asset, cycleId: string) => Promise<unknown>} */
-    finishCycle: (asset, cycleId) =>
-      change(asset, (record, now) => changeCycle(record, (cycle) => finish(cycle, cycleId, now))),
+    finishCycle: (asset, cycleId) => change(asset, (record, now) => finish(record, cycleId, now)),
 
     /** @type {(asset: Asset, proposal: Proposal) => Promise<unknown>} */
     startCycle: (asset, proposal) =>

@@ -40,8 +40,7 @@ export const usePlanning = defineStore('planning', () => {
   async function searchCoinGecko(text, signal) {
     if (text.length > LONGEST_SEARCH)
       throw new Refusal(`A search takes ${LONGEST_SEARCH} characters.`)
-    if (!navigator.onLine) throw new Refusal('This device is offline.')
-    const waitMs = Math.max(budget.waitMs('visible'), feed.isCoinGecko ? feed.backoffMs : 0)
+    const waitMs = Math.max(budget.waitMs('visible'), feed.limitMs)
     if (waitMs > 0) {
       throw new Refusal(
         `CoinGecko limits how often it can be asked. Try again in ${Math.ceil(waitMs / 1000)} s.`,
@@ -51,7 +50,7 @@ export const usePlanning = defineStore('planning', () => {
     const reply = await feed.askCoinGecko(search(searchTerm(text)), signal)
     if (signal?.aborted) return null
     if ('found' in reply) return reply.found
-    throw new Refusal(searchFailure(reply.failure))
+    throw new Refusal(feed.online ? searchFailure(reply.failure) : 'This device is offline.')
   }
 
   return {

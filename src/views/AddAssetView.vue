@@ -37,17 +37,19 @@ const step = shallowRef(/** @type {'list' | 'form' | 'saved'} */ ('list'))
 const clash = shallowRef('')
 const holdings = shallowRef(numberField())
 const currency = shallowRef(settings.current.defaultQuote)
+/** A pair's currency is for its own coin. The next one starts from this. */
+const chosenCurrency = shallowRef(currency.value)
 const picked = computed(() => (step.value === 'list' ? null : coin.value))
 
 const showList = () => void (step.value = 'list')
 useBackHandler({ isActive: () => step.value === 'form', handle: showList })
 // The list is hidden with the button that was tapped in it.
 watch(form, (shown) => shown?.focus({ preventScroll: true }))
-useUnloadGuard(() => step.value === 'form' && holdings.value.text !== '')
+useUnloadGuard(() => step.value === 'form' && holdings.value.text.trim() !== '')
 
 /** @type {(next: Coin, pairCurrency?: string) => void} */
 function pick(next, pairCurrency) {
-  if (pairCurrency) currency.value = pairCurrency
+  currency.value = pairCurrency ?? chosenCurrency.value
   // Holdings are in one coin, and mean nothing in another.
   if (next.coinId !== coin.value?.coinId) holdings.value = numberField()
   coin.value = next
@@ -98,14 +100,14 @@ const save = () =>
             kind="holdings"
             :unit="picked.symbol"
             placeholder="0"
-            :hint="holdings.text ? '' : 'You can plan a purchase while you hold nothing.'"
+            :hint="holdings.text.trim() ? '' : 'You can plan a purchase while you hold nothing.'"
           />
           <FormField
             v-slot="{ control }"
             label="Quote currency"
             hint="Prices and levels are in this currency. It cannot be changed later."
           >
-            <select v-model="currency" v-bind="control">
+            <select v-model="currency" v-bind="control" @change="chosenCurrency = currency">
               <option v-for="code in CURRENCIES" :key="code" :value="code">{{ code }}</option>
             </select>
           </FormField>

@@ -11,6 +11,7 @@ import CycleActions from '../components/cycle/CycleActions.vue'
 import CycleSummary from '../components/cycle/CycleSummary.vue'
 import { newCycle } from '../components/cycle/flows.js'
 import LevelLadder from '../components/cycle/LevelLadder.vue'
+import StopRemedy from '../components/cycle/StopRemedy.vue'
 import AwayLine from '../components/feed/AwayLine.vue'
 import FeedAlert from '../components/feed/FeedAlert.vue'
 import FeedChip from '../components/feed/FeedChip.vue'
@@ -56,6 +57,7 @@ async function remove() {
         <div class="stack tight">
           <PriceLine :asset="record.asset" timestamp><FeedChip /></PriceLine>
           <FeedAlert />
+          <StopRemedy :record />
           <PricePicture v-if="record.cycle.armedAt && feed.isCoinGecko" :record />
           <div class="ruled">
             <section>

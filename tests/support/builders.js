@@ -79,15 +79,15 @@ export const arming = (record, at = NOW, price = record.cycle.anchorPrice) =>
   changeCycle(record, (cycle) => arm(cycle, price, at))
 export const armed = (levels, options) => arming(draft(levels, options), options?.at)
 
-/** Judges a record by a fresh price. */
-export function priced(record, price, at = NOW) {
+/** Judges a record by a fresh price, in a visit that follows an absence since `awayFrom`. */
+export function priced(record, price, at = NOW, awayFrom = 0) {
   const fresh = quote(price, { at, symbol: record.asset.symbol, quote: record.asset.quoteCurrency })
-  return markLevels({ ...record, quote: fresh }, liveSighting(fresh), at)
+  return markLevels({ ...record, quote: fresh }, { ...liveSighting(fresh), awayFrom }, at)
 }
 
 /** Judges a record by `[time, price]` points of history. */
-export const charted = (record, points) =>
-  applyChart(record, { points, source: 'CoinGecko', coversFrom: 0 }, NOW)
+export const charted = (record, points, awayFrom = 0) =>
+  applyChart(record, { points, source: 'CoinGecko', coversFrom: 0, awayFrom }, NOW)
 
 /** Judges a record by a day's range. */
 export const ranged = (record, low, high, end = NOW) =>

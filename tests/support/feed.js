@@ -1,6 +1,8 @@
 import { beforeEach, vi } from 'vitest'
+import { toRefs } from 'vue'
 import { launch } from './stores.js'
 import { useAway } from '../../src/stores/away.js'
+import { useAwayText } from '../../src/stores/awayText.js'
 import { useFeed } from '../../src/stores/feed.js'
 import { useDevice } from '../../src/stores/device.js'
 import { usePlanning } from '../../src/stores/planning.js'
@@ -9,11 +11,14 @@ import { createStandIn } from '../../stand-in/standIn.js'
 import { armed, buy, NOW, planOf, settings } from './builders.js'
 import { byKey } from './database.js'
 
-/** Connects the stores to the stand-in, with no socket. `onReply` sees each answer that arrives. */
+/**
+ * Connects the stores to the stand-in, with no socket. `onReply` sees each reply that arrives.
+ * Requests fail while the browser says offline, unless `worksOffline` is set.
+ */
 export const net = { standIn: null, requests: [], onReply() {} }
 
 beforeEach(() => {
-  Object.assign(net, { standIn: createStandIn(), requests: [], onReply() {} })
+  Object.assign(net, { standIn: createStandIn(), requests: [], onReply() {}, worksOffline: false })
   // A test that is about late quotes sets their lag itself.
   net.standIn.quoteLagMs = 0
   net.standIn.prices = { BTC: '51000', ETH: '3000', SOL: '150' }
@@ -21,6 +26,7 @@ beforeEach(() => {
     const query = new URL(url).searchParams
     net.requests.push({ url, at: (Date.now() - NOW) / 1000, coin: query.get('from_currency') })
     return new Promise((resolve, reject) => {
+      if (!navigator.onLine && !net.worksOffline) return reject(new TypeError('Failed to fetch'))
       signal.onabort = reject
       const writeHead = (status) => (response.status = status)
       function end(body) {
@@ -54,9 +60,10 @@ export async function start(source, records = [armed([buy('50000')])]) {
 /** As `start` with CoinGecko, and checks the time away too. */
 export async function startWithHistory(records, source = 'coinGecko') {
   const app = await start(source, records)
-  const away = useAway(app.pinia)
+  const { series } = toRefs(useAway(app.pinia))
+  const away = useAwayText(app.pinia)
   const isChecked = (symbol = 'BTC') => away.isChecked(app.journal.find(symbol))
-  const awayText = (symbol = 'BTC') => away.textOf(app.journal.find(symbol))
+  const awayText = (symbol = 'BTC') => away.lineOf(app.journal.find(symbol))
   const show = (symbol) => (useDevice(app.pinia).symbolOnScreen = symbol)
-  return { ...app, away, isChecked, awayText, show }
+  return { ...app, away, series, isChecked, awayText, show }
 }

@@ -5,7 +5,8 @@ import { launch, onPhone } from '../support/stores.js'
 import { shareFile } from '../../src/helpers/edge/sharing.js'
 import { Refusal } from '../../src/helpers/journal/refusal.js'
 import { countsChecksum } from '../../src/helpers/journal/schema.js'
-import { factsOf } from '../../src/helpers/journal/text/differences.js'
+import { answerLevel } from '../../src/helpers/journal/decisions.js'
+import { factsOf, replacementText } from '../../src/helpers/journal/text/differences.js'
 import { isSameRecord } from '../../src/helpers/journal/stored/backup.js'
 import { decodeAsset } from '../../src/helpers/journal/stored/decode.js'
 import { backupIsDue } from '../../src/helpers/journal/stored/reminder.js'
@@ -17,6 +18,7 @@ import { useBackup } from '../../src/stores/backup.js'
 import {
   answer,
   armed,
+  arming,
   backupOf,
   buy,
   choice,
@@ -268,6 +270,38 @@ test('a record differs by what was recorded or reached, and not by a price that 
   ])
 })
 
+test('two records differ by a decision’s note alone', () => {
+  const [a, b] = ['a', 'b'].map((note) => decided(armed([buy('9')]), [choice('missed', { note })]))
+  expect(isSameRecord(a, b)).toBe(false)
+})
+
+describe('Use backup says what would go', () => {
+  const plan = [buy('9'), buy('8')]
+  const first = decided(armed(plan), ['missed', 'followed'])
+  const later = decided(arming(renewed(first)), ['missed'], NOW + DAY)
+  const corrected = ({ cycle, ...record }) =>
+    answerLevel({ ...record, cycle }, answer(cycle, cycle.levels[0], choice('followed')), NOW)
+  const elsewhere = decided(armed(plan, { id: 'other' }), ['missed', 'missed'], NOW + 9 * DAY)
+  const lost = (count) => `You lose ${count} that the backup lacks or has otherwise.`
+
+  test.each([
+    ['a later decision', later, first, lost('1 decision')],
+    ['a corrected one', corrected(later), later, lost('1 decision')],
+    ['those older than another device’s backup', later, elsewhere, lost('3 decisions')],
+    ['nothing, for a backup that is ahead', first, later, 'The backup has all your decisions.'],
+    [
+      'an edited Draft',
+      draft([buy('7')]),
+      draft(plan),
+      'Your current plan differs from the backup’s, and goes.',
+    ],
+  ])('%s', (_, own, theirs, text) => {
+    expect(replacementText(own, theirs)).toBe(
+      `Use backup replaces the whole of BTC, and cannot be undone. ${text}`,
+    )
+  })
+})
+
 test('both sides get the same facts, with the decisions of replaced cycles', () => {
   const before = armed([buy('9'), buy('8')], { holdings: '1' })
   const facts = (record) => factsOf(record, before, () => 'then')
@@ -328,7 +362,7 @@ describe('an asset that the journal has', () => {
     const { store, journal } = await open(byKey([one('missed')]))
     const backup = await store.read(new Blob([FILE]), quiet)
     const shown = store.pair(backup.records[0])
-    await journal.setHoldings(shown.own.asset, '3')
+    await journal.setHoldings(shown.own.asset, '3', Date.now())
     await expect(store.restore(backup, [shown], quiet)).rejects.toThrow(/changed meanwhile/)
   })
 })
@@ -342,7 +376,7 @@ describe('the reminder', () => {
     return {
       ...app,
       correct: () => journal.answerLevel(asset, answer(cycle, cycle.levels[0], choice('followed'))),
-      type: (holdings) => journal.setHoldings(asset, holdings),
+      type: (holdings) => journal.setHoldings(asset, holdings, Date.now()),
       dueOn: (...days) =>
         days.map((day) => backupIsDue(journal.records, settings.current, NOW + day * DAY)),
     }

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { launch } from '../support/stores.js'
-import { changeCycle } from '../../src/helpers/journal/asset.js'
+import { typedDecision } from '../../src/helpers/journal/typed/typedDecision.js'
+import { withUnsavedDecision } from '../../src/helpers/journal/typed/typing.js'
 import { answerLevel, finish } from '../../src/helpers/journal/decisions.js'
 import { formatScore } from '../../src/helpers/journal/text/labels.js'
 import {
@@ -21,7 +22,7 @@ import {
 
 const LATER = NOW + 86_400_000
 const levels = (count) => Array.from({ length: count }, (_, index) => buy(String(index + 1)))
-const finished = (record) => changeCycle(record, (cycle) => finish(cycle, cycle.id, NOW))
+const finished = (record) => finish(record, record.cycle.id, NOW)
 const flagged = (record) => priced(record, '2')
 const away = (record) => charted(record, [[NOW, 2]])
 const corrected = (record, made, index = 0) =>
@@ -98,7 +99,23 @@ describe('Finish cycle', () => {
 
   test('is refused for a cycle that has been replaced', () => {
     const first = armed(levels(1))
-    expect(() => finish(arming(renewed(first)).cycle, first.cycle.id, NOW)).toThrow(/another tab/)
+    expect(() => finish(arming(renewed(first)), first.cycle.id, NOW)).toThrow(/another tab/)
+  })
+})
+
+describe('an unsaved answer', () => {
+  const typedOn = (record, level) => withUnsavedDecision(record, level.id, typedDecision(level))
+  const earlier = armed(levels(1))
+  const current = arming(renewed(earlier))
+  const [inHistory, onScreen] = [earlier, current].map(({ cycle }) => cycle.levels[0])
+  const record = [inHistory, onScreen].reduce(typedOn, current)
+
+  test.each([
+    ['its level is answered', (one) => corrected(one, choice('missed'))],
+    ['its cycle is finished', finished],
+    ['a new cycle starts', renewed],
+  ])('goes when %s, and one in History stays', (_, act) => {
+    expect(Object.keys(act(record).unsavedDecisions)).toEqual([inHistory.id])
   })
 })
 

@@ -152,10 +152,36 @@ describe.each(SOURCES)('with %s', (source) => {
     navigator.onLine = false
     standIn.prices.BTC = '49000'
     await pass(200)
-    expect([feed.state.status, level(), requests.length]).toEqual(['offline', 'pending', 1])
+    expect([feed.state.status, level()]).toEqual(['offline', 'pending'])
     navigator.onLine = true
     await pass(1)
     expect([feed.state.status, level()]).toEqual(['live', 'attention'])
+  })
+
+  test('a browser that says offline while requests work has its prices judged', async () => {
+    navigator.onLine = false
+    net.worksOffline = true
+    const { feed, level, price } = await start(source)
+    await pass(2)
+    expect([feed.state.status, price().isLive]).toEqual(['live', true])
+    standIn.prices.BTC = '49000'
+    await pass(60)
+    expect(level()).toBe('attention')
+
+    navigator.onLine = true
+    await pass(1)
+    navigator.onLine = net.worksOffline = false
+    await pass(1)
+    expect(feed.state.status).toBe('offline')
+  })
+
+  test('a reply that was on its way as the connection went does not end Offline', async () => {
+    standIn.mode = () => new Promise((resolve) => setTimeout(resolve, 3000, 'ok'))
+    const { feed } = await start(source)
+    await pass(1)
+    navigator.onLine = false
+    await pass(70)
+    expect(feed.state.status).toBe('offline')
   })
 
   test('a reply that lands after its asset was removed does not bring it back', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest'
 import { net, pass, start, startWithHistory } from '../support/feed.js'
+import { useBackup } from '../../src/stores/backup.js'
 import { armed, buy, draft, NOW, quote } from '../support/builders.js'
 
 const ETH = { symbol: 'ETH', sortOrder: 2 }
@@ -363,6 +364,17 @@ test('a journal that vanishes is kept, stops the feed, and is stored again on re
   expect([journal.lost, level(), feed.state.status]).toEqual([[], 'attention', 'live'])
 })
 
+test('a restore asks for prices once, at its end', async () => {
+  const { pinia } = await start('coinGecko', [])
+  const backup = useBackup(pinia)
+  const records = ['BTC', 'ETH', 'SOL'].map((symbol) => armed([buy('1')], { symbol }))
+  await backup.restore({ createdAt: '', records }, records.map(backup.pair), () => pass(1))
+  await pass(1)
+  expect(net.requests.map(({ url }) => new URL(url).searchParams.get('ids'))).toEqual([
+    'bitcoin,ethereum,solana',
+  ])
+})
+
 describe('a search', () => {
   test('shares the budget, and leaves the live price its request', async () => {
     const { planning } = await start('coinGecko')
@@ -382,6 +394,15 @@ describe('a search', () => {
     expect(price('ETH').text).toBe('No price yet: next request in 50 s')
   })
 
+  test('goes out while the browser says offline, and blames that only if it fails', async () => {
+    navigator.onLine = false
+    const { planning } = await start('coinGecko')
+    await pass(1)
+    await expect(planning.searchCoinGecko('moon')).rejects.toThrow('This device is offline.')
+    net.worksOffline = true
+    expect(await planning.searchCoinGecko('moon')).toMatchObject([{ symbol: 'MOON' }])
+  })
+
   test('that meets a rate limit backs the feed off', async () => {
     const { planning, feed } = await start('coinGecko')
     await pass(1)
@@ -395,6 +416,7 @@ describe('a search', () => {
 test('a journal that vanishes is noticed with no prices too, and one that falls behind on return', async () => {
   navigator.onLine = false
   const app = await start('coinGecko', [{ ...draft(), revision: 5 }, draft([], ETH)])
+  await pass(1)
   app.disk.values.delete('asset-ETH')
   app.disk.values.set('asset-BTC', draft())
   await pass(61)

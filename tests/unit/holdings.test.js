@@ -88,7 +88,7 @@ test.each([
     '1 → 0 BTC. Sales then exceed holdings by 4 BTC',
     'Recorded sales exceed your holdings by 4 BTC',
   ],
-  ['-4', '6', '0 → 6 BTC, after 4 BTC of earlier sales', ''],
+  ['-4', '6', '0 → 6 BTC, since 4 BTC of it is already recorded as sold', ''],
 ])('a sum that goes from %s to %s reads "%s"', (from, to, change, excess) => {
   const [before, next] = [from, to].map((holdings) => ({ symbol: 'BTC', holdings }))
   expect([formatHoldingsChange(before, next), formatExcess(next)]).toEqual([change, excess])
@@ -186,6 +186,7 @@ test.each([
 test.each([
   [{ executedPrice: '120', amount: '1' }, '14.3% below the level · 1 of 10 SOL'],
   [{ executedPrice: '14000', amount: '10' }, '9,900% above the level'],
+  [{ executedPrice: '140', amount: '30' }, '30 SOL, planned 10'],
   [{ executedPrice: '140', amount: '10' }, ''],
   [{ executedPrice: null, amount: null }, ''],
 ])('at a level of 10 SOL at 140, %j has the gap "%s"', (trade, gap) => {

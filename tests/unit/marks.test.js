@@ -4,6 +4,7 @@ import { cardRemark } from '../../src/helpers/journal/text/card.js'
 import { markFacts } from '../../src/helpers/journal/text/levelFacts.js'
 import { layOutPicture } from '../../src/helpers/market/away/picture.js'
 import { cleanPoints, cleanRange } from '../../src/helpers/market/away/replies.js'
+import { loadedSpan } from '../../src/helpers/market/away/series.js'
 import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
 import {
   armed,
@@ -174,23 +175,39 @@ describe('a card', () => {
     [6.1 * HOUR, '90.3'],
     [6 * HOUR, '90.1'],
   ])(
-    'with a wider near miss %i ms later keeps %s, in whichever order they come',
+    'with a wider near miss %i ms later, in a later absence, keeps %s however often they are read',
     (later, price) => {
       const points = [
         [NOW, 90.1],
         [NOW + later, 90.3],
       ]
+      const second = charted(checked(points[0]), points, NOW + MINUTE)
       const records = [
-        checked(...points),
-        charted(checked(points[0]), [points[1]]),
-        charted(checked(...points), points),
+        second,
+        priced(checked(points[0]), '90.3', NOW + later, NOW + MINUTE),
+        charted(second, points, NOW + MINUTE),
+        charted(second, points, NOW + later + MINUTE),
       ]
       for (const { closest } of records) expect(Object.values(closest)).toMatchObject([{ price }])
     },
   )
 
+  test('keeps the closest of one absence and the visit after it, in whichever order they come', () => {
+    const [night, morning] = [[NOW + HOUR, 90.1], NOW + 8 * HOUR]
+    const records = [
+      charted(start, [night, [morning, 90.3]], NOW),
+      charted(priced(start, '90.3', morning, NOW), [night], NOW),
+      priced(charted(start, [night], NOW), '90.3', morning, NOW),
+      // The first visit was too short for a chart.
+      charted(priced(start, '90.3', morning, NOW), [night], morning),
+    ]
+    for (const { closest } of records) {
+      expect(Object.values(closest)).toMatchObject([{ price: '90.1' }])
+    }
+  })
+
   test('gives a near miss its day', () => {
-    const record = checked([NOW + DAY, 90.1], [NOW + 4 * DAY, 90.3], [NOW + 5 * DAY, 99])
+    const record = checked([NOW + DAY, 90.4], [NOW + 4 * DAY, 90.3], [NOW + 5 * DAY, 99])
     expect(remark(record, NOW + 5 * DAY)).toBe('Came within 0.4% of Buy $90 on Jan 9')
     expect(cardRemark(record, record.closest, NOW + 4 * DAY)).toMatch(/ today$/)
   })
@@ -224,8 +241,8 @@ test('a level flagged five times off its anchor hints at a change of unit', () =
 describe('the picture', () => {
   const hourly = (count) =>
     Array.from({ length: count }, (_, i) => [NOW - (count - i) * HOUR, 100 + (i % 5)])
-  const layOut = (history, { cycle, closest }) =>
-    layOutPicture({ history, latest: [] }, cycle, closest)
+  const layOut = (history, { cycle, closest }, loaded = { from: 0, to: Infinity }) =>
+    layOutPicture({ history, latest: [], loaded }, cycle, closest)
   const pairOf = ({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`
 
   test('keeps a lone spike, and leaves out a level that would flatten it', () => {
@@ -260,6 +277,21 @@ describe('the picture', () => {
     )
     const { path, lines } = layOut(falling, record)
     expect(lines.filter(({ mark }) => path.split(/[M ]/).includes(pairOf(mark)))).toHaveLength(3)
+  })
+
+  test('gives the low and high of the time that is loaded, and names only that', () => {
+    const record = charted(since(20 * DAY, [buy('95')]), [[NOW - 9 * DAY, 94.2]])
+    const figures = (loaded) => {
+      const { start, extremes } = layOut(hourly(24), record, loaded)
+      return [start, ...extremes.map(({ price }) => price)]
+    }
+    expect(figures({ from: NOW - DAY, to: Infinity })).toEqual([NOW - DAY, 100, 104])
+    expect(figures({ from: NOW - DAY, to: NOW - 22 * HOUR })).toEqual([NOW - DAY, 100, 102])
+    const series = { from: NOW - DAY, to: NOW }
+    expect([NOW + HOUR, NOW + 2 * HOUR].map((now) => loadedSpan(series, now).to)).toEqual([
+      Infinity,
+      NOW,
+    ])
   })
 
   test('draws a hole as a gap', () => {

@@ -5,7 +5,8 @@ import { armed, buy, renewed } from '../support/builders.js'
 const KEY = 'asset-BTC'
 const copyAt = (revision) => `LIBRARY/journal/${KEY}.${revision}.json`
 const holdings = ({ journal }) => journal.find('BTC')?.asset.holdings
-const hold = ({ journal }, amount) => journal.setHoldings(journal.find('BTC').asset, amount)
+const hold = ({ journal }, amount) =>
+  journal.setHoldings(journal.find('BTC').asset, amount, Date.now())
 
 let phone, app
 

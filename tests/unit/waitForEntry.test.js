@@ -1,19 +1,23 @@
 import { expect, test } from 'vitest'
 import { withinClock } from '../../src/helpers/journal/checkedTime.js'
 import { answerLevel, finish } from '../../src/helpers/journal/decisions.js'
+import { withHoldings } from '../../src/helpers/journal/holdings.js'
 import { inOrderReached, nearestLevel } from '../../src/helpers/journal/level.js'
 import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
 import {
   answer,
   armed,
+  arming,
   buy,
   charted,
   choice,
   NOW,
   priced,
   ranged,
+  renewed,
   sell,
   stop,
+  withPlan,
 } from '../support/builders.js'
 
 const swing = (waitForEntry = true, levels = [buy('145'), stop('135'), sell('160')]) =>
@@ -50,11 +54,10 @@ test('it is the spec’s rule when off, and on a plan that has no entry', () => 
 })
 
 test('a waiting exit is never the nearest level, and Finish cycle needs no note for it', () => {
-  const { cycle } = swing()
+  const record = swing()
+  const { cycle } = record
   expect(nearestLevel(cycle.levels, '159').price).toBe('145')
-  expect(statuses({ cycle: finish(cycle, cycle.id, NOW) })).toBe(
-    'did_not_apply did_not_apply did_not_apply',
-  )
+  expect(statuses(finish(record, cycle.id, NOW))).toBe('did_not_apply did_not_apply did_not_apply')
 })
 
 test.each([
@@ -92,6 +95,43 @@ test('an entry that is recorded with the clock ahead silences no live price, nor
   expect(statuses(live(record, 130))).toBe('followed attention pending')
   const mended = { ...record, cycle: withinClock(record.cycle, at(1)) }
   expect(statuses(charted(mended, [[at(30), 130]]))).toBe('followed away pending')
+})
+
+test('a wait that ended by a clock that was ahead counts from the checked time', () => {
+  const { cycle } = answered(charted(swing(), [[at(4), 150]]), 0, choice('followed'), 180)
+  expect(withinClock(cycle, at(5)).enteredAt).toBe(new Date(at(4)).toISOString())
+})
+
+test.each([
+  ['0', '10', 'pending'],
+  ['50', '50.1', 'pending'],
+  ['50', '50', 'waiting'],
+  ['50', '40', 'waiting'],
+  ['-4', '0', 'waiting'],
+])('holdings of %s that are typed as %s after arming leave the Stop %s', (from, to, status) => {
+  const record = armed([buy('145'), stop('135')], { holdings: from, waitForEntry: true })
+  expect(withHoldings(record, to, at(1)).cycle.levels[1].status).toBe(status)
+})
+
+test('holdings that rise before arming end no wait', () => {
+  const record = withPlan(renewed(swing()), [buy('145'), stop('135')], null, true)
+  expect(statuses(arming(withHoldings(record, '10', NOW)))).toBe('pending waiting')
+})
+
+test.each([
+  [true, 'pending pending'],
+  [false, 'pending waiting'],
+])('an entry in History with Update holdings %s leaves this cycle as %s', (updates, expected) => {
+  const { cycle, ...first } = swing()
+  const next = withPlan(renewed({ ...first, cycle }), [buy('140'), stop('135')], null, true)
+  const bought = answer(
+    cycle,
+    cycle.levels[0],
+    choice('followed', { amount: '10' }),
+    updates,
+    at(1),
+  )
+  expect(statuses(answerLevel(arming(next), bought, at(1)))).toBe(expected)
 })
 
 test('an entry that is recorded with the clock behind lets no earlier price count', () => {

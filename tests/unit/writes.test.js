@@ -1,7 +1,8 @@
 import { expect, test, vi } from 'vitest'
 import { launch } from '../support/stores.js'
 import { explain } from '../../src/helpers/edge/faults.js'
-import { armed, buy, priced } from '../support/builders.js'
+import { usePrices } from '../../src/stores/prices.js'
+import { answer, armed, buy, choice, priced, quote } from '../support/builders.js'
 
 const KEY = 'asset-BTC'
 
@@ -14,14 +15,28 @@ test('a change meant for a removed asset never reaches its namesake', async () =
   const { journal, asset } = await start()
   await journal.removeAsset('BTC')
   await journal.addAsset({ ...asset, id: 'another', holdings: '5' })
-  await expect(journal.setHoldings(asset, '9')).rejects.toThrow(/was removed/)
+  await expect(journal.setHoldings(asset, '9', Date.now())).rejects.toThrow(/was removed/)
   expect(journal.find('BTC').asset.holdings).toBe('5')
 })
 
 test('a record that could not be read back is never written', async () => {
   const { journal, disk, asset } = await start()
-  await expect(journal.setHoldings(asset, '1e5')).rejects.toThrow(/not valid/)
+  await expect(journal.setHoldings(asset, '1e5', Date.now())).rejects.toThrow(/not valid/)
   expect(disk.values.get(KEY).asset.holdings).toBe('0')
+})
+
+test('a flag that waits behind a decision’s write keeps that decision', async () => {
+  const record = armed([buy('50000'), buy('40000')])
+  const { journal, pinia } = await launch({ [KEY]: record })
+  const { asset, cycle } = record
+  await Promise.all([
+    journal.answerLevel(asset, answer(cycle, cycle.levels[1], choice('missed'))),
+    usePrices(pinia).take(new Map([[asset.id, quote('49000')]]), true),
+  ])
+  expect(journal.find('BTC').cycle).toMatchObject({
+    levels: [{ status: 'attention' }, { status: 'missed' }],
+    decisions: [{ outcome: 'missed' }],
+  })
 })
 
 test('a journal holds one asset per id and per ticker, and names the one it has', async () => {
@@ -49,7 +64,9 @@ test('Store again also finds the lost records that no write has come upon', asyn
     'asset-ETH': armed([buy('1')], { symbol: 'ETH' }),
   })
   disk.values.clear()
-  await expect(journal.setHoldings(journal.find('BTC').asset, '1')).rejects.toThrow(/Store again/)
+  await expect(journal.setHoldings(journal.find('BTC').asset, '1', Date.now())).rejects.toThrow(
+    /Store again/,
+  )
   await journal.storeAgain()
   expect([...disk.values.keys()]).toEqual([KEY, 'asset-ETH'])
 })

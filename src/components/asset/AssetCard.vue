@@ -2,11 +2,14 @@
 import { computed } from 'vue'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { badgesOf, cardRemark, cardSummary } from '../../helpers/journal/text/card.js'
+import { noStopLine } from '../../helpers/journal/text/stopText.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useDevice } from '../../stores/device.js'
 import { usePrices } from '../../stores/prices.js'
 import { assetPath } from '../composables/assetPath.js'
 import { RECORD } from '../composables/props.js'
+import InSight from '../cycle/InSight.vue'
+import NoStopLine from '../cycle/NoStopLine.vue'
 import StatusTag from '../cycle/StatusTag.vue'
 import PriceFigure from '../feed/PriceFigure.vue'
 import { usePrice } from '../feed/usePrice.js'
@@ -19,6 +22,7 @@ const asset = computed(() => props.record.asset)
 const path = computed(() => assetPath(asset.value.symbol))
 const price = usePrice(() => asset.value)
 const summary = computed(() => cardSummary(props.record, price.value?.quote?.price))
+const noStop = computed(() => noStopLine(props.record, price.value?.quote?.price))
 const reached = computed(() => highestFirst(props.record.cycle.levels.filter(needsAnswer)))
 const closest = computed(() => prices.closest(props.record))
 const remark = computed(() => cardRemark(props.record, closest.value, device.minute))
@@ -45,15 +49,18 @@ const remark = computed(() => cardRemark(props.record, closest.value, device.min
       <StatusTag :status="record.cycle.state" class="state" />
       <p class="small origin">{{ price?.origin }}</p>
     </div>
+    <InSight v-if="reached.length > 0" :levels="reached">
+      <StatusTag
+        v-for="{ status, text } in badgesOf(reached, asset.quoteCurrency)"
+        :key="status"
+        :status
+        :detail="text"
+        class="badge"
+      />
+    </InSight>
+    <NoStopLine v-if="noStop" :text="noStop" class="no-stop" />
     <p class="minor summary">{{ summary }}</p>
     <p v-if="remark" class="fine">{{ remark }}</p>
-    <StatusTag
-      v-for="{ status, text } in badgesOf(reached, asset.quoteCurrency)"
-      :key="status"
-      :status
-      :detail="text"
-      class="badge"
-    />
   </a>
 </template>
 
@@ -98,7 +105,8 @@ h3 {
   padding-block: 1px;
 }
 
-.tag.badge {
+.tag.badge,
+.no-stop {
   display: flex;
   margin-block: 4px 2px;
 }

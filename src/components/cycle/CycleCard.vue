@@ -13,6 +13,7 @@ import DecisionButton from './DecisionButton.vue'
 import DecisionLines from './DecisionLines.vue'
 import LevelFacts from './LevelFacts.vue'
 import StatusTag from './StatusTag.vue'
+import UnsavedAnswer from './UnsavedAnswer.vue'
 
 const props = defineProps({ asset: ASSET, cycle: CYCLE })
 
@@ -58,8 +59,9 @@ const dates = computed(() => {
           />
         </div>
         <div v-else class="lines">
-          <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" brief />
+          <DecisionLines :asset :level :decision="decisionOn(cycle.decisions, level)" />
         </div>
+        <UnsavedAnswer :asset :level />
         <DecisionButton v-if="open.has(level.id) || needsAnswer(level)" :asset :cycle :level />
       </li>
     </ul>

@@ -1,8 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { REASON_LABELS } from '../../helpers/journal/text/labels.js'
-import { formatGap, formatTrade } from '../../helpers/journal/text/levelFacts.js'
-import { isolate } from '../../helpers/values/format.js'
+import { briefly } from '../../helpers/journal/text/levelFacts.js'
 import { ASSET, LEVEL } from '../composables/props.js'
 
 /** @import { Decision } from '../../helpers/journal/schema.js' */
@@ -11,26 +9,16 @@ const props = defineProps({
   asset: ASSET,
   level: LEVEL,
   decision: { type: /** @type {import('vue').PropType<Decision>} */ (Object), default: undefined },
-  /** Shows only the start of the note, and the plan's if the decision has none. */
-  brief: Boolean,
 })
 
-const trade = computed(() => {
-  const { asset, level, decision } = props
-  const parts = decision && [formatTrade(decision, asset), formatGap(decision, level, asset.symbol)]
-  return parts?.filter(Boolean).join(' · ')
-})
+const lines = computed(() => briefly(props))
 </script>
 
 <template>
-  <p v-if="decision?.reason" class="minor strong">{{ REASON_LABELS[decision.reason] }}</p>
-  <p v-if="trade" class="minor">{{ trade }}</p>
-  <p v-if="decision?.note" class="small note" :class="{ opening: brief }" dir="auto">
-    {{ decision.note }}
-  </p>
-  <p v-else-if="brief && level.note" class="small opening">
-    {{ `Plan note: ${isolate(level.note)}` }}
-  </p>
+  <p v-if="lines.reason" class="minor strong">{{ lines.reason }}</p>
+  <p v-if="lines.trade" class="minor">{{ lines.trade }}</p>
+  <p v-if="lines.note" class="small note opening" dir="auto">{{ lines.note }}</p>
+  <p v-else-if="lines.planNote" class="small opening">{{ lines.planNote }}</p>
 </template>
 
 <style scoped>

@@ -1,8 +1,10 @@
 <script setup>
 import { computed } from 'vue'
+import { finish as finishCycle } from '../../helpers/journal/decisions.js'
 import { highestFirst, inOrderReached, isUnreached } from '../../helpers/journal/level.js'
 import { formatLevel, formatScore } from '../../helpers/journal/text/labels.js'
 import { formatClosest } from '../../helpers/journal/text/levelFacts.js'
+import { noStopWarning } from '../../helpers/journal/text/stopText.js'
 import { formatCount } from '../../helpers/values/format.js'
 import { useDevice } from '../../stores/device.js'
 import { useJournal } from '../../stores/journal.js'
@@ -10,6 +12,8 @@ import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 import AppSheet from '../ui/AppSheet.vue'
 import UncheckedNotice from '../feed/UncheckedNotice.vue'
+import NoStopLine from './NoStopLine.vue'
+import UnsavedNotice from './UnsavedNotice.vue'
 import { useLatest } from './useLatest.js'
 
 const props = defineProps({ opened: RECORD })
@@ -22,6 +26,11 @@ const record = useLatest(props.opened)
 const cycle = computed(() => record.value.cycle)
 const closest = computed(() => prices.closest(record.value))
 const reached = computed(() => inOrderReached(cycle.value.levels))
+const noStop = computed(() => {
+  if (cycle.value.state !== 'armed' || reached.value.length > 0) return ''
+  const finished = finishCycle(record.value, cycle.value.id, Date.now())
+  return noStopWarning(record.value, finished, prices.trackOf(record.value).quote?.price)
+})
 
 const groups = computed(() => {
   const open = highestFirst(cycle.value.levels.filter(isUnreached))
@@ -56,7 +65,9 @@ const groups = computed(() => {
     :disabled="reached.length > 0"
     :submit="() => journal.finishCycle(asset, opened.cycle.id)"
   >
+    <NoStopLine :text="noStop" />
     <UncheckedNotice :record />
+    <UnsavedNotice :record action="Finishing" />
     <section v-for="{ levels, title, about } in groups" :key="about">
       <h3>{{ title }}</h3>
       <p class="small">{{ about }}</p>

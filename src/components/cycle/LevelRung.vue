@@ -13,8 +13,10 @@ import { useDevice } from '../../stores/device.js'
 import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
 import AppIcon from '../ui/AppIcon.vue'
 import DecisionButton from './DecisionButton.vue'
+import InSight from './InSight.vue'
 import LevelFacts from './LevelFacts.vue'
 import LevelRow from './LevelRow.vue'
+import UnsavedAnswer from './UnsavedAnswer.vue'
 
 /** @import { Mark } from '../../helpers/journal/schema.js' */
 
@@ -34,7 +36,10 @@ const full = computed(() => {
 })
 const line = computed(() => briefLine(full.value, format))
 
-/** Money needs no coins beside it here. A trade stands for the plan's, and leaves room for an earlier answer. */
+/**
+ * The rung has room for one short text beside the price: an earlier answer, or else the planned
+ * amount. The planned coins are left out where the level's money, or a trade below, gives an amount.
+ */
 const amount = computed(() => {
   const { level, asset } = props
   const { decision } = full.value
@@ -50,10 +55,11 @@ const amount = computed(() => {
   <p v-if="closest" class="small">
     {{ formatClosest(closest, level, asset.quoteCurrency, format.nearTime) }}
   </p>
-  <template v-if="needsAnswer(level)">
+  <InSight v-if="needsAnswer(level)" :levels="[level]" :data-level="level.id">
     <p class="minor">{{ formatReached(full, format.nearTime) }}</p>
     <p v-if="unitHint(cycle, level)" class="small">{{ unitHint(cycle, level) }}</p>
-  </template>
+  </InSight>
+  <UnsavedAnswer :asset :level />
   <template v-if="line">
     <button type="button" class="small more" :aria-expanded="isOpen" @click="isOpen = !isOpen">
       <span>{{ isOpen ? 'Hide detail' : line }}</span> <AppIcon name="chevronDown" />

@@ -30,11 +30,11 @@ export async function finishCycle(symbol) {
 
 /**
  * Resolves with whether a new cycle was started.
- * @type {(symbol: string, firstWay?: import('../../helpers/journal/cycle.js').Way) => Promise<boolean>}
+ * @type {(symbol: string, chosen?: object) => Promise<boolean>}
  */
-export async function newCycle(symbol, firstWay) {
+export async function newCycle(symbol, chosen) {
   const opened = useJournal().find(symbol)
-  const result = await openSheet(NewCycleSheet, { title: 'New cycle', opened, firstWay })
+  const result = await openSheet(NewCycleSheet, { title: 'New cycle', opened, chosen })
   if (!result?.finishFirst) return Boolean(result)
-  return (await finishCycle(symbol)) && newCycle(symbol, result.way)
+  return (await finishCycle(symbol)) && newCycle(symbol, result.choices)
 }

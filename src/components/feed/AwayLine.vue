@@ -1,6 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { useAway } from '../../stores/away.js'
+import { useAwayText } from '../../stores/awayText.js'
 
 /** @import { AssetRecord } from '../../helpers/journal/schema.js' */
 
@@ -9,10 +9,10 @@ const props = defineProps({
   record: { type: /** @type {import('vue').PropType<AssetRecord>} */ (Object), default: undefined },
 })
 
-const away = useAway()
+const awayText = useAwayText()
 const text = computed(() => {
-  if (!props.record) return away.summary
-  return props.record.cycle.state === 'armed' && away.textOf(props.record)
+  if (!props.record) return awayText.summary
+  return props.record.cycle.state === 'armed' && awayText.lineOf(props.record)
 })
 </script>
 

@@ -20,7 +20,7 @@ const retry = () =>
 
 <template>
   <AppNotice v-if="feed.state.remedy" fault>
-    <h3>Levels are not being checked</h3>
+    <h3>Levels are not being watched</h3>
     <p>{{ feed.state.reason }}</p>
     <ActionResult :error />
     <button

@@ -2,9 +2,10 @@
 import { computed } from 'vue'
 import { formatBriefly } from '../../helpers/journal/text/labels.js'
 import { layOutPicture } from '../../helpers/market/away/picture.js'
-import { pictureFrom } from '../../helpers/market/away/series.js'
+import { loadedSpan, pictureFrom } from '../../helpers/market/away/series.js'
 import { formatCount, formatMarketPrice } from '../../helpers/values/format.js'
 import { useAway } from '../../stores/away.js'
+import { useAwayText } from '../../stores/awayText.js'
 import { useDevice } from '../../stores/device.js'
 import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
@@ -15,10 +16,12 @@ import { RECORD } from '../composables/props.js'
 const props = defineProps({ record: RECORD })
 
 const away = useAway()
+const awayText = useAwayText()
 const device = useDevice()
 const prices = usePrices()
 const series = computed(() => away.series[props.record.asset.id])
-const placeholder = computed(() => away.placeholderOf(props.record))
+const placeholder = computed(() => awayText.placeholderOf(props.record))
+const loaded = computed(() => loadedSpan(series.value, device.minute))
 
 const picture = computed(() => {
   const { cycle } = props.record
@@ -28,7 +31,8 @@ const picture = computed(() => {
   const { quote } = prices.trackOf(props.record)
   /** @type {Point[]} */
   const latest = quote ? [[Date.parse(quote.providerTime), Number(quote.price)]] : []
-  return layOutPicture({ history, latest }, cycle, prices.closest(props.record))
+  const seen = { history, latest, loaded: loaded.value }
+  return layOutPicture(seen, cycle, prices.closest(props.record))
 })
 
 /** @param {Level} level */
@@ -44,10 +48,11 @@ const words = computed(() => {
   const marked = lines.filter(({ mark }) => mark).map(({ level }) => nameOf(level))
   const reached = marked.length > 0 ? ` Reached: ${marked.join(', ')}.` : ''
   const far = leftOut ? ` Too far off to draw: ${formatCount(leftOut, 'level')}.` : ''
+  const [{ timeOrDay }, end] = [device.format, loaded.value.to]
+  const span =
+    end === Infinity ? `Since ${timeOrDay(start)}` : `${timeOrDay(start)} to ${timeOrDay(end)}`
   return {
-    caption: extremes
-      ? `Since ${device.format.timeOrDay(start)}: ${low}, ${high}`
-      : 'The faint line is from before arming.',
+    caption: extremes ? `${span}: ${low}, ${high}` : 'The faint line is from before arming.',
     equivalent: `The price and the levels.${reached}${far}`,
   }
 })

@@ -1,6 +1,6 @@
 <script setup>
 import { computed } from 'vue'
-import { canWaitForEntry, highestFirst } from '../../helpers/journal/level.js'
+import { canWaitForEntry, highestFirst, isEntry } from '../../helpers/journal/level.js'
 import { formatAmount, formatDistance, formatLevel } from '../../helpers/journal/text/labels.js'
 import { noHoldingsWarning, planWarnings } from '../../helpers/journal/text/warnings.js'
 import { ASSET } from '../composables/props.js'
@@ -11,6 +11,8 @@ import WaitForEntry from './WaitForEntry.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
+
+const ASKED_FOR = 'No amount: it will be asked for'
 
 const props = defineProps({
   asset: ASSET,
@@ -56,7 +58,9 @@ const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.
       <li v-for="(level, index) in levels" :key="index">
         <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
         <p class="row small">
-          <span>{{ formatAmount(level, asset) || 'No amount' }}</span>
+          <span>{{
+            formatAmount(level, asset) || (isEntry(level) ? 'No amount' : ASKED_FOR)
+          }}</span>
           <span v-if="price?.quote">{{ formatDistance(level.price, price.quote.price) }}</span>
         </p>
       </li>

@@ -1,6 +1,5 @@
 <script setup>
 import { computed } from 'vue'
-import { carriesWait } from '../../helpers/journal/cycle.js'
 import { highestFirst, kindOf } from '../../helpers/journal/level.js'
 import { copyPlan, readLevel } from '../../helpers/journal/typed/typedLevel.js'
 import { formatDistance, KIND_NAMES } from '../../helpers/journal/text/labels.js'
@@ -25,7 +24,7 @@ const plans = computed(() =>
     const stages = highestFirst(levels).map(
       (level) => `${KIND_NAMES[kindOf(level)]} ${formatDistance(level.price, around)}`,
     )
-    const plan = { levels: rows, waitForEntry: carriesWait(other.cycle, levels, asset) }
+    const plan = { levels: rows, waitForEntry: false }
     return levels.length > 0 ? { symbol: other.asset.symbol, plan, text: stages.join(' · ') } : []
   }),
 )

@@ -1,12 +1,13 @@
 <script setup>
 import { refDebounced } from '@vueuse/core'
-import { computed, nextTick, onMounted, shallowRef, useTemplateRef } from 'vue'
+import { computed, nextTick, onMounted, shallowRef, useTemplateRef, watch } from 'vue'
 import { distance as distanceOf, KINDS } from '../../helpers/journal/level.js'
 import {
   distanceError,
   readLevel,
   likelierKind,
   withDistance,
+  withKind,
   withPrice,
 } from '../../helpers/journal/typed/typedLevel.js'
 import {
@@ -38,17 +39,32 @@ const props = defineProps({
   /** Its amount repeats an earlier level's, which is asked about there. */
   repeatsQuestion: Boolean,
 })
-const emit = defineEmits(['edit', 'kind', 'answer', 'remove'])
+const emit = defineEmits(['edit', 'kind', 'answer', 'inPrice', 'remove'])
 
 const group = useTemplateRef('group')
 const hasNote = shallowRef(props.row.note.text !== '')
 const isMeasured = computed(() => Boolean(props.row.price.value && props.marketPrice))
 const distanceIsTyped = computed(
-  () => props.row.by === 'distance' && props.row.distance.text !== '',
+  () => props.row.by === 'distance' && props.row.distance.text.trim() !== '',
 )
 
+// A new price must not rewrite the field that has the focus, or the next key would add to its text.
+const focused = shallowRef('')
+const measuredFrom = shallowRef(props.marketPrice)
+watch([() => props.marketPrice, focused], ([price, name]) => {
+  if (name !== 'percent') measuredFrom.value = price
+})
+
+/** A field stays the active one while the user is in another app. */
+function noteFocus() {
+  const { activeElement } = document
+  const name = (group.value?.contains(activeElement) && activeElement?.getAttribute('name')) || ''
+  if (name === 'price' || focused.value === 'price') emit('inPrice', name === 'price')
+  focused.value = name
+}
+
 const distance = computed(() => {
-  const { row, marketPrice } = props
+  const [{ row }, marketPrice] = [props, measuredFrom.value]
   if (row.by === 'distance') return { ...row.distance, error: distanceError(row) }
   const percent = row.price.value && marketPrice && distanceOf(row.price.value, marketPrice)
   return numberField(percent ? percent.toFixed() : null)
@@ -101,7 +117,14 @@ async function addNote() {
 </script>
 
 <template>
-  <div ref="group" class="level" role="group" :aria-label="`Level ${number}`">
+  <div
+    ref="group"
+    class="level"
+    role="group"
+    :aria-label="`Level ${number}`"
+    @focusin="noteFocus"
+    @focusout="noteFocus"
+  >
     <div class="head">
       <ChoiceGroup
         :model-value="row.kind"
@@ -147,7 +170,7 @@ async function addNote() {
         :price="row.price.value"
         :hint="amountHint"
         :readonly
-        @edit="emit('edit', $event)"
+        @edit="emit('edit', { ...$event, isAmountRepeated: false })"
         @answer="emit('answer', $event)"
       />
     </div>
@@ -159,11 +182,7 @@ async function addNote() {
     />
     <div v-if="offer" class="row">
       <p class="small">This is {{ KINDS[offer].trigger }} the price, so it is already reached.</p>
-      <button
-        type="button"
-        class="offer"
-        @click="emit('edit', withPrice({ ...row, kind: offer }, row.price))"
-      >
+      <button type="button" class="offer" @click="emit('edit', withKind(row, offer, null))">
         Make it a {{ KIND_NAMES[offer] }}
       </button>
     </div>

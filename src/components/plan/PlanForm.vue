@@ -38,7 +38,7 @@ const editor = useTypedPlan(
   () => props.record,
   () => price.value?.freshPrice,
 )
-const { rows, waitForEntry, plan, locked, dirty } = editor
+const { rows, waitForEntry, plan, locked, dirty, keyInPrice } = editor
 const drawn = useGradual(() => rows.value, 2)
 const form = useTemplateRef('form')
 const fieldsAreValid = useFieldCheck()
@@ -118,6 +118,7 @@ const armPlan = () =>
         @edit="editor.edit(row.key, $event)"
         @kind="editor.setKind(row, $event)"
         @answer="editor.answer(row, $event)"
+        @in-price="keyInPrice = $event ? row.key : -1"
         @remove="editor.remove(row.key)"
       />
     </div>

@@ -7,6 +7,7 @@ defineProps({ disabled: Boolean })
 
 <template>
   <SwitchRow v-model="isOn" label="Wait for entry" :disabled>
-    Sells and Stops are watched only once a Buy or Breakout is reached, Followed or Missed.
+    Sells and Stops are watched only once a Buy or Breakout is reached, Followed or Missed, or your
+    holdings rise.
   </SwitchRow>
 </template>

@@ -29,6 +29,8 @@ export function useTypedPlan(record, freshPrice) {
   const locked = shallowRef(false)
   /** While this editor stores the plan and leaves, it does not redraw for its own change. */
   const storing = shallowRef(false)
+  /** The row whose Price field has the focus. */
+  const keyInPrice = shallowRef(-1)
   let keys = 0
 
   const plan = computed(() => {
@@ -44,10 +46,8 @@ export function useTypedPlan(record, freshPrice) {
       plan.value.waitForEntry,
       rows.value.map((row) => [
         row.kind,
-        row[row.by].text,
-        row.amount.text,
         row.inMoney,
-        row.note.text,
+        ...[row[row.by], row.amount, row.note].map(({ text }) => text.trim()),
       ]),
     ]),
   )
@@ -90,8 +90,11 @@ export function useTypedPlan(record, freshPrice) {
   })
 
   watch(
-    freshPrice,
-    (price) => price && (rows.value = rows.value.map((row) => followPrice(row, price))),
+    [freshPrice, keyInPrice],
+    ([price, focused]) => {
+      if (!price || !rows.value.some(({ by }) => by === 'distance')) return
+      rows.value = rows.value.map((row) => (row.key === focused ? row : followPrice(row, price)))
+    },
     { immediate: true },
   )
 
@@ -106,6 +109,7 @@ export function useTypedPlan(record, freshPrice) {
     plan,
     locked,
     dirty,
+    keyInPrice,
     fill,
 
     /**
@@ -138,10 +142,7 @@ export function useTypedPlan(record, freshPrice) {
     edit,
 
     /** @type {(row: Row, kind: Kind) => void} */
-    setKind(row, kind) {
-      const above = rows.value.slice(0, rows.value.indexOf(row))
-      edit(row.key, withKind(row, kind, freshPrice() ?? null, above))
-    },
+    setKind: (row, kind) => edit(row.key, withKind(row, kind, freshPrice() ?? null)),
 
     /**
      * A reading that was tapped answers every level that repeats the ambiguous amount.

@@ -70,7 +70,10 @@ const exportReport = () =>
           <input v-model="scope.to" v-bind="control" type="date" max="9999-12-31" />
         </FormField>
       </div>
-      <p class="small">Both days are included. Leave them empty for all time.</p>
+      <p class="small">
+        The range is the day on which you recorded a decision, not the day its level was reached.
+        Both days are included. Leave them empty for all time.
+      </p>
     </div>
     <ChoiceGroup v-model="format" label="Format" :options="FORMATS" />
     <p v-if="hasDecimalComma" class="small">{{ ABOUT[format] }}</p>

@@ -1,8 +1,7 @@
 <script setup>
 import { computed, reactive, shallowRef } from 'vue'
-import { factsOf, formatContents } from '../../helpers/journal/text/differences.js'
+import { factsOf, formatContents, replacementText } from '../../helpers/journal/text/differences.js'
 import { formatCoin } from '../../helpers/journal/text/labels.js'
-import { hasTyping } from '../../helpers/journal/typed/typing.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useBackup } from '../../stores/backup.js'
 import { useDevice } from '../../stores/device.js'
@@ -68,11 +67,12 @@ const bothSides = (own, theirs) => ({
   Backup: factsOf(theirs, own, device.format.nearTime),
 })
 
-/** @param {AssetRecord} own */
-const deletes = (own) =>
-  `Use backup deletes all that was recorded for ${isolate(own.asset.symbol)} since this backup${
-    hasTyping(own) ? ', and your typing that is not saved' : ''
-  }. That cannot be undone.`
+/** Comparing two histories is slow, so it is not done again at each choice. */
+const losses = computed(() =>
+  pairings.value.map(({ own, record, place }) =>
+    own && place === 'different' ? replacementText(own, record) : '',
+  ),
+)
 
 /** After a failure the list shows what is left, so that a second try finishes. */
 const restore = () =>
@@ -99,7 +99,11 @@ const restore = () =>
       </p>
     </AppNotice>
     <ul class="ruled">
-      <li v-for="pairing in pairings" :key="pairing.record.asset.symbol" class="stack tight">
+      <li
+        v-for="(pairing, index) in pairings"
+        :key="pairing.record.asset.symbol"
+        class="stack tight"
+      >
         <h3>{{ formatCoin(pairing.record.asset) }}</h3>
         <p class="small">{{ PLACES[pairing.place].remark }}</p>
         <div v-if="pairing.own && pairing.place === 'different'" class="pair minor">
@@ -115,11 +119,8 @@ const restore = () =>
           :options="PLACES[pairing.place].options ?? {}"
           @update:model-value="sides[pairing.record.asset.symbol] = $event"
         />
-        <p
-          v-if="pairing.own && pairing.place === 'different'"
-          :class="sideOf(pairing) === 'backup' ? 'fault' : 'small'"
-        >
-          {{ deletes(pairing.own) }}
+        <p v-if="losses[index]" :class="sideOf(pairing) === 'backup' ? 'fault' : 'small'">
+          {{ losses[index] }}
         </p>
       </li>
     </ul>

@@ -1,9 +1,11 @@
 <script setup>
 import { IonPage, isPlatform } from '@ionic/vue'
+import { inject } from 'vue'
 import { useRouter } from 'vue-router'
 import { isolate } from '../../helpers/values/format.js'
 import { mayLeave } from '../composables/backStack.js'
 import AppIcon from './AppIcon.vue'
+import { TITLE_LINE } from './titleLine.js'
 
 const props = defineProps({
   title: { type: String, required: true },
@@ -12,6 +14,9 @@ const props = defineProps({
 })
 
 const router = useRouter()
+const TitleLine = inject(TITLE_LINE)
+const { path } = router.currentRoute.value
+
 async function goBack() {
   if (!(await mayLeave())) return
   if (history.state.back) router.back()
@@ -26,7 +31,10 @@ async function goBack() {
         <button v-if="back" type="button" class="link glyph back" aria-label="Back" @click="goBack">
           <AppIcon :name="isPlatform('ios') ? 'chevronBack' : 'arrowBack'" />
         </button>
-        <h1>{{ isolate(title) }}</h1>
+        <div class="title">
+          <h1>{{ isolate(title) }}</h1>
+          <TitleLine v-if="path !== '/' && $route.path === path" />
+        </div>
         <div v-if="$slots.tools" class="row tools"><slot name="tools" /></div>
       </div>
     </ion-header>
@@ -45,12 +53,31 @@ async function goBack() {
   font-size: min(1rem, 7.5vw);
 }
 
-h1 {
+.title {
+  position: relative;
+  display: grid;
   flex: 1 1 0;
+  align-items: center;
   min-width: min(100% - 36px, 4.5em);
-  padding-block: 4px;
+  min-height: 53px;
   font-size: 1.375em;
+}
+
+h1 {
+  padding-block: 4px;
+  font-size: 1em;
   line-height: 1.1;
+}
+
+/* The title makes room for a line by its scale alone, so that the bar keeps its height. */
+h1:not(:only-child) {
+  align-self: start;
+  transform-origin: 0 0;
+  scale: 0.9;
+
+  @container app (width < 20rem) {
+    scale: 0.6;
+  }
 }
 
 .tools {

@@ -17,6 +17,8 @@ const props = defineProps({
   message: { type: String, default: '' },
   /** The main button. A sheet whose rows are its choices has none. */
   action: { type: String, default: '' },
+  /** Asks what the action still needs to know, which `submit` is given. No answer calls it off. */
+  ask: { type: Function, default: () => true },
   /** Does the action. The sheet closes once it succeeds, and keeps its form if it fails. */
   submit: { type: Function, default: () => {} },
   /** A worded way out, for a question that has two answers. */
@@ -58,7 +60,9 @@ const finish = (work) =>
   })
 
 async function act() {
-  if (!props.disabled && !busy.value && (await fieldsAreValid(form.value))) finish(props.submit)
+  if (props.disabled || busy.value || !(await fieldsAreValid(form.value))) return
+  const answer = await props.ask()
+  if (answer) finish(() => props.submit(answer))
 }
 </script>
 

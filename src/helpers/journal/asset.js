@@ -1,14 +1,14 @@
 import { createCycle, renewCycle } from './cycle.js'
 import { NO_PAST, withCycle } from './past.js'
 import { FORMAT } from './schema.js'
+import { withoutUnsavedAnswers } from './typed/typing.js'
 
 /** @import { Proposal } from './cycle.js' */
 /** @import { Asset, AssetRecord, Cycle } from './schema.js' */
 
 /** @type {(asset: Omit<Asset, 'createdAt'>, now: number) => AssetRecord} */
 export function createRecord(asset, now) {
-  const empty = { levels: [], waitForEntry: false, anchorPrice: null }
-  const cycle = createCycle({ assetId: asset.id, number: 1, ...empty }, now)
+  const cycle = createCycle({ assetId: asset.id, number: 1, levels: [], anchorPrice: null }, now)
   return {
     format: FORMAT,
     revision: 0,
@@ -38,7 +38,7 @@ export function changeCycle(record, rule) {
 export function startCycle(record, proposal, now) {
   const [closed, cycle] = renewCycle(record.cycle, proposal, now)
   const past = withCycle(record.past, closed)
-  return { ...record, cycle, past, closest: {}, unsavedPlan: null }
+  return { ...withoutUnsavedAnswers(record), cycle, past, closest: {}, unsavedPlan: null }
 }
 
 /**

@@ -21,7 +21,7 @@ function holesIn(span, times) {
 
 /**
  * Closes the holes that a chart covers, and moves the checked time to its last point. A chart that
- * answers only for later time moves nothing: the cycle changed while it was on its way.
+ * covers only later time moves nothing: the cycle changed while it was on its way.
  * @param {Cycle} cycle An armed one.
  * @param {{ coversFrom: number, times: number[] }} chart Its times are in order.
  * @returns {Cycle}

@@ -2,12 +2,12 @@ import { Decimal, MAX_WHOLE_DIGITS } from '../values/decimal.js'
 import { isoOf } from '../values/time.js'
 import { changeCycle } from './asset.js'
 import { checkAgainFrom } from './checkedTime.js'
-import { holdsNothing, withTrade } from './holdings.js'
+import { holdsNothing, withHoldings, withTrade } from './holdings.js'
 import { isEntry, isUnreached, needsAnswer, reachedAt } from './level.js'
 import { changePast } from './past.js'
 import { Refusal } from './refusal.js'
-import { decisionOn, deriveCycle, endWait } from './status.js'
-import { withUnsavedDecision } from './typed/typing.js'
+import { decisionOn, deriveCycle, endWait, endWaitNow } from './status.js'
+import { withoutUnsavedAnswers, withUnsavedDecision } from './typed/typing.js'
 
 /** @import { Asset, AssetRecord, Cycle, Decision, Level } from './schema.js' */
 
@@ -20,6 +20,7 @@ import { withUnsavedDecision } from './typed/typing.js'
  * @property {Choice | null} choice Null takes the decision back.
  * @property {boolean} updateHoldings
  * @property {number} providerNow The present by the clock that dates history.
+ * @property {string} [nearMissAt] When the price came close to the level, if it did.
  */
 
 const NO_TRADE = { reason: null, executedPrice: null, amount: null }
@@ -63,18 +64,20 @@ function decide(cycle, level, choice, now) {
 
 /**
  * Gives Did not apply to every level that has no mark and no decision.
- * @type {(cycle: Cycle, cycleId: string, now: number) => Cycle}
+ * @type {(record: AssetRecord, cycleId: string, now: number) => AssetRecord}
  */
-export function finish(cycle, cycleId, now) {
+export function finish(record, cycleId, now) {
+  const { cycle } = record
   if (cycle.id !== cycleId || cycle.state !== 'armed') {
     throw new Refusal('This cycle was closed in another tab.')
   }
   if (cycle.levels.some(needsAnswer)) throw new Refusal('A reached level needs its answer first.')
   /** @type {Choice} */
   const choice = { outcome: 'did_not_apply', ...NO_TRADE, note: null }
-  return cycle.levels
+  const finished = cycle.levels
     .filter(isUnreached)
     .reduce((open, level) => decide(open, level, choice, now), cycle)
+  return { ...withoutUnsavedAnswers(record), cycle: finished }
 }
 
 /**
@@ -106,14 +109,31 @@ function correct(cycle, level, { level: seen, choice }, now) {
 }
 
 /**
- * An entry that is Followed or Missed ends the wait. That is no sooner than the checked time,
- * whatever the clock says.
+ * An entry that is Followed or Missed ends the wait. One that is Followed after a near miss came then.
  * @type {(cycle: Cycle, answer: Answer) => Cycle}
  */
-function withEntry(cycle, { level, choice, providerNow }) {
-  if (cycle.enteredAt || !isEntry(level) || !choice || choice.outcome === 'did_not_apply')
-    return cycle
-  return endWait(cycle, Math.max(providerNow, Date.parse(cycle.checkedTo ?? '')))
+function withEntry(cycle, { level, choice, providerNow, nearMissAt }) {
+  if (!isEntry(level) || !choice || choice.outcome === 'did_not_apply') return cycle
+  return nearMissAt && choice.outcome === 'followed'
+    ? endWait(cycle, Date.parse(nearMissAt))
+    : endWaitNow(cycle, providerNow)
+}
+
+/**
+ * The record as an answer and these holdings would leave it, for a sheet to warn from. It refuses nothing.
+ * @type {(record: AssetRecord, answer: Answer, holdings: string) => AssetRecord}
+ */
+export function previewAnswer(record, answer, holdings) {
+  const { level, choice, providerNow } = answer
+  const held = withHoldings(record, holdings, providerNow)
+  if (level.cycleId !== record.cycle.id) return held
+  const decisions = record.cycle.decisions
+    .filter(({ levelId }) => levelId !== level.id)
+    .concat(choice ? createDecision(level, choice, isoOf(providerNow)) : [])
+  return {
+    ...held,
+    cycle: deriveCycle({ ...withEntry(held.cycle, answer), decisions }, providerNow),
+  }
 }
 
 /**
@@ -146,5 +166,7 @@ export function answerLevel(record, answer, now) {
 
   const isPast = cycleNumber < record.cycle.number
   const answered = isPast ? changePast(record, cycleNumber, rule) : changeCycle(record, rule)
-  return withUnsavedDecision(answered === record ? record : { ...answered, asset }, seen.id, null)
+  const counted =
+    asset === record.asset ? answered : withHoldings(answered, asset.holdings, answer.providerNow)
+  return withUnsavedDecision(counted, seen.id, null)
 }

@@ -1,7 +1,8 @@
 import { Decimal } from '../values/decimal.js'
 import { isEntry } from './level.js'
+import { deriveCycle, endWaitNow } from './status.js'
 
-/** @import { Asset, Decision, Level } from './schema.js' */
+/** @import { Asset, AssetRecord, Decision, Level } from './schema.js' */
 
 /** @typedef {Pick<Decision, 'outcome' | 'amount'> | null | undefined} Answered */
 
@@ -24,7 +25,7 @@ export const excessOf = ({ holdings }) => (holdings.startsWith('-') ? holdings.s
  * Release 1.1 could store an amount with a Did not apply, and that is no trade.
  * @param {Answered} answer
  */
-const tradedBy = (answer) => (answer?.outcome !== 'did_not_apply' && answer?.amount) || 0
+export const tradedBy = (answer) => (answer?.outcome !== 'did_not_apply' && answer?.amount) || 0
 
 /**
  * Adds an answer's trade to the holdings, and takes away the one that it replaces.
@@ -36,3 +37,21 @@ export function withTrade(asset, level, { before, after }) {
   const sum = more.times(isEntry(level) ? 1 : -1).plus(asset.holdings)
   return { ...asset, holdings: sum.toFixed() }
 }
+
+/**
+ * Coins that come after arming need their Stop, so more of them end the wait for an entry.
+ * @type {(record: AssetRecord, holdings: string, providerNow: number) => AssetRecord}
+ */
+export function withHoldings(record, holdings, providerNow) {
+  const isMore = Decimal(holdings).gt(heldOf(record.asset))
+  const entered = isMore ? endWaitNow(record.cycle, providerNow) : record.cycle
+  const cycle = entered === record.cycle ? entered : deriveCycle(entered, providerNow)
+  return { ...record, cycle, asset: { ...record.asset, holdings } }
+}
+
+/**
+ * Once an answer has had an amount, only the user knows whether the holdings include that trade.
+ * @type {(level: Level, saved: Answered) => boolean}
+ */
+export const hasHadAmount = ({ corrections }, saved) =>
+  [saved, ...corrections].some((answer) => answer?.amount)

@@ -1,9 +1,10 @@
 import { HOUR, isoOf, MINUTE } from '../values/time.js'
-import { directionOf, isEntry, isPending, isReached } from './level.js'
-import { closestOf } from './nearMiss.js'
+import { directionOf, isEntry, isPending, isReached, reachedAt } from './level.js'
+import { closestOf, nearMiss } from './nearMiss.js'
 import { certainPrice, toMark } from './sighting.js'
 import { decisionOn, deriveCycle, endWait, watchedFrom } from './status.js'
 
+/** @import { Candidate } from './nearMiss.js' */
 /** @import { AssetRecord, Cycle, Level } from './schema.js' */
 /** @import { SeenPrice, Sighting } from './sighting.js' */
 
@@ -13,39 +14,66 @@ const RANGE_NEEDS_MS = 26 * HOUR
 const SAME_CROSSING_MS = 5 * MINUTE
 
 /**
+ * Whether a chart's point comes before all that is known of a level. It can date a mark earlier,
+ * and can mark a level that was answered before its history came.
+ * @type {(time: number, level: Level, cycle: Cycle) => boolean}
+ */
+function isEarliest(time, level, { decisions }) {
+  const { flaggedBy, reachedAway } = level
+  const isBefore = (/** @type {string | undefined} */ other, marginMs = 0) =>
+    !other || time < Date.parse(other) + marginMs
+  return (
+    isBefore(flaggedBy?.providerTime, -SAME_CROSSING_MS) &&
+    isBefore(reachedAway?.providerTime, reachedAway?.fromRange ? SAME_CROSSING_MS : 0) &&
+    isBefore(decisionOn(decisions, level)?.recordedAt)
+  )
+}
+
+/**
+ * For each kind of price: whether one `counts` for a level that has been watched since a time, and
+ * whether it `marks` a level that it reaches.
+ * @type {Record<Sighting['kind'], { counts: (time: number, since: number) => boolean, marks: typeof isEarliest }>}
+ */
+const RULES = {
+  live: {
+    // Every fresh price counts, though the one at arming is dated a little before it.
+    counts: () => true,
+    marks: (_, level) => isPending(level) || level.status === 'away',
+  },
+  chart: { counts: (time, since) => time >= since, marks: isEarliest },
+  range: {
+    counts: (time, since) => time >= since + RANGE_NEEDS_MS,
+    marks: (_, level) => isPending(level),
+  },
+}
+
+/**
  * The first price of a sighting that reaches a level which has been watched since a time.
  * @type {(level: Level, since: string | null, sighting: Sighting) => SeenPrice | undefined}
  */
 function firstToReach(level, since, sighting) {
   if (!since) return
-  // Every fresh price counts, though the one at arming is dated a little before it.
-  const from =
-    Date.parse(since) + { live: -Infinity, chart: 0, range: RANGE_NEEDS_MS }[sighting.kind]
+  const [{ counts }, from] = [RULES[sighting.kind], Date.parse(since)]
   const [direction, roughly] = [directionOf(level), Number(level.price)]
   return sighting[level.trigger].find(
     // Floats rule out nearly every price quickly, and never one that reaches the level.
     (seen) =>
-      seen[0] >= from &&
+      counts(seen[0], from) &&
       direction * Number(seen[1]) >= direction * roughly &&
       isReached(level, certainPrice(level, toMark(sighting, seen))),
   )
 }
 
 /**
- * A price can mark a level only before this time. A chart can date a mark earlier, and can mark a
- * level that was answered before its history came.
- * @type {(cycle: Cycle, level: Level, kind: Sighting['kind']) => number}
+ * An entry that was Followed before its history came is dated by the near miss that this shows.
+ * @type {(cycle: Cycle, entry: Level, sighting: Sighting) => Candidate | undefined}
  */
-function markableUntil({ decisions }, level, kind) {
-  if (isPending(level) || (kind === 'live' && level.status === 'away')) return Infinity
-  if (kind !== 'chart') return -Infinity
-  const { flaggedBy, reachedAway } = level
-  const at = (/** @type {string | undefined} */ time) => (time ? Date.parse(time) : Infinity)
-  return Math.min(
-    at(flaggedBy?.providerTime) - SAME_CROSSING_MS,
-    at(reachedAway?.providerTime) + (reachedAway?.fromRange ? SAME_CROSSING_MS : 0),
-    at(decisionOn(decisions, level)?.recordedAt),
-  )
+function nearMissBeforeAnswer(cycle, entry, sighting) {
+  const decision = decisionOn(cycle.decisions, entry)
+  if (sighting.kind !== 'chart' || decision?.outcome !== 'followed' || reachedAt(entry)) return
+  const [from, to] = [cycle.checkedTo ?? '', decision.recordedAt].map(Date.parse)
+  const unchecked = sighting[entry.trigger].filter(([time]) => time > from && time < to)
+  return nearMiss(cycle, entry, unchecked)
 }
 
 /** @type {(cycle: Cycle, sighting: Sighting, now: number) => Cycle} */
@@ -54,7 +82,9 @@ function markCycle(before, sighting, now) {
   const entries = before.levels
     .filter((level) => before.waitForEntry && isEntry(level))
     .flatMap((level) => {
-      const seen = firstToReach(level, before.armedAt, sighting)
+      const reached = firstToReach(level, before.armedAt, sighting)
+      const isReachedInTime = reached && isEarliest(reached[0], level, before)
+      const seen = (!isReachedInTime && nearMissBeforeAnswer(before, level, sighting)) || reached
       return seen ? { time: seen[0], trigger: level.trigger } : []
     })
   const entered = entries.reduce((cycle, { time }) => endWait(cycle, time), before)
@@ -69,7 +99,7 @@ function markCycle(before, sighting, now) {
       isWithEntry ? cycle.armedAt : watchedFrom(cycle, level),
       sighting,
     )
-    if (!seen || seen[0] >= markableUntil(cycle, level, sighting.kind)) return level
+    if (!seen || !RULES[sighting.kind].marks(seen[0], level, cycle)) return level
     const mark = toMark(sighting, seen)
     if (sighting.kind !== 'live') return { ...level, reachedAway: mark }
     return { ...level, attentionAt: isoOf(now), flaggedBy: mark }
@@ -102,10 +132,13 @@ function withAnchor(cycle, sighting) {
  */
 export function markLevels(record, sighting, now) {
   const anchored = withAnchor(record.cycle, sighting)
-  const isArmed = anchored.state === 'armed'
-  const cycle = isArmed ? markCycle(anchored, sighting, now) : anchored
+  const { state } = anchored
+  const isMarkable = state === 'armed' || (state === 'completed' && sighting.kind === 'chart')
+  const cycle = isMarkable ? markCycle(anchored, sighting, now) : anchored
   const found =
-    isArmed && sighting.kind !== 'range' ? closestOf(cycle, [record.closest], sighting) : {}
+    state === 'armed' && sighting.kind !== 'range'
+      ? closestOf(cycle, [record.closest], sighting.awayFrom ?? 0, sighting)
+      : {}
   const isCloser = Object.keys(found).some((id) => found[id] !== record.closest[id])
   if (cycle === record.cycle && !isCloser) return record
   return { ...record, cycle, closest: isCloser ? found : record.closest }

@@ -11,7 +11,7 @@ import { decisionOn, dependsOnEntry, watchedFrom } from './status.js'
 /** @typedef {[time: number, price: number | string, known?: Mark]} Candidate */
 
 const CLOSE_SHARE = 0.005
-/** A near miss this much later is news, and replaces a closer one. */
+/** A near miss this much later than an earlier visit's is news, and replaces it though it is wider. */
 const LATER_MS = 6 * HOUR
 
 /**
@@ -24,37 +24,47 @@ function startOf(cycle, level) {
     const at = reachedAt(entry) ?? decisionOn(cycle.decisions, entry)?.recordedAt
     return at ? { at: Date.parse(at), price: entry.price } : []
   })
-  return entries.sort((a, b) => a.at - b.at)[0]?.price
+  return entries.sort((a, b) => a.at - b.at)[0]?.price ?? cycle.armedPrice
+}
+
+/** @type {(level: Level) => (price: Big.BigSource) => number} Grows as a price nears the level. */
+const progressTo = (level) => (price) => directionOf(level) * Number(price)
+
+/**
+ * The closest of the prices that are within 0.5% of a level and under half its first distance.
+ * @type {(cycle: Cycle, level: Level, candidates: Candidate[]) => Candidate | undefined}
+ */
+export function nearMiss(cycle, level, candidates) {
+  if (candidates.length === 0) return
+  const [progress, start, price] = [progressTo(level), startOf(cycle, level), Decimal(level.price)]
+  const within = progress(price.minus(price.times(CLOSE_SHARE * directionOf(level))))
+  const halfway = start ? progress(price.plus(start).times(0.5)) : -Infinity
+  const from = Date.parse(watchedFrom(cycle, level) ?? '')
+  return candidates
+    .filter(([time, seen]) => time >= from && progress(seen) >= within && progress(seen) > halfway)
+    .sort((a, b) => progress(b[1]) - progress(a[1]) || a[0] - b[0])[0]
 }
 
 /**
- * The one to show, of the prices within 0.5% of a level and under half its first distance.
- * @type {(cycle: Cycle, level: Level, candidates: Candidate[]) => Candidate | undefined}
+ * The closest since the last absence began, unless an earlier one is as close and still recent.
+ * @type {(cycle: Cycle, level: Level, candidates: Candidate[], awayFrom: number) => Candidate | undefined}
  */
-function nearMiss(cycle, level, candidates) {
-  const [direction, start] = [directionOf(level), startOf(cycle, level)]
-  /** Grows as a price moves towards the level. */
-  const progress = (/** @type {Big.BigSource} */ price) => direction * Number(price)
-  const price = Decimal(level.price)
-  const within = progress(price.minus(price.times(CLOSE_SHARE * direction)))
-  const halfway = start ? progress(price.plus(start).times(0.5)) : -Infinity
-  const from = Date.parse(watchedFrom(cycle, level) ?? '')
-
-  const [first, ...later] = candidates
-    .filter(([time, seen]) => time >= from && progress(seen) >= within && progress(seen) > halfway)
-    .sort((a, b) => a[0] - b[0])
-  return later.reduce(
-    (kept, next) =>
-      next[0] - kept[0] > LATER_MS || progress(next[1]) > progress(kept[1]) ? next : kept,
-    first,
-  )
+function nearMissToShow(cycle, level, candidates, awayFrom) {
+  const isNew = (/** @type {Candidate} */ [time]) => time > awayFrom
+  const older = candidates.filter((one) => !isNew(one))
+  const earlier = nearMiss(cycle, level, older)
+  const latest = nearMiss(cycle, level, candidates.filter(isNew))
+  if (!earlier || !latest) return earlier ?? latest
+  const progress = progressTo(level)
+  const isNews = latest[0] - earlier[0] > LATER_MS || progress(latest[1]) > progress(earlier[1])
+  return isNews ? latest : earlier
 }
 
 /**
  * Each pending level's near miss, among those that are known and the prices of a sighting.
- * @type {(cycle: Cycle, known: Closest[], sighting?: Sighting) => Closest}
+ * @type {(cycle: Cycle, known: Closest[], awayFrom: number, sighting?: Sighting) => Closest}
  */
-export function closestOf(cycle, known, sighting) {
+export function closestOf(cycle, known, awayFrom, sighting) {
   /** @type {Closest} */
   const closest = {}
   for (const level of cycle.levels.filter(isPending)) {
@@ -62,8 +72,14 @@ export function closestOf(cycle, known, sighting) {
     const marks = known
       .flatMap((byLevel) => byLevel[level.id] ?? [])
       .map((mark) => [Date.parse(mark.providerTime), mark.price, mark])
-    const candidates = marks.concat(sighting?.[level.trigger] ?? [])
-    const found = candidates.length > 0 && nearMiss(cycle, level, candidates)
+    // A chart repeats old prices, and must not bring back a near miss that a later one replaced.
+    const replacedUntil = Math.min(
+      awayFrom,
+      Date.parse(cycle.checkedTo ?? ''),
+      Math.max(...marks.map(([time]) => time)) - LATER_MS,
+    )
+    const seen = sighting?.[level.trigger].filter(([time]) => time > replacedUntil) ?? []
+    const found = nearMissToShow(cycle, level, marks.concat(seen), awayFrom)
     const mark = found && (found[2] ?? (sighting && toMark(sighting, [found[0], found[1]])))
     if (mark) closest[level.id] = mark
   }

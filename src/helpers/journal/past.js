@@ -65,6 +65,16 @@ export function newestCycles(record, count) {
 }
 
 /**
+ * A record's cycles, bar the earlier ones that another has exactly alike. Those stay packed.
+ * @type {(record: AssetRecord, other: AssetRecord) => Cycle[]}
+ */
+export function cyclesApart({ asset, cycle, past }, other) {
+  const shared = new Set(other.past.packed.split('\n'))
+  const lines = past.packed.split('\n').filter((line) => !shared.has(line))
+  return [cycle, ...lines.map((line) => unpackCycle(line, asset.id))]
+}
+
+/**
  * Puts a rule's result in an earlier cycle's place.
  * @type {(record: AssetRecord, number: number, rule: (cycle: Cycle) => Cycle) => AssetRecord}
  */

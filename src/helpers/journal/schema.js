@@ -111,7 +111,7 @@ const asset = v.object({
   name: text,
   coinId: text,
   quoteCurrency: currency,
-  /** What was last typed, plus the trades since. It can be below 0, where `heldOf` gives 0. */
+  /** A running sum of trades. It can be below 0, where `heldOf` gives 0. */
   holdings: v.pipe(text, v.regex(/^-?\d+(\.\d+)?$/)),
   createdAt: time,
   sortOrder: v.pipe(v.number(), v.integer()),
@@ -125,7 +125,10 @@ const typedField = v.object({
   error: v.optional(text),
   readings: v.optional(v.array(text)),
 })
-const typedTrade = { price: typedField, amount: typedField, inMoney: v.boolean(), note: typedField }
+/** Release 1.3 kept typing without these, and reads past them. */
+const flag = v.optional(v.boolean())
+const typedFigures = { price: typedField, amount: typedField, inMoney: v.boolean() }
+const typedTrade = { ...typedFigures, note: typedField }
 
 /** The editor's fields as they were typed, for the plan that `version` names. */
 const unsavedPlan = v.object({
@@ -136,6 +139,7 @@ const unsavedPlan = v.object({
       kind: v.picklist(['buy', 'sell', 'stop', 'breakout']),
       by: v.picklist(['price', 'distance']),
       distance: typedField,
+      isAmountRepeated: flag,
       ...typedTrade,
     }),
   ),
@@ -146,6 +150,13 @@ const unsavedDecision = v.object({
   outcome: v.picklist(['', ...OUTCOMES]),
   reason: v.picklist(['', ...REASONS]),
   ...typedTrade,
+  updateHoldings: flag,
+  /** As planned has asked for the amount. */
+  asksAmount: flag,
+  /** A figure is the user's own, so no change of outcome takes it away. */
+  hasOwnFigure: flag,
+  /** The plan's figures, while the outcome is not Followed. */
+  setAside: v.nullish(v.object(typedFigures)),
 })
 
 export const assetRecord = v.pipe(

@@ -9,8 +9,8 @@ import { directionOf } from './level.js'
 /**
  * Prices that were seen: a live quote, a chart's points, or a day's range, which is dated at its
  * end. Those `below` count for the levels that a falling price reaches, and those `above` for the
- * others. Both are in order of time.
- * @typedef {{ kind: 'live' | 'chart' | 'range', source: string, below: SeenPrice[], above: SeenPrice[] }} Sighting
+ * others. Both are in order of time. `awayFrom` is when the absence before this visit began.
+ * @typedef {{ kind: 'live' | 'chart' | 'range', source: string, below: SeenPrice[], above: SeenPrice[], awayFrom?: number }} Sighting
  */
 
 /** The decimals of a day's low or high, from each size up. Trailing zeros are not sent. */

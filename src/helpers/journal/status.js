@@ -30,6 +30,15 @@ export function endWait(cycle, time) {
   return checkAgainFrom({ ...cycle, enteredAt }, enteredAt)
 }
 
+/**
+ * Ends the wait as the user records a trade: no sooner than the checked time, whatever the clock says.
+ * @type {(cycle: Cycle, providerNow: number) => Cycle}
+ */
+export const endWaitNow = (cycle, providerNow) =>
+  cycle.checkedTo && !cycle.enteredAt
+    ? endWait(cycle, Math.max(providerNow, Date.parse(cycle.checkedTo)))
+    : cycle
+
 /** @type {(level: Level, cycle: Cycle) => Level['status']} */
 export function statusOf(level, cycle) {
   const decision = decisionOn(cycle.decisions, level)

@@ -13,7 +13,7 @@ import { freshQuote } from './track.js'
  * @property {Status} status
  * @property {string} label
  * @property {string} reason
- * @property {keyof typeof REMEDIES} [remedy] Levels are not checked until the user sees to this.
+ * @property {keyof typeof REMEDIES} [remedy] Levels are not watched until the user sees to this.
  */
 
 /** @typedef {{ asset: Asset, track: Track, outcome?: Outcome }} Watched */
@@ -86,12 +86,12 @@ export function feedState(facts, now) {
   const { watched, polling, online, isStorageLost, staleAfterSec } = facts
   if (watched.length === 0) return state('none', 'There are no assets, so nothing is requested.')
   if (!online) {
-    return state('offline', 'This device has no connection. Levels are not being checked.')
+    return state('offline', 'This device has no connection. Levels are not being watched.')
   }
   if (isStorageLost) return state('retrying', STORAGE, 'retry')
   if (polling.failure) return retrying(polling.failure.cause, facts)
   if (!polling.warm && watched.some(({ outcome }) => !outcome)) {
-    return state('warming', 'Waiting for the first prices. Levels are checked as they arrive.')
+    return state('warming', 'Waiting for the first prices. Levels are watched from then on.')
   }
 
   const isKnown = (/** @type {Watched} */ one) => quoteOf(one) ?? one.track.suspect
@@ -99,7 +99,7 @@ export function feedState(facts, now) {
   if (priced.length === 0) return state('none', 'The source has no price for any of your assets.')
   const unpriced = watched.filter((one) => !isKnown(one))
   const gaps =
-    unpriced.length > 0 ? ` No price for ${named(unpriced)}, so those levels are not checked.` : ''
+    unpriced.length > 0 ? ` No price for ${named(unpriced)}, so those levels are not watched.` : ''
 
   const arrived = priced.flatMap(({ track }) => (!track.isCached && track.quote) || [])
   if (arrived.length > 0 && !arrived.some((quote) => arrivedFresh(quote, staleAfterSec))) {
@@ -108,9 +108,12 @@ export function feedState(facts, now) {
   const stale = priced.filter(({ track }) => !freshQuote(track, now, staleAfterSec))
   if (stale.length > 0) {
     const suspect = stale.some(({ track }) => track.suspect) ? SUSPECT : ''
-    const reason = `No fresh price for ${named(stale)}. Those levels are not checked.`
+    const reason = `No fresh price for ${named(stale)}. Those levels are not watched.`
     return state('stale', reason + suspect + gaps)
   }
-  const live = state('live', `Armed levels are checked once a minute while the app is open.${gaps}`)
+  const live = state(
+    'live',
+    `Armed levels are watched, with a price a minute, while the app is open.${gaps}`,
+  )
   return gaps ? { ...live, label: `Live · ${priced.length} of ${watched.length}` } : live
 }

@@ -1,5 +1,5 @@
 import { isTimesOff } from '../values/decimal.js'
-import { MINUTE, WRONG_CLOCK_MS } from '../values/time.js'
+import { WRONG_CLOCK_MS } from '../values/time.js'
 import { arrivedFresh, isFresh, WILD_TIMES } from './quote.js'
 
 /** @import { Cycle, PriceQuote } from '../journal/schema.js' */
@@ -11,11 +11,7 @@ import { arrivedFresh, isFresh, WILD_TIMES } from './quote.js'
  * @property {PriceQuote | null} suspect One so far from it that a later one has to agree.
  * @property {number} newest The latest provider time of a fresh quote.
  * @property {boolean} isCached No quote has been accepted in this session.
- * @property {{ since: number, lastAt: number } | null} run The quotes since their last gap. Only
- *   history can tell of the time before `since`.
  */
-
-const GAP_MS = 5 * MINUTE
 
 /** @param {PriceQuote} quote */
 const dateOf = ({ providerTime }) => Date.parse(providerTime)
@@ -29,7 +25,6 @@ export const cachedTrack = (cached, staleAfterSec) => ({
   suspect: null,
   newest: cached && arrivedFresh(cached, staleAfterSec) ? dateOf(cached) : 0,
   isCached: true,
-  run: null,
 })
 
 /**
@@ -47,7 +42,7 @@ function isSuspect(price, last, { anchorPrice, levels }) {
  * @type {(track: Track, quote: PriceQuote, cycle: Cycle, staleAfterSec: number) => Track}
  */
 export function admit(track, quote, cycle, staleAfterSec) {
-  const { quote: last, suspect, run } = track
+  const { quote: last, suspect } = track
   const now = Date.parse(quote.fetchedAt)
   const fresh = arrivedFresh(quote, staleAfterSec)
   // Another source keeps other time, and a clock that was set back would block every quote.
@@ -60,13 +55,7 @@ export function admit(track, quote, cycle, staleAfterSec) {
   const isConfirmed =
     suspect && dateOf(quote) > dateOf(suspect) && !isWild(quote.price, suspect.price)
   if (!isConfirmed && isSuspect(quote.price, last, cycle)) return { ...seen, suspect: quote }
-
-  const accepted = { ...seen, quote, suspect: null, isCached: false }
-  const skipsTime = last && dateOf(quote) - dateOf(last) > GAP_MS
-  if (!run || skipsTime || Math.abs(now - run.lastAt) > GAP_MS) {
-    return { ...accepted, run: { since: now, lastAt: now } }
-  }
-  return fresh ? { ...accepted, run: { ...run, lastAt: now } } : accepted
+  return { ...seen, quote, suspect: null, isCached: false }
 }
 
 /** @type {(track: Track, now: number, staleAfterSec: number) => PriceQuote | null} */

@@ -1,8 +1,9 @@
-import { nearestLevel, needsAnswer } from '../level.js'
+import { isReached, kindOf, nearestLevel, needsAnswer } from '../level.js'
 import { formatCount } from '../../values/format.js'
 import { formatNearDay } from '../../values/formatTime.js'
 import { DAY, localDay } from '../../values/time.js'
 import { keptPlan } from '../typed/typing.js'
+import { unwatchedStop } from '../unwatchedStop.js'
 import { formatBriefly, formatLevel, formatWayToGo, formatWithin, unitHint } from './labels.js'
 
 /** @import { AssetRecord, Level } from '../schema.js' */
@@ -10,10 +11,10 @@ import { formatBriefly, formatLevel, formatWayToGo, formatWithin, unitHint } fro
 export const UNSAVED_EDITS = 'The plan has edits that are not saved.'
 
 /**
- * A card's line about its plan: the next level that is not reached, and how far it is.
+ * The next level that is not reached, and how far it is.
  * @type {(record: AssetRecord, price: string | undefined) => string}
  */
-export function cardSummary({ asset, cycle }, price) {
+function planSummary({ asset, cycle }, price) {
   if (cycle.state === 'completed')
     return `Every level is decided. ${cycle.score === null ? 'Nothing to score' : `Score ${cycle.score}%`}.`
   if (!price || cycle.levels.length === 0) {
@@ -27,6 +28,31 @@ export function cardSummary({ asset, cycle }, price) {
   const parts = [formatLevel(next, asset.quoteCurrency), formatWayToGo(next, cycle.state, price)]
   return parts.filter(Boolean).join(' · ')
 }
+
+/**
+ * The app may know of no position and the trader still have one, so this is said quietly anyway.
+ * @type {(record: AssetRecord, price: string | undefined) => string}
+ */
+function notWatched({ asset, cycle }, price) {
+  if (cycle.state !== 'armed') return 'Not watched'
+  const passed = cycle.levels.find(
+    (level) =>
+      kindOf(level) === 'stop' &&
+      ['waiting', 'missed', 'did_not_apply'].includes(level.status) &&
+      price &&
+      isReached(level, price),
+  )
+  return passed ? `${formatBriefly(passed, asset.quoteCurrency)} not watched` : ''
+}
+
+/**
+ * A card's line about its plan. It says what is not watched, unless "No Stop is watched" does.
+ * @type {(record: AssetRecord, price: string | undefined) => string}
+ */
+export const cardSummary = (record, price) =>
+  [!unwatchedStop(record, price) && notWatched(record, price), planSummary(record, price)]
+    .filter(Boolean)
+    .join(' · ')
 
 /**
  * A card's quiet line: what the user should know first, or else what the price came close to.
@@ -54,23 +80,23 @@ export function cardRemark(record, closest, now) {
 }
 
 /**
- * One badge for each way of being reached, naming its levels. Several are named briefly.
+ * One badge for each way of being reached, naming its levels.
  * @type {(reached: Level[], currency: string) => { status: Level['status'], text: string }[]}
  */
 export const badgesOf = (reached, currency) =>
   /** @type {const} */ (['attention', 'away']).flatMap((status) => {
     const levels = reached.filter((level) => level.status === status)
-    const format = levels.length === 1 ? formatLevel : formatBriefly
-    const names = levels.map((level) => format(level, currency))
+    const names = levels.map((level) => formatBriefly(level, currency))
     return names.length > 0 ? { status, text: names.join(' · ') } : []
   })
 
 /**
- * The assets with one of these levels come first. Otherwise the order stays.
- * @type {(records: AssetRecord[], levelIds: Set<string>) => AssetRecord[]}
+ * The assets with a level among these ids come first, then those that are among them themselves.
+ * Otherwise the order stays.
+ * @type {(records: AssetRecord[], ids: Set<string>) => AssetRecord[]}
  */
-export function answersFirst(records, levelIds) {
-  const rank = (/** @type {AssetRecord} */ { cycle }) =>
-    Number(cycle.levels.some(({ id }) => levelIds.has(id)))
+export function answersFirst(records, ids) {
+  const rank = (/** @type {AssetRecord} */ { asset, cycle }) =>
+    cycle.levels.some(({ id }) => ids.has(id)) ? 2 : Number(ids.has(asset.id))
   return records.toSorted((a, b) => rank(b) - rank(a))
 }

@@ -1,6 +1,8 @@
-import { formatCount, formatNumber } from '../../values/format.js'
-import { needsAnswer } from '../level.js'
-import { countDecisions } from '../past.js'
+import { formatCount, formatNumber, isolate } from '../../values/format.js'
+import { findLevel } from '../decisions.js'
+import { needsAnswer, plannedLevel } from '../level.js'
+import { countDecisions, cyclesApart } from '../past.js'
+import { hasTyping } from '../typed/typing.js'
 import { formatHeld } from './holdingsText.js'
 import { formatCoin, STATUS_LABELS } from './labels.js'
 
@@ -22,6 +24,40 @@ export function factsOf(record, other, time) {
     formatCount(countDecisions(record), 'decision'),
     `Changed ${time(changedAt)}`,
   ]
+}
+
+/**
+ * The decisions in which two records may differ, without their ids, which another device has its own of.
+ * @type {(record: AssetRecord, other: AssetRecord) => string[]}
+ */
+const decisionsApart = (record, other) =>
+  cyclesApart(record, other).flatMap((cycle) =>
+    cycle.decisions.map(({ levelId, outcome, reason, executedPrice, amount, note, recordedAt }) => {
+      const place = [cycle.number, levelId.split('.').at(-1), findLevel(cycle, levelId)?.price]
+      return JSON.stringify([place, outcome, reason, executedPrice, amount, note, recordedAt])
+    }),
+  )
+
+/** @param {AssetRecord} record */
+const planOf = ({ cycle }) => JSON.stringify([cycle.levels.map(plannedLevel), cycle.waitForEntry])
+
+/**
+ * What would go if the backup's record took the place of the journal's.
+ * @type {(own: AssetRecord, theirs: AssetRecord) => string}
+ */
+export function replacementText(own, theirs) {
+  const kept = new Set(decisionsApart(theirs, own))
+  const lost = decisionsApart(own, theirs).filter((decision) => !kept.has(decision)).length
+  return [
+    `Use backup replaces the whole of ${isolate(own.asset.symbol)}, and cannot be undone.`,
+    lost > 0
+      ? `You lose ${formatCount(lost, 'decision')} that the backup lacks or has otherwise.`
+      : countDecisions(own) > 0 && 'The backup has all your decisions.',
+    planOf(own) !== planOf(theirs) && 'Your current plan differs from the backup’s, and goes.',
+    hasTyping(own) && 'Your typing that is not saved goes too.',
+  ]
+    .filter(Boolean)
+    .join(' ')
 }
 
 /** @param {AssetRecord[]} records */

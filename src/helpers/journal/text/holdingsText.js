@@ -21,5 +21,6 @@ export function formatHoldingsChange(before, after) {
   const change = `${formatNumber(heldOf(before))} → ${formatHeld(after)}`
   const [was, is] = [before, after].map(excessOf)
   if (is) return `${change}. Sales then exceed holdings by ${formatCoins(is, after.symbol)}`
-  return was ? `${change}, after ${formatCoins(was, after.symbol)} of earlier sales` : change
+  if (!was) return change
+  return `${change}, since ${formatCoins(was, after.symbol)} of it is already recorded as sold`
 }

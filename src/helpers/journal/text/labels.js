@@ -72,6 +72,10 @@ export const formatLevel = (level, currency) =>
 export const formatBriefly = (level, currency) =>
   `${KIND_NAMES[kindOf(level)]} ${formatPrice(level.price, currency)}`
 
+/** @type {(levels: PlannedLevel[], currency: string) => string} */
+export const formatNames = (levels, currency) =>
+  levels.map((level) => formatBriefly(level, currency)).join(', ')
+
 /**
  * A level's amount as it was planned: in coins, or in money with the coins that it buys.
  * @type {(level: Pick<Level, 'amount' | 'value'>, asset: Asset) => string}

@@ -1,4 +1,4 @@
-import { coinsFor } from '../../values/decimal.js'
+import { coinsFor, Decimal } from '../../values/decimal.js'
 import {
   formatCoins,
   formatMarketPrice,
@@ -48,7 +48,11 @@ export function formatGap({ amount, executedPrice }, level, symbol) {
   // The planned money buys other coins at another price, and is still as planned.
   const planned = level.value && executedPrice ? coinsFor(level.value, executedPrice) : level.amount
   if (amount && planned && amount !== planned && amount !== level.amount) {
-    parts.push(`${formatNumber(amount)} of ${formatCoins(planned, symbol)}`)
+    parts.push(
+      Decimal(amount).lt(planned)
+        ? `${formatNumber(amount)} of ${formatCoins(planned, symbol)}`
+        : `${formatCoins(amount, symbol)}, planned ${formatNumber(planned)}`,
+    )
   }
   return parts.join(' · ')
 }
@@ -144,24 +148,33 @@ export const levelFacts = (full, format, marks = reachedFact) => [
   ...correctionFacts(full, format),
 ]
 
+/** @param {unknown[]} parts */
+const joined = (parts) => parts.filter(Boolean).join(' · ')
+
+/**
+ * A decision in short. What it lacks is empty.
+ * @type {(full: LevelInFull) => Record<'reason' | 'trade' | 'note' | 'planNote', string>}
+ */
+export const briefly = ({ asset, level, decision }) => ({
+  reason: decision?.reason ? REASON_LABELS[decision.reason] : '',
+  trade: joined(
+    decision ? [formatTrade(decision, asset), formatGap(decision, level, asset.symbol)] : [],
+  ),
+  note: decision?.note ?? '',
+  planNote: level.note ? `Plan note: ${isolate(level.note)}` : '',
+})
+
 /**
  * The one line that stands for a level's detail on the ladder. Empty if there is nothing to say.
  * @type {(full: LevelInFull, format: Format) => string}
  */
 export function briefLine(full, format) {
-  const { asset, level, decision } = full
-  const answer = decision && [
-    decision.reason && REASON_LABELS[decision.reason],
-    formatTrade(decision, asset),
-    formatGap(decision, level, asset.symbol),
-    decision.note && isolate(decision.note),
-  ]
+  const { reason, trade, note, planNote } = briefly(full)
   const [correction] = correctionFacts(full, format)
-  const others = [
-    correction && `${correction.label} ${correction.text}`,
-    level.note && `Plan note: ${isolate(level.note)}`,
-  ]
-  const reached = decision && reachedAt(level)
-  const joined = (/** @type {unknown[]} */ parts = []) => parts.filter(Boolean).join(' · ')
-  return joined(answer) || joined(others) || (reached ? `Reached ${format.day(reached)}` : '')
+  const reached = full.decision && reachedAt(full.level)
+  return (
+    joined([reason, trade, isolate(note)]) ||
+    joined([correction && `${correction.label} ${correction.text}`, planNote]) ||
+    (reached ? `Reached ${format.day(reached)}` : '')
+  )
 }

@@ -1,7 +1,6 @@
 import { formatMarketPrice } from '../../values/format.js'
-import { formatBriefly } from './labels.js'
 
-/** @import { Proposal, Way } from '../cycle.js' */
+/** @import { Way } from '../cycle.js' */
 /** @import { AssetRecord, Cycle } from '../schema.js' */
 
 /**
@@ -28,19 +27,4 @@ export function wayText({ asset, cycle }, freshPrice, way) {
   return missing
     ? `The levels are copied unchanged, because there is ${missing}.`
     : 'The levels are copied unchanged. A fresh price has come, so you can also move them.'
-}
-
-/**
- * What does not come along into the new cycle.
- * @type {(record: AssetRecord, proposal: Proposal) => string}
- */
-export function leftBehindText({ asset, cycle }, { leftBehind, waitForEntry }) {
-  const names = leftBehind.map((level) => formatBriefly(level, asset.quoteCurrency)).join(', ')
-  const wait = cycle.waitForEntry && !waitForEntry
-  return [
-    names && `Followed, and left behind: ${names}.`,
-    wait && 'Wait for entry is turned off, so Sells and Stops are watched from arming.',
-  ]
-    .filter(Boolean)
-    .join(' ')
 }

@@ -2,7 +2,7 @@ import { boundPrice, Decimal } from '../../values/decimal.js'
 import { noteField, numberField } from '../../values/field.js'
 import { formatEditable } from '../../values/format.js'
 import { coinsOf, plannedAmount } from './typedAmount.js'
-import { directionOf, distance as distanceOf, isEntry, KINDS, kindOf } from '../level.js'
+import { directionOf, distance as distanceOf, KINDS, kindOf } from '../level.js'
 
 /** @import { Field } from '../../values/field.js' */
 /** @import { Kind, PlannedLevel } from '../level.js' */
@@ -17,6 +17,7 @@ import { directionOf, distance as distanceOf, isEntry, KINDS, kindOf } from '../
  * @property {Field} distance
  * @property {Field} amount
  * @property {boolean} inMoney Whether the amount is in the quote currency, and not in coins.
+ * @property {boolean} [isAmountRepeated] The amount came from the level above, and was not typed here.
  * @property {Field} note
  */
 
@@ -40,6 +41,7 @@ export const nextLevel = ({ kind, by, amount, inMoney } = typedLevel()) => ({
   by,
   amount,
   inMoney,
+  isAmountRepeated: true,
 })
 
 /** @type {(row: TypedLevel) => PlannedLevel} */
@@ -91,20 +93,11 @@ export const followPrice = (row, freshPrice) =>
     : row
 
 /**
- * An exit sells what its row buys, so money that repeats an row's becomes those coins.
- * @type {(row: TypedLevel, kind: Kind, above: TypedLevel[]) => Partial<TypedLevel> | undefined}
+ * A repeated amount was meant for the other kind, so it goes. With no fresh price, the price stays.
+ * @type {(row: TypedLevel, kind: Kind, freshPrice: string | null) => TypedLevel}
  */
-function amountAsExit({ amount, inMoney, ...row }, kind, above) {
-  if (!inMoney || !isEntry(KINDS[row.kind]) || isEntry(KINDS[kind])) return
-  const coins = above
-    .map(readLevel)
-    .findLast((level) => isEntry(level) && level.value && level.value === amount.value)?.amount
-  return coins ? { amount: numberField(coins), inMoney: false } : undefined
-}
-
-/** @type {(row: TypedLevel, kind: Kind, freshPrice: string | null, above: TypedLevel[]) => TypedLevel} */
-export function withKind(row, kind, freshPrice, above) {
-  const changed = { ...row, ...amountAsExit(row, kind, above), kind }
+export function withKind(row, kind, freshPrice) {
+  const changed = { ...row, kind, amount: row.isAmountRepeated ? numberField() : row.amount }
   return row.by === 'distance' && freshPrice
     ? withDistance(changed, row.distance, freshPrice)
     : withPrice(changed, row.price)

@@ -27,3 +27,14 @@ export function withUnsavedDecision(record, levelId, typed) {
   if (typed) return { ...record, unsavedDecisions: { ...others, [levelId]: typed } }
   return kept ? { ...record, unsavedDecisions: others } : record
 }
+
+/**
+ * The current cycle's levels that have an unsaved answer.
+ * @param {AssetRecord} record
+ */
+export const levelsWithTyping = ({ cycle, unsavedDecisions }) =>
+  cycle.levels.filter(({ id }) => id in unsavedDecisions)
+
+/** @type {(record: AssetRecord) => AssetRecord} */
+export const withoutUnsavedAnswers = (record) =>
+  levelsWithTyping(record).reduce((left, { id }) => withUnsavedDecision(left, id, null), record)

@@ -1,25 +1,25 @@
 import { DAY, HOUR, MINUTE, timeLeft } from '../../values/time.js'
 import { backoffMs } from '../polling.js'
 
-// How the check of one asset begins, which chart it needs, and how it ends.
+// Which chart the check of one asset needs, and how it ends.
 
-/** @import { AssetRecord, Cycle } from '../../journal/schema.js' */
+/** @import { Cycle } from '../../journal/schema.js' */
 /** @import { DayRange } from './replies.js' */
 
 /**
  * How one check of an asset has gone. It lives in memory.
  * @typedef {object} Check
- * @property {string} cause What made it due. Another cause begins another check.
+ * @property {import('./due.js').Occasion} occasion
  * @property {number} begunAt
  * @property {'due' | 'hourly' | 'done'} stage After `hourly`, the last day's finer points follow.
  * @property {string} checkedTo The stored time as this check left it.
  * @property {number} askedTo Where its last chart ended, for time that takes several.
  * @property {DayRange | null} [range] Null once it is known that none will come.
- * @property {{ count: number, at: number } | null} failures
+ * @property {{ count: number, at: number, of: 'source' | 'device' } | null} failures
  */
 
 /**
- * Five-minute points for the last `day`, or hourly ones for a `span`. The reply answers for the
+ * Five-minute points for the last `day`, or hourly ones for a `span`. The reply covers the
  * time from `coversFrom`, which is before `from` where no prices can be had in between.
  * @typedef {{ kind: 'day' | 'span', from: number, to: number, coversFrom: number, isLast: boolean }} ChartRequest
  */
@@ -34,27 +34,11 @@ export const FINE_MS = 23.5 * HOUR
 export const checkedTime = ({ checkedTo }) => Date.parse(checkedTo ?? '')
 
 /**
- * The check that goes on, or a new one if it is due. An app that is never closed gets one a day,
- * while the five-minute points are still there.
- * @param {Check | undefined} last
- * @param {{ cycle: Cycle, returnedAt: number, restores: number }} facts
- * @param {number} now
- * @returns {Check}
+ * A cycle that was completed before its check still gets it, since that dates its levels.
+ * @param {Cycle} cycle
  */
-export function presentCheck(last, { cycle, returnedAt, restores }, now) {
-  const takenBack = cycle.levels.flatMap(({ corrections }) =>
-    corrections.filter((one) => one.takenBack),
-  )
-  const cause = [returnedAt, restores, takenBack.length].join()
-  const checkedTo = cycle.checkedTo ?? ''
-  const goesOn =
-    last?.cause === cause &&
-    checkedTo >= last.checkedTo &&
-    timeLeft(last.begunAt, FINE_MS - HOUR, now)
-  return goesOn
-    ? last
-    : { cause, begunAt: now, stage: 'due', checkedTo, askedTo: 0, failures: null }
-}
+export const takesCheck = ({ state, checkedTo, closedAt }) =>
+  state === 'armed' || (state === 'completed' && `${checkedTo}` < `${closedAt}`)
 
 /** @type {(start: number, now: number) => ChartRequest} */
 export function chartFrom(start, now) {
@@ -82,19 +66,12 @@ export function afterChart(check, { kind, to, isLast }, cycle) {
   return isLast ? { ...next, stage: 'hourly' } : { ...next, askedTo: to }
 }
 
-/** @type {(check: Check, now: number) => Check} */
-export const afterFailure = (check, now) => ({
+/** @type {(check: Check, of: 'source' | 'device', now: number) => Check} */
+export const afterFailure = (check, of, now) => ({
   ...check,
-  failures: { count: (check.failures?.count ?? 0) + 1, at: now },
+  failures: { count: (check.failures?.count ?? 0) + 1, at: now, of },
 })
 
 /** @type {(check: Check, now: number) => boolean} */
 export const mustWait = ({ failures }, now) =>
   Boolean(failures && timeLeft(failures.at, Math.max(backoffMs(failures.count), MINUTE), now))
-
-/**
- * A failure is remembered for a day, so that one by chance does not keep a coin last for good.
- * @type {(record: AssetRecord, now: number) => boolean}
- */
-export const hasFailed = ({ chartFailedAt }, now) =>
-  chartFailedAt !== null && timeLeft(Date.parse(chartFailedAt), DAY, now) > 0

@@ -58,11 +58,12 @@ function thin(run, size, kept) {
 /**
  * Lays out a price line through every mark, and its levels from when each was watched, in % of the
  * width and height. A level so far off that it would flatten the line is left out.
- * @param {{ history: Point[], latest: Point[] }} prices At least two in order, and the last quote.
+ * @param {{ history: Point[], latest: Point[], loaded: { from: number, to: number } }} prices At
+ *   least two in order, the last quote, and the time for which history is loaded with no break.
  * @param {Cycle} cycle One that was armed.
  * @param {Record<string, Mark>} closest
  */
-export function layOutPicture({ history, latest }, cycle, closest) {
+export function layOutPicture({ history, latest, loaded }, cycle, closest) {
   const [levels, armedAt] = [highestFirst(cycle.levels), Date.parse(cycle.armedAt ?? '')]
   /** @type {(level: Level, ...marks: (Mark | null)[]) => Point[]} */
   const pointsOf = (level, ...marks) =>
@@ -108,12 +109,14 @@ export function layOutPicture({ history, latest }, cycle, closest) {
     const around = history.filter(([at]) => Math.abs(at - time) < 20 * MINUTE)
     return { price, isHourly: around.length === 1 && around[0][1] === price }
   }
+  // An older mark can stand in time that is not loaded, whose low and high are not known.
+  const known = since.filter(([time]) => time >= loaded.from && time <= loaded.to)
   return {
     pathBefore: before.length > 1 ? pathOf(before) : '',
     path: pathOf(since),
     lines,
-    extremes: since.length > 1 ? extremesOf(since).map(extreme) : null,
-    start: Math.max(start, armedAt),
+    extremes: known.length > 1 ? extremesOf(known).map(extreme) : null,
+    start: Math.max(history[0][0], loaded.from, armedAt),
     leftOut: levels.length - near.length,
   }
 }

@@ -1,6 +1,6 @@
 import { directionOf, isPending } from '../../journal/level.js'
 import { HOUR } from '../../values/time.js'
-import { chartFrom, chartToCheck, checkedTime, hasFailed, mustWait } from './check.js'
+import { chartFrom, chartToCheck, checkedTime, mustWait, takesCheck } from './check.js'
 import { pictureNeeds } from './series.js'
 
 // Which request for history goes next.
@@ -12,7 +12,7 @@ import { pictureNeeds } from './series.js'
 
 /**
  * An asset that was armed and has had a price in this session.
- * @typedef {{ record: AssetRecord, price: string, check: Check, series?: Series }} AssetToCheck
+ * @typedef {{ record: AssetRecord, price: string, awayFrom: number, check: Check, series?: Series }} AssetToCheck
  */
 
 /**
@@ -21,10 +21,8 @@ import { pictureNeeds } from './series.js'
  *   | { ranged: AssetToCheck[], passedOver: AssetToCheck[] })} Step
  */
 
-/** @type {(stage: Check['stage']) => (one: AssetToCheck) => boolean} */
-const isAt = (stage) => (one) => one.record.cycle.state === 'armed' && one.check.stage === stage
-
-export const isDue = isAt('due')
+/** @param {AssetToCheck} one */
+export const isDue = ({ record, check }) => check.stage === 'due' && takesCheck(record.cycle)
 
 /**
  * The lower it is, the likelier the unchecked time holds a crossing: prices wander with the root
@@ -43,13 +41,8 @@ function unlikeliness({ record: { cycle, chartFailedAt }, price, check: { range 
 
 /** @type {(assets: AssetToCheck[], now: number) => AssetToCheck | undefined} */
 const likeliest = (assets, now) =>
-  assets
-    .map((one) => ({
-      one,
-      failed: Number(hasFailed(one.record, now)),
-      score: unlikeliness(one, now),
-    }))
-    .sort((a, b) => a.failed - b.failed || a.score - b.score)[0]?.one
+  assets.map((one) => ({ one, score: unlikeliness(one, now) })).sort((a, b) => a.score - b.score)[0]
+    ?.one
 
 /**
  * One range for a check, in the currency with the most assets. It is not worth a request if
@@ -57,7 +50,10 @@ const likeliest = (assets, now) =>
  * @type {(due: AssetToCheck[], freeRequests: number, now: number) => Step | undefined}
  */
 function rangeStep(due, freeRequests, now) {
-  const unranged = due.filter(({ check }) => check.range === undefined && !check.failures)
+  const unranged = due.filter(
+    ({ record, check }) =>
+      record.cycle.state === 'armed' && check.range === undefined && !check.failures,
+  )
   const isFine = (/** @type {AssetToCheck} */ { record, check }) =>
     chartToCheck(record.cycle, check, now).kind === 'day'
   if (unranged.length === 0 || (due.length <= freeRequests && unranged.every(isFine))) return
@@ -91,7 +87,8 @@ export function nextStep(assets, { symbolOnScreen, freeRequests }, now) {
   const due = ready.filter(isDue)
   const range = rangeStep(due, freeRequests, now)
   if (range) return range
-  const one = likeliest(due.length > 0 ? due : ready.filter(isAt('hourly')), now)
+  const hourly = ready.filter(({ check }) => check.stage === 'hourly')
+  const one = likeliest(due.length > 0 ? due : hourly, now)
   if (!one) return
   const { record, check } = one
   const chart = isDue(one) ? chartToCheck(record.cycle, check, now) : chartFrom(now, now)

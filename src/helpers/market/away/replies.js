@@ -11,7 +11,7 @@ import { WILD_TIMES } from '../quote.js'
 
 /** @typedef {[time: number, price: number]} Point */
 /** @typedef {{ low: string | null, high: string | null, end: number, source: string }} DayRange */
-/** @typedef {{ points: Point[], source: string, coversFrom: number }} Chart Its points are in order. */
+/** @typedef {{ points: Point[], source: string, coversFrom: number, awayFrom: number }} Chart Its points are in order. */
 
 /**
  * Puts points in order, and drops a lone one far off its neighbours. At either end the two
@@ -54,9 +54,9 @@ export function applyRange(record, { low, high, end, source }, now) {
  * Marks what a chart's points reached, and takes the time that they cover as checked.
  * @type {(record: AssetRecord, chart: Chart, now: number) => AssetRecord}
  */
-export function applyChart(record, { points, source, coversFrom }, now) {
-  if (record.cycle.state !== 'armed' || points.length === 0) return record
-  const marked = markLevels(record, { kind: 'chart', source, below: points, above: points }, now)
+export function applyChart(record, { points, coversFrom, ...chart }, now) {
+  if (!record.cycle.armedAt || points.length === 0) return record
+  const marked = markLevels(record, { ...chart, kind: 'chart', below: points, above: points }, now)
   const times = points.map(([time]) => time)
   const checked = changeCycle(marked, (cycle) => checkByChart(cycle, { coversFrom, times }))
   return checked.chartFailedAt ? { ...checked, chartFailedAt: null } : checked

@@ -26,6 +26,15 @@ export function pictureNeeds(cycle, series, now) {
   if (!timeLeft(series.to, REFRESH_MS, now)) return chartFrom(series.to, now)
 }
 
+/**
+ * The time for which history is loaded. One that is kept up to date has no end.
+ * @type {(series: Series, now: number) => { from: number, to: number }}
+ */
+export const loadedSpan = ({ from, to }, now) => ({
+  from,
+  to: now - to > 2 * REFRESH_MS ? to : Infinity,
+})
+
 /** @type {(...lists: Point[][]) => Point[]} */
 export const mergePoints = (...lists) => [...new Map(lists.flat())].sort((a, b) => a[0] - b[0])
 

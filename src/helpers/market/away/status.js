@@ -1,19 +1,20 @@
 import { formatNumber, isolate } from '../../values/format.js'
 import { formatNearDay, formatNearTime, formatTimeOrDay } from '../../values/formatTime.js'
 import { DAY, localDay, MINUTE, WRONG_CLOCK_MS } from '../../values/time.js'
-import { checkedTime, hasFailed } from './check.js'
+import { checkedTime } from './check.js'
 
 /** @import { AssetRecord, Hole } from '../../journal/schema.js' */
 /** @import { Status } from '../feedStatus.js' */
 /** @import { Check } from './check.js' */
 
 /**
- * How far one armed asset is checked. Its check is over, goes on, or has stopped for a `cause`.
+ * How far one asset is checked. Its check is over, goes on, or has stopped for a `cause`.
  * @typedef {{ symbol: string, upTo: number, holes: Hole[], isOver: boolean, cause: string }} AwayStatus
  */
 
 export const NOT_WITH_ALPHA_VANTAGE = 'Time away is not checked with Alpha Vantage'
 const NO_HISTORY = 'CoinGecko sent no history'
+const FAILURES = { source: NO_HISTORY, device: 'the result could not be saved' }
 
 /** @type {(facts: { record: AssetRecord, check?: Check, feed: Status }, now: number) => AwayStatus} */
 export function awayStatus({ record, check, feed }, now) {
@@ -23,11 +24,18 @@ export function awayStatus({ record, check, feed }, now) {
 
   if (status.upTo > now + WRONG_CLOCK_MS) return open('this device’s clock seems to be wrong')
   if (check && check.stage !== 'due') return { ...status, isOver: true, cause: '' }
-  if (feed === 'offline') return open('this device is offline')
-  if (feed === 'retrying') return open('the price feed is waiting to retry')
-  if (!check) return open(feed === 'warming' ? '' : 'CoinGecko sent no price')
-  if (hasFailed(record, now)) return open(NO_HISTORY)
-  return open(check.failures ? 'the result could not be saved' : '')
+  return open(obstacle(check, feed))
+}
+
+/**
+ * Why no history is on its way, or an empty text.
+ * @type {(check: Check | undefined, feed: Status) => string}
+ */
+export function obstacle(check, feed) {
+  if (feed === 'offline') return 'this device is offline'
+  if (feed === 'retrying') return 'the price feed is waiting to retry'
+  if (!check) return feed === 'warming' ? '' : 'CoinGecko sent no price'
+  return check.failures ? FAILURES[check.failures.of] : ''
 }
 
 /** @type {(holes: Hole[], now: number) => string} */
@@ -103,9 +111,9 @@ export function awaySummary(all, { waitMs, hasKey }, now) {
   return `${progress} · ${wait}${hasKey ? '' : ', or at once with a free key'}`
 }
 
-/** @type {(isComing: boolean, waitMs: number) => string} */
-export function placeholderText(isComing, waitMs) {
-  if (!isComing) return 'There is no price history to draw.'
+/** @type {(cause: string, waitMs: number) => string} */
+export function placeholderText(cause, waitMs) {
+  if (cause) return `Price history could not be fetched: ${cause}.`
   return waitMs > 0
     ? `Price history follows in ${Math.ceil(waitMs / 1000)} s, when CoinGecko’s request limit allows.`
     : 'Loading price history…'
