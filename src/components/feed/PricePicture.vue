@@ -62,16 +62,18 @@ const words = computed(() => {
   <!-- Its height is fixed, so that the levels under it stay put when the history arrives. -->
   <div class="frame">
     <figure v-if="picture">
-      <svg role="img" :aria-label="words.equivalent">
-        <svg viewBox="0 0 100 100" preserveAspectRatio="none">
-          <path class="before" :d="picture.pathBefore" />
-          <path :d="picture.path" />
+      <div class="plot">
+        <svg role="img" :aria-label="words.equivalent">
+          <svg viewBox="0 0 100 100" preserveAspectRatio="none">
+            <path class="before" :d="picture.pathBefore" />
+            <path :d="picture.path" />
+          </svg>
+          <g v-for="{ level, x, y, mark } in picture.lines" :key="level.id" :class="level.status">
+            <line :x1="`${x}%`" x2="100%" :y1="`${y}%`" :y2="`${y}%`" />
+            <circle v-if="mark" :cx="`${mark.x}%`" :cy="`${mark.y}%`" r="4.5" />
+          </g>
         </svg>
-        <g v-for="{ level, x, y, mark } in picture.lines" :key="level.id" :class="level.status">
-          <line :x1="`${x}%`" x2="100%" :y1="`${y}%`" :y2="`${y}%`" />
-          <circle v-if="mark" :cx="`${mark.x}%`" :cy="`${mark.y}%`" r="4.5" />
-        </g>
-      </svg>
+      </div>
       <div class="margin" aria-hidden="true">
         <span
           v-for="{ level, y } in picture.lines.filter(({ labelled }) => labelled)"
@@ -98,8 +100,14 @@ figure {
   gap: 6px 0;
   min-height: 0;
   margin: 6px 0 0;
+}
+
+/* As a grid item itself, the SVG would be as tall as the whole figure in WebKit. */
+.plot {
+  position: relative;
 
   > svg {
+    position: absolute;
     width: 100%;
     height: 100%;
     overflow: visible;
