@@ -22,22 +22,42 @@ defineProps({
     label="Note"
     :error="field.error ?? (field.value ? '' : required)"
   >
-    <textarea
-      :value="field.text"
-      v-bind="control"
-      :placeholder="readonly ? '' : required ? 'Why it did not apply' : 'Optional'"
-      :readonly
-      dir="auto"
-      rows="1"
-      @input="field = noteField(typedText($event))"
-    />
+    <div class="note">
+      <div class="control twin" :data-text="field.text" />
+      <textarea
+        :value="field.text"
+        v-bind="control"
+        :placeholder="readonly ? '' : required ? 'Why it did not apply' : 'Optional'"
+        :readonly
+        dir="auto"
+        @input="field = noteField(typedText($event))"
+      />
+    </div>
   </FormField>
 </template>
 
 <style scoped>
-textarea {
-  field-sizing: content;
+.note {
+  position: relative;
+}
+
+/* An unseen twin of the text gives the field its height. iOS has no field-sizing before 26.2. */
+.twin {
   max-height: max(44px, 40cqh);
+  overflow: hidden;
+  visibility: hidden;
+  white-space: pre-wrap;
+}
+
+/* The space keeps an empty last line. */
+.twin::after {
+  content: attr(data-text) ' ';
+}
+
+textarea {
+  position: absolute;
+  inset: 0;
+  height: 100%;
   resize: none;
 }
 </style>
