@@ -31,6 +31,8 @@ async function start() {
     .use(createPinia())
     .use(IonicVue, {
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+      // Android's Back then closes a sheet in a browser too, even with no screen to go back to.
+      experimentalCloseWatcher: true,
       focusManagerPriority: ['heading', 'content'],
     })
   app.config.errorHandler = failToStart
