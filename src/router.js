@@ -7,7 +7,7 @@ import DashboardView from './views/DashboardView.vue'
 /** @param {Promise<unknown>} loaded Settles once the stored records are read. */
 export function createAppRouter(loaded) {
   // Routes after a # need nothing from the host: no fallback page and no known folder.
-  const { history, screen, attach } = steadyNavigation(createWebHashHistory())
+  const { history, screen, attach } = steadyNavigation(createWebHashHistory)
 
   /** @type {(path: string, view: keyof typeof import('./later.js')) => any} */
   const later = (path, view) => ({

@@ -124,6 +124,38 @@ test.describe('on an iPhone with motion', () => {
     await app.back('Journal')
   })
 
+  test('Ionic does not slide a screen that Safari has slid', async ({ app, page }) => {
+    const slides = () => page.evaluate(() => window.slides.splice(0).length)
+    await page.addInitScript(() => {
+      const { animate } = Element.prototype
+      window.slides = []
+      Element.prototype.animate = function (frames, timing) {
+        if (timing.duration > 0) window.slides.push(frames)
+        return animate.call(this, frames, timing)
+      }
+      Object.defineProperty(PopStateEvent.prototype, 'hasUAVisualTransition', {
+        get: () => Boolean(window.swiping),
+      })
+    })
+    await app.launch(journal())
+    await app.open('BTC')
+    await expectScreenToMatchRoute(app)
+    await slides()
+
+    await page.evaluate(() => (window.swiping = true))
+    await go(page, -1)
+    await app.at('Journal')
+    expect(await slides()).toBe(0)
+    await expect(page.locator('ion-router-outlet > .ion-page')).toHaveCount(1)
+
+    await page.evaluate(() => (window.swiping = false))
+    await app.open('ETH')
+    await expectScreenToMatchRoute(app)
+    expect(await slides()).toBeGreaterThan(0)
+    await app.back('Journal')
+    expect(await slides()).toBeGreaterThan(0)
+  })
+
   test('a screen slides in with its title, its reminder and its buttons', async ({ app, page }) => {
     await app.launch(journal(), { safariNoticeSeen: false })
     await page.evaluate(() => {

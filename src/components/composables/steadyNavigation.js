@@ -11,9 +11,13 @@ const LONGEST_TRANSITION_MS = 1000
  * starts inside another, and the router loses its own when Back is pressed while it asks about
  * unsaved edits. So the router is told of the browser's moves only between transitions, as one
  * move from the screen that shows, and only once that screen may be left.
- * @param {RouterHistory} browser
+ * @param {() => RouterHistory} createHistory
  */
-export function steadyNavigation(browser) {
+export function steadyNavigation(createHistory) {
+  // Safari's swipe back slides the screen itself. This listens first, before the router can act.
+  let browserSlid = false
+  addEventListener('popstate', (move) => (browserSlid = move.hasUAVisualTransition))
+  const browser = createHistory()
   /** @type {Set<Function>} */
   const listeners = new Set()
   const position = () => Number(browser.state.position)
@@ -67,6 +71,9 @@ export function steadyNavigation(browser) {
       router.beforeEach(() => Promise.all([transition, tapPainted]).then(mayLeave))
       router.afterEach((to, from, failure) => {
         if (failure) return
+        const outlet = document.querySelector('ion-router-outlet')
+        if (outlet) outlet.animated = !browserSlid
+        browserSlid = false
         shown = { position: position(), location: browser.location }
         if (to.path === from.path) return
         transition = new Promise((resolve) => {
