@@ -52,11 +52,20 @@ const dismiss = () => run(() => reminder.value && settings.remember(reminder.val
 <style scoped>
 .reminder {
   justify-content: end;
-  gap: 0 8px;
+  gap: 0;
   max-height: 30cqh;
-  padding: 4px var(--gutter);
+  padding: 4px calc(var(--gutter) - 10px) 4px var(--gutter);
   overflow-y: auto;
   background: var(--wash);
+}
+
+/* WebKit would scroll sideways if Dismiss reached into the padding, so the padding gives way. */
+.reminder > * {
+  margin-inline-end: 10px;
+}
+
+.reminder > .glyph {
+  margin: 0;
 }
 
 .fine {
