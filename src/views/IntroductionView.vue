@@ -46,6 +46,8 @@ function followSwipe() {
 function move(slides) {
   current.value += slides
   track.value?.scrollTo({ left: current.value * track.value.clientWidth })
+  // On a short screen, the page was scrolled down to reach Next.
+  track.value?.closest('.ion-page')?.scrollTo({ top: 0 })
 }
 
 const isReplay = !settings.needsIntro
@@ -91,10 +93,14 @@ const finish = () =>
 </template>
 
 <style scoped>
+ion-content::part(scroll) {
+  padding: 0;
+}
+
+/* It stays in the flow, so that a screen too short for fixed bars grows to hold it. */
 .track {
-  position: absolute;
-  inset: 0;
   display: flex;
+  height: 100%;
   overflow-x: auto;
   scroll-snap-type: x mandatory;
   scrollbar-width: none;

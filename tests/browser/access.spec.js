@@ -201,6 +201,21 @@ test('at 400% zoom, every control can be reached', async ({ app, page }) => {
   await tour(app, 3, async () => expect.soft(await page.evaluate(layoutFaults)).toEqual([]))
 })
 
+test('at 320x256, each slide of the introduction can be read from its top', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 256 })
+  await page.goto('/')
+  for (const button of ['Next', 'Next', 'Next', 'Get started']) {
+    const slide = page.getByRole('region')
+    await expect(slide.getByRole('heading')).toBeInViewport({ ratio: 0.99 })
+    expect(await slide.evaluate((one) => one.scrollHeight - one.clientHeight)).toBe(0)
+    await app.tap(button)
+  }
+  await app.at('Journal')
+})
+
 test('with forced colours, every state shows', async ({ app, page }) => {
   /** Expects a control to look different after a change. */
   async function expectChange(control, change) {
