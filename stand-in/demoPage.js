@@ -4,6 +4,9 @@ const banner = document.createElement('aside')
 banner.textContent = 'Demo: all prices are made up'
 banner.style.cssText =
   'padding: 4px; background: var(--ink); color: var(--paper); font-weight: 600; text-align: center'
+// The banner clears the status bar, so the app's header does not have to.
+banner.style.marginTop = 'env(safe-area-inset-top)'
+document.documentElement.style.setProperty('--ion-safe-area-top', '0px')
 document.body.prepend(banner)
 document.title = `Demo · ${document.title}`
 

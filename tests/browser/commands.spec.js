@@ -29,7 +29,10 @@ test('the server gives the app on its one port, and refuses a second start', asy
   expect(await second.exited).toEqual([1, null])
 })
 
-test('the demo is marked, and flags a level by its own prices', async ({ app, page }) => {
+test('the demo is marked below the status bar, and flags a level by its own prices', async ({
+  app,
+  page,
+}) => {
   const { child, words } = await start('stand-in/demo.js')
   test.skip(words.includes('cannot use port'), 'A demo is already running.')
   await page.goto('http://127.0.0.1:4748/icon.svg')
@@ -37,8 +40,14 @@ test('the demo is marked, and flags a level by its own prices', async ({ app, pa
     settings: settings(),
     ...byKey([armed([buy('40000'), buy('30000')])]),
   })
+  const cdp = await page.context().newCDPSession(page)
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59 } })
   await page.goto('http://127.0.0.1:4748')
-  await expect(page.getByText('all prices are made up')).toBeInViewport()
+  const banner = await page.getByText('all prices are made up').boundingBox()
+  expect(banner.y).toBe(59)
+  // The header follows it with no inset of its own.
+  const title = await page.getByRole('heading', { level: 1 }).boundingBox()
+  expect(title.y - banner.y - banner.height).toBeLessThan(20)
   await expect(app.chip).toHaveText('Live')
   child.stdin.write('btc 39000\n')
   await once(child.stdout, 'data')
