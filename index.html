@@ -74,7 +74,7 @@
         }
       }
     </style>
-    <script defer src="/guard.js"></script>
+    <script defer src="/guard.js" data-own="OWN_SCRIPTS"></script>
     <script type="module" src="/src/main.js"></script>
   </head>
   <body id="page">
@@ -124,7 +124,8 @@
           </p>
         </section>
         <p>Your journal is untouched. Do not clear this site’s data: that would delete it.</p>
-        <a href="">Reload</a>
+        <!-- Keep this last: the worker takes a page without it for one that was cut off. -->
+        <a id="reload" href="">Reload</a>
       </div>
     </div>
   </body>

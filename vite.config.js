@@ -1,3 +1,4 @@
+import { basename } from 'node:path'
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
 import { VitePWA } from 'vite-plugin-pwa'
@@ -44,6 +45,15 @@ const fastStart = {
   },
 }
 
+/** Names the build's scripts to public/guard.js, which ignores the errors of any other. */
+const ownScripts = {
+  name: 'own-scripts',
+  transformIndexHtml(html, { bundle = {} }) {
+    const scripts = Object.keys(bundle).filter((file) => file.endsWith('.js'))
+    return html.replace('OWN_SCRIPTS', scripts.map((file) => basename(file)).join(' '))
+  },
+}
+
 /** The manifest, and a worker that holds the app's own files and leaves all else to the network. */
 const homeScreen = VitePWA({
   injectRegister: false,
@@ -77,7 +87,7 @@ const homeScreen = VitePWA({
 
 export default defineConfig({
   base: './',
-  plugins: [vue(vueOptions), fastStart, homeScreen],
+  plugins: [vue(vueOptions), fastStart, ownScripts, homeScreen],
   // For index.html's message to an older browser.
   define: {
     'import.meta.env.OLDEST_BROWSERS': JSON.stringify(

@@ -1,6 +1,7 @@
 // Picks a message of index.html. It is ES5, so that it runs where the app cannot.
 ;(function () {
   var root = document.documentElement
+  var guard = document.currentScript
 
   function show(fault) {
     if (fault && !root.dataset.fault) root.dataset.fault = fault
@@ -22,7 +23,8 @@
 
   function onError(event) {
     // Other scripts can fail too, such as an extension's or one that the host adds.
-    if (!/assets\//.test(event.filename || event.target.src)) return
+    var name = /[^/]*$/.exec(event.filename || event.target.src)[0]
+    if (guard.dataset.own.split(' ').indexOf(name) < 0) return
     if (event.target.type === 'module') show('loading')
     else if (document.querySelector('#app:empty')) show('starting')
   }

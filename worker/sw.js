@@ -5,6 +5,8 @@ const FILES = self.__WB_MANIFEST
 const { scope } = self.registration
 const page = FILES.find(({ names }) => names)
 const CACHE = `journal-${page.revision}-${scope}`
+/** The page's last element and closing tag. A host may add to the page after either. */
+const PAGE_END = /id=["']?reload\b.*<\/html>/s
 
 /** Rejects unless the host has this build's version of the file, and not an older one or a fallback page. */
 async function fetchChecked({ url, integrity, names }) {
@@ -14,7 +16,7 @@ async function fetchChecked({ url, integrity, names }) {
 
   // A host may add a comment or a script to a page, so a hash cannot check that.
   const text = await response.text()
-  const isWhole = /id=["']?app\b/.test(text) && names.every((name) => text.includes(name))
+  const isWhole = PAGE_END.test(text) && names.every((name) => text.includes(name))
   if (!isWhole) throw new Error(`${url} is not of this build`)
   // A new response, since a browser refuses a redirected one for a page.
   return new Response(text, { headers: response.headers })

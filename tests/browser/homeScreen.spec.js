@@ -159,6 +159,22 @@ for (const [name, spoil] of Object.entries(HALF_UPLOADS)) {
   })
 }
 
+test('a page that is cut off anywhere in its body is refused', async ({ page }) => {
+  const { folder, close } = await visit(page, [])
+  deploy(await buildNext(), folder)
+  const whole = readFileSync(`${folder}/index.html`, 'utf8')
+  const upTo = (text) => whole.slice(0, whole.indexOf(text) + text.length)
+  const cuts = ['id="app"', 'id="app"></div>', 'Reload</a>', '</body>', '</html'].map(upTo)
+  // A host that rewrites its pages may close the tags of a cut one.
+  for (const cut of [...cuts, `${upTo('id="app">')}</div></body></html>`]) {
+    writeFileSync(`${folder}/index.html`, cut)
+    expect(await update(page), cut.slice(-30)).toBe('redundant')
+  }
+  writeFileSync(`${folder}/index.html`, whole)
+  await expect.poll(() => update(page)).toBe('activated')
+  close()
+})
+
 test('an install that version 1.1’s worker left broken recovers', async ({ app, page }) => {
   const { url, folder, close } = await host(page, [armed([buy('1')])], WITH_FALLBACK)
   // That worker checked nothing, and kept its files in Workbox's cache.
@@ -221,10 +237,10 @@ test('a background tab works after a new version has deleted its files', async (
 
 /** As a host that adds to every page: a comment, and a script that it does not have offline. */
 function addToPage(folder) {
-  const added = `<!-- Served at ${Math.random()} --><script type="module" src="/host.js"></script></body>`
+  const added = `<!-- Served at ${Math.random()} --><script type="module" src="/assets/host.js"></script>`
   writeFileSync(
     `${folder}/index.html`,
-    readFileSync(`${folder}/index.html`, 'utf8').replace('</body>', added),
+    readFileSync(`${folder}/index.html`, 'utf8').replace('</body>', `${added}</body>`) + added,
   )
 }
 

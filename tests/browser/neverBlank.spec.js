@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import AxeBuilder from '@axe-core/playwright'
 import { chromium } from '@playwright/test'
 import { launchOptions } from '../../scripts/browser.js'
@@ -25,6 +25,8 @@ async function openWithJournal(page) {
 
 const drop = (route) => route.abort('internetdisconnected')
 const script = (body) => (route) => route.fulfill({ contentType: 'text/javascript', body })
+const appended = (code) => async (route) =>
+  script(`${await (await route.fetch()).text()};${code}`)(route)
 
 const BAD_FILES = {
   'the main script is dropped': [/index-.*\.js/, drop, /did not load/],
@@ -35,6 +37,7 @@ const BAD_FILES = {
   'a part of Ionic is dropped': [/assets\/p-/, drop, /did not load/],
   'every file is dropped': [/\.(js|css)$/, drop, /has not started/],
   'the main script is cut off': [/index-.*\.js/, script('function ('), /error as it started/],
+  'a library throws': [/rolldown-runtime-/, appended('null.x'), /error as it started/],
   'the main script throws': [/index-.*\.js/, script('null.x'), /error as it started/],
 }
 
@@ -85,6 +88,37 @@ test('an error in a script that is not the app’s gets no message', async ({ ap
   await expect(reload(page)).toBeHidden()
   expect(app.errors.splice(0)).toEqual(["Unexpected token '<'"])
 })
+
+const HOST_SCRIPTS = {
+  'is dropped': ['async', drop],
+  'is a module and is dropped': ['async type="module"', drop],
+  throws: ['async', script('null.x')],
+  'is a module and throws': ['async type="module"', script('null.x')],
+}
+
+for (const [name, [attributes, reply]] of Object.entries(HOST_SCRIPTS)) {
+  test(`a host’s script in assets/ that ${name} gets no message`, async ({ app, page }) => {
+    const added = `<script ${attributes} src="/assets/stats.js"></script></head>`
+    const body = readFileSync('dist/index.html', 'utf8').replace('</head>', added)
+    await page.route('/', (route) => route.fulfill({ contentType: 'text/html', body }))
+    // It fails once the guard listens, and the app comes after it.
+    await page.addInitScript(() => addEventListener('error', () => (window.failed = true), true))
+    await page.route(/guard\.js/, script(`${readFileSync('dist/guard.js')};window.guarded = true`))
+    const once = (fact, answer) => async (route) => {
+      await page.waitForFunction((key) => window[key], fact, { polling: 50 })
+      await answer(route)
+    }
+    await page.route(/stats\.js/, once('guarded', reply))
+    await page.route(
+      /index-.*\.js/,
+      once('failed', (route) => route.continue()),
+    )
+    await openWithJournal(page)
+    await app.open('BTC')
+    await expect(reload(page)).toBeHidden()
+    app.errors.length = 0
+  })
+}
 
 /** Each breaks a browser function that the app calls at that stage of its start. */
 const THROWERS = {
