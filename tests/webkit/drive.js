@@ -55,8 +55,10 @@ export function drive(browser) {
   return {
     until,
     tap: (name) => click(`^${name}$`),
+    /** Waits until nothing moves. */
+    settle: () => find('button, ion-button', ''),
     tapCoin: (symbol) => click(`^${symbol}\\b`),
-    fill: async (name, text) => browser.type(await find('input', `^${name}\\b`), text),
+    fill: async (name, text) => browser.type(await find('input, textarea', `^${name}\\b`), text),
     shows: (text) => until('the page’s text', () => document.body.innerText).toMatch(text),
   }
 }

@@ -1,30 +1,8 @@
 import { writeFileSync } from 'node:fs'
-import { expect, test as base } from '@playwright/test'
-import { createStandIn } from '../../stand-in/standIn.js'
+import { expect } from '@playwright/test'
 import { serveBuild } from '../support/servers.js'
 import { drive } from './drive.js'
-import { startProxy } from './proxy.js'
-import { startWebKit } from './webDriver.js'
-
-const standIn = Object.assign(createStandIn(), { prices: { BTC: '51000' } })
-
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find fixtures.
-  async webKit({}, use, info) {
-    const proxy = await startProxy(standIn)
-    const browser = await startWebKit(proxy.address)
-    try {
-      // The window goes no narrower.
-      await browser.resize(447, 900)
-      await use(browser)
-      if (info.status !== 'passed')
-        writeFileSync(info.outputPath('failed.png'), await browser.screenshot())
-    } finally {
-      proxy.close()
-      await browser.quit()
-    }
-  },
-})
+import { test } from './fixtures.js'
 
 /** Runs in the page. WebDriver cannot answer a save dialog, so this keeps the file's text. */
 function keepDownload() {
@@ -40,7 +18,11 @@ function keepDownload() {
   }
 }
 
-test('the main loop, a backup and an offline reload work in WebKit', async ({ webKit }) => {
+test('the main loop, a backup and an offline reload work in WebKit', async ({
+  webKit,
+  standIn,
+}) => {
+  standIn.prices.BTC = '51000'
   const app = drive(webKit)
   const [site, otherSite] = [await serveBuild('dist'), await serveBuild('dist')]
   const backupFile = test.info().outputPath('backup.json')

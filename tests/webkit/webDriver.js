@@ -4,6 +4,7 @@ import { IPHONE_AGENT } from '../support/phone.js'
 import { listen } from '../support/servers.js'
 
 const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf'
+const ENTER = '\uE007'
 const NO_ANSWER_MS = 60_000
 
 /** Starts WebKitGTK's MiniBrowser as an iPhone, with all but loopback sent to this proxy. */
@@ -43,7 +44,8 @@ export async function startWebKit(proxy) {
       run: (work, ...args) =>
         command('/execute/sync', { script: `return (${work})(...arguments)`, args }),
       click: (element) => command(`/element/${element[ELEMENT]}/click`, {}),
-      type: (element, text) => command(`/element/${element[ELEMENT]}/value`, { text }),
+      type: (element, text) =>
+        command(`/element/${element[ELEMENT]}/value`, { text: text.replaceAll('\n', ENTER) }),
     }
   } catch (error) {
     driver.kill()
