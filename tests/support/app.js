@@ -128,6 +128,31 @@ export function drive(page) {
       await app.confirm('Save decision')
     },
 
+    /** Saves or takes back, and answers the question about the holdings. */
+    async answerHoldings(action, answer) {
+      await app.tap(action, sheet)
+      await page.getByRole('button', { name: RegExp(`^${answer}`) }).click()
+      await expect(page.locator('ion-modal')).toHaveCount(0)
+    },
+
+    /** Answers a level As planned, and with this offer if its amount is asked for. */
+    async asPlanned(price, offer) {
+      await app.tap('Record decision', app.rung(price))
+      await app.tap('As planned')
+      if (offer) await app.tap(offer)
+      await app.confirm('Save decision')
+    },
+
+    /** As a phone does: the app goes out of sight, and is ended once it has stored some typing. */
+    async endAndReopen(symbol = 'BTC') {
+      await app.show('hidden')
+      await expect.poll(async () => (await app.record(symbol)).unsavedDecisions).not.toEqual({})
+      await page.close()
+      const next = drive(await page.context().newPage())
+      await next.page.goto(`/#/asset/${symbol}`)
+      return next
+    },
+
     /** Saving the source starts a new session, which polls at once. */
     async pollNow() {
       await app.chip.click()

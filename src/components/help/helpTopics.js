@@ -6,20 +6,20 @@ export const HELP_TOPICS = {
     {
       title: 'Plans',
       paragraphs: [
-        'A plan holds up to 20 levels for one asset. A Buy or a Stop is reached when the price falls to it, and a Sell or a Breakout when the price rises to it. You can plan a purchase while you hold nothing.',
-        'Type a level as a price, or as a distance in % from the live price. Its amount is optional, and the arrows in that field switch it between coins and money. Copy plan starts from another asset’s levels, at the same distances and with its amounts in money.',
-        'With Wait for entry on, Sells and Stops are watched only once a Buy or a Breakout is reached, or you record it as Followed or Missed. From then on they stay watched, whatever you answer.',
-        'Save plan keeps it as a Draft. You can change a Draft, and it is not watched.',
-        'New cycle opens the same levels as a new Draft. Move with price puts each as far from today’s price as it was from the price at arming. Keep prices leaves them where they are, without the Followed levels of an unfinished cycle. Wait for entry comes along only if you hold nothing, and never from an unfinished cycle whose wait has ended.',
+        'Add an asset, then write down the prices at which you will trade, up to 20. A Buy or a Stop is reached when the price falls to it, and a Sell or a Breakout when it rises to it. You can plan a purchase while you hold nothing.',
+        'Type a level as a price, or as a distance in % from the live price. An amount is optional, and the arrows in its field switch between coins and money. Copy plan starts from another asset’s levels.',
+        'Not in the trade yet? Turn on Wait for entry. Your Sells and Stops are then watched only once a Buy or Breakout is reached, Followed or Missed, or your holdings rise. You choose this again for each cycle.',
+        'Save plan keeps a Draft, which you can change. It is not watched until you arm it.',
+        'New cycle opens your levels as a new Draft. Move with price keeps each one’s distance from the market. Keep prices leaves them where they are, and can leave out those that you followed.',
       ],
     },
     {
       title: 'Arming',
       paragraphs: [
-        'Arming locks the levels for this cycle and starts watching them. A level shows Needs attention once a live price reaches it, and keeps that if the price moves back.',
-        'When you come back to the app, it reads CoinGecko’s history for the time that you were away. A level that was reached in that time shows Reached while away. The Dashboard says how far that check has come. Without a key it reads about four coins a minute, those nearest to a level first. A free CoinGecko key makes it immediate.',
-        '“Came within 0.2%” means that the price nearly reached a level. A brief move can fall between two prices, so an order there may have filled.',
-        'The app never marks a level as missed. Only you do, with Record decision.',
+        'Tap Arm to lock your levels and have them watched. When a live price reaches one, it shows Needs attention until you answer it. On any other screen, an amber line under the title tells you and leads there.',
+        'When you come back to the app, it checks CoinGecko’s history. A level that was reached meanwhile shows Reached while away. That takes about a minute for four coins, or a moment with a free CoinGecko key.',
+        '“Came within 0.2%” means that the price nearly reached a level. A brief move can fall between two prices, so see whether your order filled.',
+        '“No Stop is watched” means that you hold coins or followed an entry, and your Stop cannot alert you: it is in a Draft, already has an answer, or is still waiting. The asset’s screen says what to do.',
       ],
     },
     {
@@ -29,17 +29,25 @@ export const HELP_TOPICS = {
         'Warming up: the app has just opened and is waiting for its first prices.',
         'Stale: at least one price is too old, and flags nothing. The other assets are still watched.',
         'Retrying: the last request failed, and no live price flags a level until one succeeds. Tap the status for the reason and the next try.',
-        'Offline: there is no connection. The last price shows with its age, and flags nothing.',
+        'Offline: there is no connection. The last price shows with its age, and flags nothing. The app keeps trying.',
         'No prices: the source has a price for none of your assets.',
       ],
     },
     {
       title: 'Discipline',
       paragraphs: [
-        'Followed means that you did what the level said. Missed means that you did not, which includes selling in a panic before your stop and chasing a price that never came. You can add a reason. It changes no score.',
-        'Did not apply is for a level that the price never came to, or that another trade made unnecessary. It counts in no score. Finish cycle gives it to every level that is still pending.',
-        'A cycle completes when every level has a decision. Its score is the share of Followed among Followed and Missed. The ring counts completed cycles only. Review also counts open and replaced ones, each decision in the month when its level was reached.',
+        'Tap Record decision and say what you did. For a routine fill, tap As planned and save. The app never marks a level as missed by itself.',
+        'Followed means that you did what the level said. Missed means that you did not, as when you sell in a panic before your stop, or chase a price. You can add a reason, which changes no score.',
+        'Did not apply is for a level that the price never came to, or that another trade made unnecessary. It counts in no score. Once every reached level has its answer, Finish cycle gives it to the rest.',
+        'A cycle’s score is the share of Followed among Followed and Missed. The ring counts completed cycles. Review counts unfinished ones too, each decision in the month when its level was reached.',
         'The score measures how closely you kept to your own rules. It does not measure profit, investment quality or future results.',
+      ],
+    },
+    {
+      title: 'Reports',
+      paragraphs: [
+        'Tap Export on the Dashboard for a file of your decisions: CSV for a spreadsheet, or plain text for reading. Choose one asset or all, and the days.',
+        'The range is the day on which you recorded a decision. So a level that was reached in March and answered in April is in April’s report, though Review counts it in March.',
       ],
     },
     {
@@ -70,13 +78,15 @@ export const HELP_TOPICS = {
     {
       title: 'Can I change an armed level or a saved decision?',
       paragraphs: [
-        'To change a level, start a new cycle and choose Keep prices. The replaced cycle’s levels can still be answered in History. Correct changes any decision, and Take back undoes one in the current cycle or a replaced one. Your earlier answer stays visible.',
+        'To move a level, tap New cycle, choose Keep prices, change it and arm again. The old cycle’s levels can still be answered in History.',
+        'To change a decision, tap Correct. Take back, in that sheet, makes the level undecided again, unless its cycle is completed and a new one has started. Your earlier answer stays visible.',
       ],
     },
     {
       title: 'When do my holdings change?',
       paragraphs: [
-        'They are what you last typed on the asset’s screen, plus your trades since. With Update holdings on, a decision adds its amount and takes away the one that it replaces. Turn it off for a trade that your holdings already include.',
+        'When you type them on the asset’s screen, and when you record a trade with an amount. The sheet shows the change beside Update holdings. Turn that off if your holdings already include the trade.',
+        'If you later correct that trade or take it back, the app asks whether to change your holdings or keep them. Choose the figure that your exchange shows.',
         'You can record trades in any order. While sales exceed your holdings, they show as 0 and the screen says by how much.',
       ],
     },

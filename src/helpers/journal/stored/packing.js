@@ -6,7 +6,8 @@ import { statusOf } from '../status.js'
 // A closed cycle as one line of JSON lists. Leaving out the field names, the ids and the statuses
 // more than halves what a launch reads. The order is part of the stored format. A cycle that was
 // closed before format 3 lacks the last fields of each list, which then take their defaults.
-// Format 3 had one more field at the end of a level and of a cycle, so those places are taken.
+// Lines of format 3 have one more field at the end of a level and of a cycle, so a new field must
+// skip that place.
 
 /** @param {Mark | null} mark */
 const packMark = (mark) =>
