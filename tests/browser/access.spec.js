@@ -31,6 +31,7 @@ const sol = () =>
     symbol: 'SOL',
     quoteCurrency: 'CHF',
     anchor: '130',
+    holdings: '6',
     at: NOW - 7_200_000,
   })
 
@@ -69,6 +70,18 @@ async function tour(app, levels, check) {
   await app.back('Journal')
   await visit('Reached levels', () => app.open('SOL'))
   await sheet('Finish cycle', () => app.tap('Finish cycle'))
+  await app.tap('Record decision', app.rung('Stop'))
+  await visit('The question about the amount', () => app.tap('As planned'))
+  await app.tap('All 6 SOL')
+  await sheet(
+    'The warning about the Stop',
+    async () => {
+      await app.field('Amount').fill('2')
+      await app.choose('Missed')
+    },
+    'Save decision',
+  )
+  await visit('No Stop is watched', () => expect(app.screen).toContainText('No Stop is watched'))
   await app.back('Journal')
   await sheet('Price feed', () => app.chip.click())
   await visit('Asset Detail', () => app.open('PEPE'))
@@ -77,7 +90,10 @@ async function tour(app, levels, check) {
     () => app.fillDecision('$0.000008951', 'Missed', { Amount: '1100000000' }),
     'Save decision',
   )
-  await sheet('Correct', () => app.tap('Correct'), 'Take back')
+  await visit('Correct', () => app.tap('Correct'))
+  await visit('The question about holdings', () => app.tap('Take back'))
+  await page.getByRole('button', { name: /^Change to/ }).click()
+  await expect(page.locator('ion-modal')).toHaveCount(0)
   await sheet('Remove asset', () => app.tap('Remove asset'))
   await visit('History', () => app.tap('History'))
   await visit('A level’s detail', () =>

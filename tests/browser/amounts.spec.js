@@ -163,7 +163,7 @@ test.describe('a new price leaves the field with the focus alone', () => {
     ['Price', '135', 'Distance', '5', '142.88'],
   ]) {
     test(selected, async ({ app, clock, page }) => {
-      await app.launch([draft([stop('1')], { symbol: 'SOL' })], { path: '/asset/SOL/plan' })
+      await app.launch([draft([stop('130')], { symbol: 'SOL' })], { path: '/asset/SOL/plan' })
       await app.field(typedIn).fill(first)
       await app.field(selected).selectText()
       app.standIn.prices.SOL = '150.4'
@@ -176,7 +176,7 @@ test.describe('a new price leaves the field with the focus alone', () => {
   }
 
   test('and its distance catches up once it is left', async ({ app, clock }) => {
-    await app.launch([draft([stop('1')], { symbol: 'SOL' })], { path: '/asset/SOL/plan' })
+    await app.launch([draft([stop('130')], { symbol: 'SOL' })], { path: '/asset/SOL/plan' })
     await app.field('Distance').fill('10')
     await app.field('Price').focus()
     app.standIn.prices.SOL = '160'

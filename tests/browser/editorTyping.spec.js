@@ -77,7 +77,7 @@ test('no keystroke in one field changes another level', async ({ app, page }) =>
   }
 })
 
-test('$250 switches the unit, and the exits take the coins that it buys', async ({ app, page }) => {
+test('$250 switches the unit, and the exits do not repeat it', async ({ app, page }) => {
   await app.launch([sol()], EDITOR)
   await app.addLevel('Buy', '145')
   await app.field('Amount').pressSequentially('$250')
@@ -92,8 +92,8 @@ test('$250 switches the unit, and the exits take the coins that it buys', async 
   await app.arm('SOL')
   expect((await saved(app)).map(({ amount, value }) => [amount, value])).toEqual([
     ['1.72413793', '250'],
-    ['1.72413793', null],
-    ['1.72413793', null],
+    [null, null],
+    [null, null],
   ])
 })
 

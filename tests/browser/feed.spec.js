@@ -68,7 +68,7 @@ test('a daily limit is told in the app’s own words, with the next try', async 
   app.standIn.mode = { status: 200, body }
   await app.launch([draft()], SOURCES['Alpha Vantage'])
   await expect(app.chip).toHaveText('Retrying')
-  await expect(page.getByRole('alert')).toHaveText(/Levels are not being checked.*daily limit/)
+  await expect(page.getByRole('alert')).toHaveText(/Levels are not being watched.*daily limit/)
   await app.chip.click()
   await expect(app.sheet).toContainText(/daily limit is used up. CoinGecko.*Next try in \d+ s/s)
   const shown = await page.locator('body').textContent()

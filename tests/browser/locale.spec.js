@@ -75,6 +75,7 @@ test('a translated page still follows the feed', async ({ app, clock, context, p
   await clock.pass(60)
   await expect(app.card('BTC')).toContainText(/\$49,000.00.*Needs attention/s)
   await translate()
+  app.standIn.mode = 'drop'
   await context.setOffline(true)
   await clock.pass(180)
   await expect(app.chip).toHaveText('Offline')

@@ -123,6 +123,7 @@ test('a flag’s time gets its day when the app resumes days later, offline', as
   app.standIn.mode = 'drop'
   await app.launch([priced(sol(), '134', Date.now())], { path: '/asset/SOL' })
   await expect(app.rung('$135')).toContainText(/on CoinGecko, \d+:\d\d/)
+  await app.loaded()
   await app.show('hidden')
   await context.setOffline(true)
   await clock.pass(3 * 86_400)

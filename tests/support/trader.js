@@ -109,12 +109,20 @@ export async function startTrader({ assets, days, seed, habit = HABITS.daily, ..
   return trader
 }
 
+/** In a rough world, one chart in ten is dropped and two assets are in another currency. */
+export const ROUGH = { dropped: 0.1, currencies: ['USD', 'USD', 'USD', 'USD', 'EUR'] }
+
 /**
  * Opens the app for 20 to 60 s at a time. Counts the crossings since the last opening that show by
  * the end of the next, and the false marks.
  */
-export async function countCrossings({ assets, days, seed, habit = HABITS.daily }) {
-  const trader = await startTrader({ assets, days, seed, habit })
+export async function countCrossings({ assets, days, seed, habit = HABITS.daily, world = {} }) {
+  const { dropped = 0, currencies } = world
+  // Its own series of chances, so that the visits stay those of the clean world.
+  const luck = seeded(seed * 104_729)
+  net.standIn.mode = ({ pathname }) =>
+    pathname.includes('market_chart') && luck() < dropped ? 'drop' : 'ok'
+  const trader = await startTrader({ assets, days, seed, habit, currencies })
   const { random } = trader
   const counts = { sampled: 0, shown: 0, real: 0, shownOrClose: 0, falseMarks: 0 }
   const counted = new Set()

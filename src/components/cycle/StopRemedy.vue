@@ -16,7 +16,6 @@ const cause = computed(() => unwatchedStop(props.record, shown.value?.quote?.pri
 <template>
   <div v-if="cause" class="stack tight remedy">
     <NoStopLine :text="noStopLine(record, shown?.quote?.price)" />
-    <p class="small">{{ STOP_REMEDIES[cause] }}</p>
     <button
       v-if="cause === 'draft'"
       type="button"
@@ -25,6 +24,7 @@ const cause = computed(() => unwatchedStop(props.record, shown.value?.quote?.pri
     >
       Review and arm
     </button>
+    <p v-else class="small">{{ STOP_REMEDIES[cause] }}</p>
   </div>
 </template>
 

@@ -5,7 +5,6 @@ import { formatHeld } from './holdingsText.js'
 /** @import { AssetRecord } from '../schema.js' */
 
 export const STOP_REMEDIES = {
-  draft: 'A Draft is not watched until you arm it.',
   waiting:
     'The price has passed your Stop, which is waiting for an entry. If you bought, record that entry. Or start a new cycle and arm it without the wait.',
   answered:
