@@ -65,11 +65,7 @@ async function remove() {
               <p v-if="keptPlan(record)" class="minor strong">
                 {{ `${UNSAVED_EDITS} Edit plan brings them back.` }}
               </p>
-              <LevelLadder
-                v-if="record.cycle.levels.length > 0"
-                :key="record.cycle.armedAt ?? record.cycle.id"
-                :record
-              />
+              <LevelLadder v-if="record.cycle.levels.length > 0" :key="record.cycle.id" :record />
               <SourceCredit />
             </section>
             <HoldingsField :asset="record.asset" />

@@ -1,11 +1,11 @@
 <script setup>
 import { IonPage, isPlatform } from '@ionic/vue'
-import { inject } from 'vue'
+import { computed, inject, provide } from 'vue'
 import { useRouter } from 'vue-router'
 import { isolate } from '../../helpers/values/format.js'
 import { mayLeave } from '../composables/backStack.js'
 import AppIcon from './AppIcon.vue'
-import { TITLE_LINE } from './titleLine.js'
+import { IS_OPEN, TITLE_LINE } from './page.js'
 
 const props = defineProps({
   title: { type: String, required: true },
@@ -16,6 +16,8 @@ const props = defineProps({
 const router = useRouter()
 const TitleLine = inject(TITLE_LINE)
 const { path } = router.currentRoute.value
+const isOpen = computed(() => router.currentRoute.value.path === path)
+provide(IS_OPEN, isOpen)
 
 async function goBack() {
   if (!(await mayLeave())) return
@@ -33,7 +35,7 @@ async function goBack() {
         </button>
         <div class="title">
           <h1>{{ isolate(title) }}</h1>
-          <TitleLine v-if="path !== '/' && $route.path === path" />
+          <TitleLine v-if="path !== '/' && isOpen" />
         </div>
         <div v-if="$slots.tools" class="row tools"><slot name="tools" /></div>
       </div>
