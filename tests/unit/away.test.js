@@ -510,6 +510,18 @@ describe('an entry that is Followed after a near miss came at that near miss', (
     expect(app.cycle().levels[1].status).toBe(status)
   })
 
+  test('also if the app was open through both', async () => {
+    const prices = [150, 159.8, 128, 150]
+    net.standIn.path = (_, time) => prices[Math.floor((time - NOW) / (10 * MINUTE))] ?? 150
+    const app = await startWithHistory([
+      since(HOUR, [breakout('160'), stop('135')], { anchor: '150', waitForEntry: true }),
+    ])
+    await pass(40 * 60)
+    await follow(app)
+    await pass(15)
+    expect(app.cycle().levels[1].status).toBe('away')
+  })
+
   test('also if it is answered before its history comes', async () => {
     const release = holdCharts()
     const app = await startWithHistory(night())

@@ -47,7 +47,7 @@ const full = computed(() => ({
 }))
 const toSell = computed(() => coinsToSell(record.value.asset, props.level, saved))
 
-const { form, choice, hasTyping } = useDecisionForm(props.opened, props.level, saved)
+const { form, choice, dirty } = useDecisionForm(props.opened, props.level, saved)
 const { isAsked, assetAfter, noStopAfter, ask, save } = useAnswering(record, props)
 
 /** @param {Partial<TypedDecision>} change */
@@ -72,7 +72,7 @@ async function takeBack(finish) {
     :ask="() => ask(choice, form.updateHoldings)"
     :submit="(/** @type {'change' | 'keep'} */ holdings) => save(choice, holdings)"
     :disabled="!form.outcome"
-    :dirty="hasTyping"
+    :dirty
   >
     <div>
       <LevelRow

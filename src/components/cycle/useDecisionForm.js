@@ -22,9 +22,11 @@ const choicesIn = ({ outcome, reason, updateHoldings }) => [outcome, reason, upd
  */
 export function useDecisionForm(record, level, saved) {
   const unchanged = typedDecision(level, saved)
-  const form = shallowRef({ ...unchanged, ...record.unsavedDecisions[level.id] })
-  /** Closing the sheet asks about typing, but not about a tap or two. */
+  const kept = record.unsavedDecisions[level.id]
+  const form = shallowRef({ ...unchanged, ...kept })
   const hasTyping = computed(() => typingIn(form.value) !== typingIn(unchanged))
+  /** Closing the sheet asks about typing or a kept answer, but not about a tap or two. */
+  const dirty = computed(() => hasTyping.value || Boolean(kept))
   useKeptTyping({
     asset: record.asset,
     isDirty: () => hasTyping.value || choicesIn(form.value) !== choicesIn(unchanged),
@@ -32,5 +34,5 @@ export function useDecisionForm(record, level, saved) {
     keep: (latest, typed) => withUnsavedDecision(latest, level.id, typed),
   })
 
-  return { form, hasTyping, choice: computed(() => choiceOf(form.value, level)) }
+  return { form, dirty, choice: computed(() => choiceOf(form.value, level)) }
 }

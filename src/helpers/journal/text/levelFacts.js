@@ -29,7 +29,7 @@ import {
 const fact = (label, text, isNote) => (text ? [{ label, text, isNote }] : [])
 
 /** @type {(trade: Trade, asset: Asset) => string | null} */
-export function formatTrade({ amount, executedPrice }, { symbol, quoteCurrency }) {
+function formatTrade({ amount, executedPrice }, { symbol, quoteCurrency }) {
   const traded = amount && formatCoins(amount, symbol)
   const paid = executedPrice && formatPrice(executedPrice, quoteCurrency)
   return traded && paid ? `${traded} at ${paid}` : (traded ?? paid)

@@ -1,3 +1,4 @@
+import { isEntry } from '../../journal/level.js'
 import { HOUR, MINUTE, timeLeft } from '../../values/time.js'
 
 // All that makes a check of time away due.
@@ -20,6 +21,7 @@ import { HOUR, MINUTE, timeLeft } from '../../values/time.js'
  * @property {number} restarts How often the feed was started anew, as by Save source.
  * @property {number} restores How many records were put back.
  * @property {number} takeBacks How many of the cycle's decisions were taken back.
+ * @property {number} entriesFollowed With Wait for entry. Each may have come at an earlier near miss.
  */
 
 const GAP_MS = 5 * MINUTE
@@ -50,17 +52,17 @@ export function visitOf(visit, { last, quote, isFresh }) {
 export function presentCheck(last, { cycle, visit, restarts, restores }, now) {
   const corrections = cycle.levels.flatMap((level) => level.corrections)
   const takeBacks = corrections.filter(({ takenBack }) => takenBack).length
+  const entriesFollowed = cycle.levels.filter(
+    (level) => cycle.waitForEntry && isEntry(level) && level.status === 'followed',
+  ).length
+  const occasion = { visitBegunAt: visit.begunAt, restarts, restores, takeBacks, entriesFollowed }
   const checkedTo = cycle.checkedTo ?? ''
   const isDue =
     !last ||
-    visit.begunAt !== last.occasion.visitBegunAt ||
-    restarts !== last.occasion.restarts ||
-    restores !== last.occasion.restores ||
-    takeBacks !== last.occasion.takeBacks ||
+    JSON.stringify(occasion) !== JSON.stringify(last.occasion) ||
     // The checked time moves back when an entry turns out to have come sooner.
     checkedTo < last.checkedTo ||
     !timeLeft(last.begunAt, RECHECK_MS, now)
   if (!isDue) return last
-  const occasion = { visitBegunAt: visit.begunAt, restarts, restores, takeBacks }
   return { occasion, begunAt: now, stage: 'due', checkedTo, askedTo: 0, failures: null }
 }
