@@ -4,7 +4,7 @@
 // Ionic would fetch these at the first change of screen, when a new build may have deleted them.
 export { iosTransitionAnimation, mdTransitionAnimation } from '@ionic/vue'
 
-export { default as ReachedLine } from './components/cycle/ReachedLine.vue'
+export { default as ReachedLine } from './components/asset/ReachedLine.vue'
 export { default as AwayLine } from './components/feed/AwayLine.vue'
 export { default as FeedSheet } from './components/feed/FeedSheet.vue'
 export { default as BackupReminder } from './components/storage/BackupReminder.vue'

@@ -17,7 +17,15 @@ import {
   withPlan,
 } from './builders.js'
 
-const PRICES = { BTC: 92013.57, ETH: 3412.8, XRP: 2.3142, BNB: 612.37, SOL: 187.254, DOGE: 0.0932321, SHIB: 0.0000089 }
+const PRICES = {
+  BTC: 92013.57,
+  ETH: 3412.8,
+  XRP: 2.3142,
+  BNB: 612.37,
+  SOL: 187.254,
+  DOGE: 0.0932321,
+  SHIB: 0.0000089,
+}
 const NOTES = [null, null, 'First third only', 'Waited for the weekly close, as planned', null]
 
 export function seeded(seed) {

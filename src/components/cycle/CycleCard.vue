@@ -9,11 +9,11 @@ import { ASSET, CYCLE } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'
 import AppIcon from '../ui/AppIcon.vue'
 import CycleSummary from './CycleSummary.vue'
-import DecisionButton from './DecisionButton.vue'
-import DecisionLines from './DecisionLines.vue'
+import DecisionButton from './decision/DecisionButton.vue'
+import DecisionLines from './decision/DecisionLines.vue'
 import LevelFacts from './LevelFacts.vue'
 import StatusTag from './StatusTag.vue'
-import UnsavedAnswer from './UnsavedAnswer.vue'
+import UnsavedAnswer from './decision/UnsavedAnswer.vue'
 
 const props = defineProps({ asset: ASSET, cycle: CYCLE })
 

@@ -12,8 +12,8 @@ import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 import AppSheet from '../ui/AppSheet.vue'
 import UncheckedNotice from '../feed/UncheckedNotice.vue'
-import NoStopLine from './NoStopLine.vue'
-import UnsavedNotice from './UnsavedNotice.vue'
+import NoStopLine from '../asset/NoStopLine.vue'
+import UnsavedNotice from './decision/UnsavedNotice.vue'
 import { useLatest } from './useLatest.js'
 
 const props = defineProps({ opened: RECORD })

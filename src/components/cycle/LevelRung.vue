@@ -12,11 +12,11 @@ import {
 import { useDevice } from '../../stores/device.js'
 import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
 import AppIcon from '../ui/AppIcon.vue'
-import DecisionButton from './DecisionButton.vue'
-import InSight from './InSight.vue'
+import DecisionButton from './decision/DecisionButton.vue'
+import InSight from '../asset/InSight.vue'
 import LevelFacts from './LevelFacts.vue'
 import LevelRow from './LevelRow.vue'
-import UnsavedAnswer from './UnsavedAnswer.vue'
+import UnsavedAnswer from './decision/UnsavedAnswer.vue'
 
 /** @import { Mark } from '../../helpers/journal/schema.js' */
 

@@ -4,7 +4,7 @@ import { formatBriefly } from '../../helpers/journal/text/labels.js'
 import { dateOf } from '../../helpers/report/review.js'
 import { isolate } from '../../helpers/values/format.js'
 import { useDevice } from '../../stores/device.js'
-import DecisionLines from './DecisionLines.vue'
+import DecisionLines from './decision/DecisionLines.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Row } from '../../helpers/report/report.js' */

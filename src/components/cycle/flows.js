@@ -2,7 +2,7 @@ import { decisionOn } from '../../helpers/journal/status.js'
 import { useJournal } from '../../stores/journal.js'
 import NewCycleSheet from '../plan/NewCycleSheet.vue'
 import { openSheet } from '../ui/sheets.js'
-import DecisionSheet from './DecisionSheet.vue'
+import DecisionSheet from './decision/DecisionSheet.vue'
 import FinishSheet from './FinishSheet.vue'
 
 /** @import { Cycle, Level } from '../../helpers/journal/schema.js' */

@@ -1,10 +1,10 @@
 <script setup>
 import { computed } from 'vue'
-import { takesDecisions } from '../../helpers/journal/decisions.js'
-import { decisionOn } from '../../helpers/journal/status.js'
-import { formatLevel } from '../../helpers/journal/text/labels.js'
-import { ASSET, CYCLE, LEVEL } from '../composables/props.js'
-import { openDecision } from './flows.js'
+import { takesDecisions } from '../../../helpers/journal/decisions.js'
+import { decisionOn } from '../../../helpers/journal/status.js'
+import { formatLevel } from '../../../helpers/journal/text/labels.js'
+import { ASSET, CYCLE, LEVEL } from '../../composables/props.js'
+import { openDecision } from '../flows.js'
 
 const props = defineProps({ asset: ASSET, cycle: CYCLE, level: LEVEL })
 

@@ -1,9 +1,9 @@
 import { computed, shallowRef } from 'vue'
-import { choiceOf, typedDecision } from '../../helpers/journal/typed/typedDecision.js'
-import { withUnsavedDecision } from '../../helpers/journal/typed/typing.js'
-import { useKeptTyping } from '../plan/useKeptTyping.js'
+import { choiceOf, typedDecision } from '../../../helpers/journal/typed/typedDecision.js'
+import { withUnsavedDecision } from '../../../helpers/journal/typed/typing.js'
+import { useKeptTyping } from '../../plan/useKeptTyping.js'
 
-/** @import { AssetRecord, Decision, Level, UnsavedDecision } from '../../helpers/journal/schema.js' */
+/** @import { AssetRecord, Decision, Level, UnsavedDecision } from '../../../helpers/journal/schema.js' */
 
 /** @param {UnsavedDecision} form */
 function typingIn({ price, amount, inMoney, note }) {

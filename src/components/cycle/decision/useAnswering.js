@@ -1,15 +1,15 @@
-import { tapLightly } from '../../helpers/edge/device.js'
-import { previewAnswer } from '../../helpers/journal/decisions.js'
-import { hasHadAmount, withTrade } from '../../helpers/journal/holdings.js'
-import { decisionOn } from '../../helpers/journal/status.js'
-import { noStopWarning } from '../../helpers/journal/text/stopText.js'
-import { useJournal } from '../../stores/journal.js'
-import { usePrices } from '../../stores/prices.js'
-import HoldingsSheet from '../asset/HoldingsSheet.vue'
-import { openSheet } from '../ui/sheets.js'
+import { tapLightly } from '../../../helpers/edge/device.js'
+import { previewAnswer } from '../../../helpers/journal/decisions.js'
+import { hasHadAmount, withTrade } from '../../../helpers/journal/holdings.js'
+import { decisionOn } from '../../../helpers/journal/status.js'
+import { noStopWarning } from '../../../helpers/journal/text/stopText.js'
+import { useJournal } from '../../../stores/journal.js'
+import { usePrices } from '../../../stores/prices.js'
+import HoldingsSheet from './HoldingsSheet.vue'
+import { openSheet } from '../../ui/sheets.js'
 
-/** @import { Answer } from '../../helpers/journal/decisions.js' */
-/** @import { AssetRecord, Cycle, Level } from '../../helpers/journal/schema.js' */
+/** @import { Answer } from '../../../helpers/journal/decisions.js' */
+/** @import { AssetRecord, Cycle, Level } from '../../../helpers/journal/schema.js' */
 
 /**
  * What an answer to a level would do to the holdings and the Stop, and the saving of it.

@@ -1,9 +1,9 @@
 <script setup>
 import { computed } from 'vue'
-import { formatNames } from '../../helpers/journal/text/labels.js'
-import { keptPlan, levelsWithTyping } from '../../helpers/journal/typed/typing.js'
-import { RECORD } from '../composables/props.js'
-import AppNotice from '../ui/AppNotice.vue'
+import { formatNames } from '../../../helpers/journal/text/labels.js'
+import { keptPlan, levelsWithTyping } from '../../../helpers/journal/typed/typing.js'
+import { RECORD } from '../../composables/props.js'
+import AppNotice from '../../ui/AppNotice.vue'
 
 const props = defineProps({ record: RECORD, action: { type: String, required: true } })
 

@@ -1,8 +1,8 @@
 <script setup>
 import { computed } from 'vue'
-import { formatHeld, formatHoldingsChange } from '../../helpers/journal/text/holdingsText.js'
-import { ASSET } from '../composables/props.js'
-import SwitchRow from '../form/SwitchRow.vue'
+import { formatHeld, formatHoldingsChange } from '../../../helpers/journal/text/holdingsText.js'
+import { ASSET } from '../../composables/props.js'
+import SwitchRow from '../../form/SwitchRow.vue'
 
 const isOn = defineModel({ type: Boolean, required: true })
 const props = defineProps({

@@ -1,23 +1,23 @@
 <script setup>
 import { computed, nextTick, shallowRef, useTemplateRef, watch } from 'vue'
-import { formatAmount } from '../../helpers/journal/text/labels.js'
-import { formatGap } from '../../helpers/journal/text/levelFacts.js'
-import { plannedAmount } from '../../helpers/journal/typed/typedAmount.js'
+import { formatAmount } from '../../../helpers/journal/text/labels.js'
+import { formatGap } from '../../../helpers/journal/text/levelFacts.js'
+import { plannedAmount } from '../../../helpers/journal/typed/typedAmount.js'
 import {
   choiceOf,
   lacksAmount,
   priceOf,
   withOffered,
   withTyped,
-} from '../../helpers/journal/typed/typedDecision.js'
-import { numberField } from '../../helpers/values/field.js'
-import { formatCoins } from '../../helpers/values/format.js'
-import { ASSET, LEVEL } from '../composables/props.js'
-import DecimalInput from '../form/DecimalInput.vue'
-import AmountInput from '../plan/AmountInput.vue'
+} from '../../../helpers/journal/typed/typedDecision.js'
+import { numberField } from '../../../helpers/values/field.js'
+import { formatCoins } from '../../../helpers/values/format.js'
+import { ASSET, LEVEL } from '../../composables/props.js'
+import DecimalInput from '../../form/DecimalInput.vue'
+import AmountInput from '../../plan/AmountInput.vue'
 
 /** @import { PropType } from 'vue' */
-/** @import { TypedDecision } from '../../helpers/journal/typed/typedDecision.js' */
+/** @import { TypedDecision } from '../../../helpers/journal/typed/typedDecision.js' */
 
 const QUESTION = 'How much did you sell? Tap or type it.'
 

@@ -1,36 +1,45 @@
 <script setup>
 import { IonButton } from '@ionic/vue'
 import { computed } from 'vue'
-import { canTakeBack, findLevel, needsNote, NOTE_NEEDED } from '../../helpers/journal/decisions.js'
-import { decisionOn } from '../../helpers/journal/status.js'
+import {
+  canTakeBack,
+  findLevel,
+  needsNote,
+  NOTE_NEEDED,
+} from '../../../helpers/journal/decisions.js'
+import { decisionOn } from '../../../helpers/journal/status.js'
 import {
   formatAmountBriefly,
   OUTCOME_LABELS,
   outcomeHint,
   REASON_LABELS,
-} from '../../helpers/journal/text/labels.js'
-import { correctionFacts, formatReached, noteFacts } from '../../helpers/journal/text/levelFacts.js'
+} from '../../../helpers/journal/text/labels.js'
+import {
+  correctionFacts,
+  formatReached,
+  noteFacts,
+} from '../../../helpers/journal/text/levelFacts.js'
 import {
   asPlanned,
   coinsToSell,
   lacksAmount,
   withOutcome,
-} from '../../helpers/journal/typed/typedDecision.js'
-import { useDevice } from '../../stores/device.js'
-import { useJournal } from '../../stores/journal.js'
-import HoldingsSwitch from '../asset/HoldingsSwitch.vue'
-import { CYCLE, LEVEL, RECORD } from '../composables/props.js'
-import ChoiceGroup from '../form/ChoiceGroup.vue'
-import NoteInput from '../form/NoteInput.vue'
-import AppSheet from '../ui/AppSheet.vue'
-import LevelFacts from './LevelFacts.vue'
-import LevelRow from './LevelRow.vue'
-import NoStopLine from './NoStopLine.vue'
+} from '../../../helpers/journal/typed/typedDecision.js'
+import { useDevice } from '../../../stores/device.js'
+import { useJournal } from '../../../stores/journal.js'
+import HoldingsSwitch from './HoldingsSwitch.vue'
+import { CYCLE, LEVEL, RECORD } from '../../composables/props.js'
+import ChoiceGroup from '../../form/ChoiceGroup.vue'
+import NoteInput from '../../form/NoteInput.vue'
+import AppSheet from '../../ui/AppSheet.vue'
+import LevelFacts from '../LevelFacts.vue'
+import LevelRow from '../LevelRow.vue'
+import NoStopLine from '../../asset/NoStopLine.vue'
 import TradeFields from './TradeFields.vue'
 import { useAnswering } from './useAnswering.js'
 import { useDecisionForm } from './useDecisionForm.js'
 
-/** @import { TypedDecision } from '../../helpers/journal/typed/typedDecision.js' */
+/** @import { TypedDecision } from '../../../helpers/journal/typed/typedDecision.js' */
 
 const props = defineProps({ opened: RECORD, cycle: CYCLE, level: LEVEL })
 

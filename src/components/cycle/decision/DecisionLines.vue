@@ -1,9 +1,9 @@
 <script setup>
 import { computed } from 'vue'
-import { briefly } from '../../helpers/journal/text/levelFacts.js'
-import { ASSET, LEVEL } from '../composables/props.js'
+import { briefly } from '../../../helpers/journal/text/levelFacts.js'
+import { ASSET, LEVEL } from '../../composables/props.js'
 
-/** @import { Decision } from '../../helpers/journal/schema.js' */
+/** @import { Decision } from '../../../helpers/journal/schema.js' */
 
 const props = defineProps({
   asset: ASSET,

@@ -1,9 +1,9 @@
 <script setup>
-import { formatExcess, formatHeld } from '../../helpers/journal/text/holdingsText.js'
-import NoStopLine from '../cycle/NoStopLine.vue'
-import AppSheet from '../ui/AppSheet.vue'
+import { formatExcess, formatHeld } from '../../../helpers/journal/text/holdingsText.js'
+import NoStopLine from '../../asset/NoStopLine.vue'
+import AppSheet from '../../ui/AppSheet.vue'
 
-/** @typedef {{ asset: import('../../helpers/journal/schema.js').Asset, noStop: string }} Option */
+/** @typedef {{ asset: import('../../../helpers/journal/schema.js').Asset, noStop: string }} Option */
 
 const NAMES = { change: 'Change to', keep: 'Keep' }
 

@@ -1,7 +1,7 @@
 <script setup>
 import { computed } from 'vue'
-import { useJournal } from '../../stores/journal.js'
-import { ASSET, LEVEL } from '../composables/props.js'
+import { useJournal } from '../../../stores/journal.js'
+import { ASSET, LEVEL } from '../../composables/props.js'
 
 const props = defineProps({ asset: ASSET, level: LEVEL })
 
