@@ -63,6 +63,14 @@ for (const size of ['100%', '200%']) {
     for (const part of [app.sheet.getByText(QUESTION), ...buttons]) {
       await expect(part).toBeInViewport({ ratio: 0.99 })
     }
+    await app.tap('All 6 SOL')
+    await app.field('Amount').fill('2')
+    await app.choose('Missed')
+    for (const part of [app.sheet.getByText('No Stop is watched'), updateHoldings(app)]) {
+      await expect(part).toBeInViewport({ ratio: 0.99 })
+    }
+    await app.field('Amount').clear()
+    await app.tap('As planned')
     await app.tap('No amount')
     await app.confirm('Save decision')
     expect(await holdings(app)).toBe('6')

@@ -154,7 +154,12 @@ async function takeBack(finish) {
 
 .effects {
   width: 100%;
-  max-height: max(44px, 22cqh);
+  max-height: max(44px, 26cqh);
   overflow-y: auto;
+}
+
+/* At the largest text, the warning would push Update holdings out of view. */
+.effects > .strong {
+  font-size: min(0.875rem, 20px);
 }
 </style>
