@@ -16,8 +16,5 @@ window.fetch = (address, options) => {
   return send(pathname + search, options)
 }
 
-// The stand-in answers on a computer with no network too.
-Object.defineProperty(navigator, 'onLine', { value: true })
-
 // A worker would serve the page without this script, and so with real requests.
 delete Navigator.prototype.serviceWorker

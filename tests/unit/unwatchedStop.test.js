@@ -48,6 +48,27 @@ describe('"No Stop is watched"', () => {
     ['a panic sale on the Stop', give(holding, STOP, 'missed', '5'), '150', '5 SOL held'],
     ['a Stop that came before its entry', give(early, ENTRY, 'followed', '10'), '160', HELD],
     ['the same with no amount', give(early, ENTRY, 'followed'), '160', ENTERED],
+    ['a plan with Stops alone', give(give(twoStops, 0, 'missed'), 1, 'missed'), '150', HELD],
+    [
+      'an answered Stop beside one that waits',
+      give(
+        armed([buy('145'), stop('140'), stop('135')], {
+          ...SOL,
+          holdings: '10',
+          waitForEntry: true,
+        }),
+        1,
+        'missed',
+      ),
+      '150',
+      HELD,
+    ],
+    [
+      'a chased entry after the Stop was Followed',
+      give(priced(stoppedOut, '161', at(2)), ENTRY, 'missed', '10', 3),
+      '160',
+      HELD,
+    ],
     ['a Draft', renewed(holding), '150', HELD],
     [
       'a Draft that would wait',

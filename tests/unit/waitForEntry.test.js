@@ -179,6 +179,27 @@ test('an entry that is answered before its history arrives still opens the exits
   expect(statuses(history(followed, 161, 144, 134))).toBe('followed away pending')
 })
 
+test.each([
+  ['followed', 1],
+  ['missed', 10],
+])(
+  'an entry that is %s before its near misses are read ends the wait at minute %i',
+  (outcome, minute) => {
+    const points = [
+      [at(1), 145.5],
+      [at(5), 150],
+      [at(20), 145.1],
+    ]
+    const { cycle } = charted(answered(swing(), 0, choice(outcome)), points)
+    expect(cycle.enteredAt).toBe(new Date(at(minute)).toISOString())
+  },
+)
+
+test('a live price changes nothing in a completed cycle', () => {
+  const record = finish(swing(), swing().cycle.id, NOW)
+  expect(live(record, 130).cycle).toBe(record.cycle)
+})
+
 test('reached levels are answered in the order reached, and entries first', () => {
   const order = (record) => inOrderReached(record.cycle.levels).map(({ price }) => price)
   expect(order(history(swing(false), 144, 161))).toEqual(['145', '160'])

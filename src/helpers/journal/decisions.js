@@ -125,14 +125,14 @@ function withEntry(cycle, { level, choice, providerNow, nearMissAt }) {
  */
 export function previewAnswer(record, answer, holdings) {
   const { level, choice, providerNow } = answer
-  const held = withHoldings(record, holdings, providerNow)
-  if (level.cycleId !== record.cycle.id) return held
+  const counted = withHoldings(record, holdings, providerNow)
+  if (level.cycleId !== record.cycle.id) return counted
   const decisions = record.cycle.decisions
     .filter(({ levelId }) => levelId !== level.id)
     .concat(choice ? createDecision(level, choice, isoOf(providerNow)) : [])
   return {
-    ...held,
-    cycle: deriveCycle({ ...withEntry(held.cycle, answer), decisions }, providerNow),
+    ...counted,
+    cycle: deriveCycle({ ...withEntry(counted.cycle, answer), decisions }, providerNow),
   }
 }
 
