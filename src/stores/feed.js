@@ -52,11 +52,12 @@ export const useFeed = defineStore('feed', () => {
   const active = computed(() => device.foreground && settings.isKnown && !isPaused.value)
   const online = computed(() => device.online || worksOffline.value)
 
-  /** @type {<R extends {}>(replying: Promise<R>) => Promise<R>} */
+  /** @type {<R extends object>(replying: Promise<R>) => Promise<R>} */
   async function noteReply(replying) {
     const wasOffline = !device.online
     const reply = await replying
-    if (wasOffline && Reflect.get(reply, 'failure') !== 'failure') worksOffline.value = true
+    const isUsable = !('failure' in reply && reply.failure === 'failure')
+    if (wasOffline && isUsable) worksOffline.value = true
     return reply
   }
 

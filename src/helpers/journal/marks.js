@@ -83,6 +83,7 @@ function markCycle(before, sighting, now) {
     .filter((level) => before.waitForEntry && isEntry(level))
     .flatMap((level) => {
       const reached = firstToReach(level, before.armedAt, sighting)
+      // A price that reached the entry only after its answer does not tell when it was made.
       const isReachedInTime = reached && isEarliest(reached[0], level, before)
       const seen = (!isReachedInTime && nearMissBeforeAnswer(before, level, sighting)) || reached
       return seen ? { time: seen[0], trigger: level.trigger } : []
