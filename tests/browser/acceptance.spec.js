@@ -77,20 +77,20 @@ for (const [name, source] of Object.entries(SOURCES)) {
         expect((await app.record()).cycle.levels[0].attentionAt).toBeNull()
       })
 
-      test('6. offline shows the cached price', async ({ app, clock, context }) => {
+      test('6. offline shows the cached price', async ({ app, clock, context, page }) => {
         // Emulated airplane mode would cut off the app's own files too.
         await app.loaded()
-        // Nor does it stop the requests that are routed to the stand-in.
+        // It does not stop the requests that are routed to the stand-in.
         app.standIn.mode = 'drop'
         await context.setOffline(true)
         await expect(app.chip).toHaveText('Offline')
-        await clock.pass(185)
+        const isPoll = (request) => /simple\/price|query/.test(request.url())
+        await Promise.all([page.waitForEvent('requestfailed', isPoll), clock.pass(185)])
         await expect(app.card('BTC')).toContainText('$51,000.00')
         await expect(app.card('BTC')).toContainText(`${name} · 3 min ago`)
         await expect(app.chip).toHaveText('Offline')
         app.standIn.mode = 'ok'
         await context.setOffline(false)
-        await clock.pass(16)
         await expect(app.card('BTC')).toContainText('under 1 min ago')
         await expect(app.chip).toHaveText('Live')
       })
