@@ -36,8 +36,9 @@ const returnTo = useReturnTo()
 const router = useRouter()
 const record = computed(() => journal.find(props.symbol))
 
-async function renew() {
-  if (await newCycle(props.symbol)) router.push(assetPath(props.symbol, 'plan'))
+/** @param {Parameters<typeof newCycle>[1]} [chosen] */
+async function renew(chosen) {
+  if (await newCycle(props.symbol, chosen)) router.push(assetPath(props.symbol, 'plan'))
 }
 
 async function remove() {
@@ -57,7 +58,7 @@ async function remove() {
         <div class="stack tight">
           <PriceLine :asset="record.asset" timestamp><FeedChip /></PriceLine>
           <FeedAlert />
-          <StopRemedy :record />
+          <StopRemedy :record @renew="renew({ way: 'keep' })" />
           <PricePicture v-if="record.cycle.armedAt && feed.isCoinGecko" :record />
           <div class="ruled">
             <section>

@@ -37,6 +37,8 @@ const step = fc.record({
 const reaches = (level, price) =>
   level.trigger === 'below' ? price <= +level.price : price >= +level.price
 
+const isStop = ({ side, trigger }) => side === 'sell' && trigger === 'below'
+
 /** The rulings, on plain lists. It shares no code with the app. */
 function createLedger() {
   const open = (levels, waits, minute) => ({
@@ -104,7 +106,7 @@ test(
           record = startCycle(record, proposeCycle(record, null, { way, leaveOutFollowed }), at)
           const isChosen = action === 'choose'
           const isKept = (one) =>
-            way !== 'keep' || !ledger.isUnfinished() || one.outcome !== 'followed'
+            way !== 'keep' || !ledger.isUnfinished() || one.outcome !== 'followed' || isStop(one)
           ledger.startOver(isChosen ? PLAN : ledger.levels.filter(isKept), isChosen, minute)
           record = arming(isChosen ? withPlan(record, PLAN, null, true) : record, at)
         }

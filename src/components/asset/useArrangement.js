@@ -2,7 +2,7 @@ import { refAutoReset, useEventListener, useResizeObserver } from '@vueuse/core'
 import { computed, shallowRef, watch } from 'vue'
 import { useRoute } from 'vue-router'
 import { needsAnswer } from '../../helpers/journal/level.js'
-import { unwatchedStop } from '../../helpers/journal/unwatchedStop.js'
+import { hasUnwatchedStop } from '../../helpers/journal/unwatchedStop.js'
 import { keepIfSame } from '../../helpers/values/same.js'
 import { useDevice } from '../../stores/device.js'
 import { useJournal } from '../../stores/journal.js'
@@ -32,7 +32,7 @@ export function useArrangement(top) {
     keepIfSame(() => [
       ...reached.value,
       ...journal.records
-        .filter((record) => unwatchedStop(record, prices.trackOf(record).quote?.price))
+        .filter((record) => hasUnwatchedStop(record, prices.trackOf(record).quote?.price))
         .map(({ asset }) => asset.id),
     ]),
   )

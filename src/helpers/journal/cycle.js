@@ -1,11 +1,11 @@
 import { Decimal } from '../values/decimal.js'
-import { canWaitForEntry, createLevels, plannedLevel, recentre } from './level.js'
+import { canWaitForEntry, createLevels, isStop, plannedLevel, recentre } from './level.js'
 import { Refusal } from './refusal.js'
 import { MAX_LEVELS } from './schema.js'
 import { deriveCycle } from './status.js'
 
 /** @import { PlannedLevel } from './level.js' */
-/** @import { AssetRecord, Cycle } from './schema.js' */
+/** @import { AssetRecord, Cycle, Level } from './schema.js' */
 
 /** @typedef {{ version: string, levels: PlannedLevel[], waitForEntry: boolean }} Plan */
 /** @typedef {Omit<Plan, 'waitForEntry'> & { anchorPrice: string | null }} Proposal */
@@ -94,13 +94,19 @@ export function arm(cycle, freshPrice, time) {
 }
 
 /**
+ * A Stop is never left out, or the next cycle's coins would have none, and no warning.
+ * @param {Level} level
+ */
+export const canLeaveOut = (level) => level.status === 'followed' && !isStop(level)
+
+/**
  * The next cycle's levels. With no anchor or no fresh price they cannot move, and are copied.
  * @type {(record: AssetRecord, freshPrice: string | null, choices?: { way?: Way, leaveOutFollowed?: boolean }) => Proposal}
  */
 export function proposeCycle({ cycle }, freshPrice, { way = 'move', leaveOutFollowed } = {}) {
   const { anchorPrice } = cycle
   const levels = cycle.levels
-    .filter(({ status }) => !(way === 'keep' && leaveOutFollowed && status === 'followed'))
+    .filter((level) => !(way === 'keep' && leaveOutFollowed && canLeaveOut(level)))
     .map((level) =>
       way === 'move' && anchorPrice && freshPrice
         ? recentre(level, anchorPrice, freshPrice)

@@ -47,6 +47,9 @@ export const createLevels = (planned, cycleId) =>
  */
 export const isEntry = ({ side }) => side === 'buy'
 
+/** @param {Pick<Level, 'side' | 'trigger'>} level */
+export const isStop = (level) => kindOf(level) === 'stop'
+
 /** @param {Pick<Level, 'side'>[]} levels */
 export const canWaitForEntry = (levels) => levels.some(isEntry) && !levels.every(isEntry)
 

@@ -1,9 +1,9 @@
-import { isReached, kindOf, nearestLevel, needsAnswer } from '../level.js'
+import { isPending, isReached, isStop, nearestLevel, needsAnswer } from '../level.js'
 import { formatCount } from '../../values/format.js'
 import { formatNearDay } from '../../values/formatTime.js'
 import { DAY, localDay } from '../../values/time.js'
 import { keptPlan } from '../typed/typing.js'
-import { unwatchedStop } from '../unwatchedStop.js'
+import { hasUnwatchedStop } from '../unwatchedStop.js'
 import { formatBriefly, formatLevel, formatWayToGo, formatWithin, unitHint } from './labels.js'
 
 /** @import { AssetRecord, Level } from '../schema.js' */
@@ -37,10 +37,7 @@ function notWatched({ asset, cycle }, price) {
   if (cycle.state !== 'armed') return 'Not watched'
   const passed = cycle.levels.find(
     (level) =>
-      kindOf(level) === 'stop' &&
-      ['waiting', 'missed', 'did_not_apply'].includes(level.status) &&
-      price &&
-      isReached(level, price),
+      isStop(level) && !isPending(level) && !needsAnswer(level) && price && isReached(level, price),
   )
   return passed ? `${formatBriefly(passed, asset.quoteCurrency)} not watched` : ''
 }
@@ -50,7 +47,7 @@ function notWatched({ asset, cycle }, price) {
  * @type {(record: AssetRecord, price: string | undefined) => string}
  */
 export const cardSummary = (record, price) =>
-  [!unwatchedStop(record, price) && notWatched(record, price), planSummary(record, price)]
+  [!hasUnwatchedStop(record, price) && notWatched(record, price), planSummary(record, price)]
     .filter(Boolean)
     .join(' · ')
 

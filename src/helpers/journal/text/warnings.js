@@ -1,5 +1,5 @@
 import { heldOf, holdsNothing } from '../holdings.js'
-import { canWaitForEntry, isEntry, isReached, kindOf } from '../level.js'
+import { canWaitForEntry, isEntry, isReached, isStop, kindOf } from '../level.js'
 import { dependsOnEntry } from '../status.js'
 import { Decimal, isTimesOff } from '../../values/decimal.js'
 import { formatCoins } from '../../values/format.js'
@@ -38,7 +38,7 @@ function waitWarnings(levels, asset) {
       `You hold ${formatHeld(asset)}. ${unwatched} until a ${kindsOf(entries, ' or ')} is reached.`,
     ...exits.map(
       (exit) =>
-        kindOf(exit) === 'stop' &&
+        isStop(exit) &&
         entries.every(({ price }) => Decimal(exit.price).gte(price)) &&
         `${formatBriefly(exit, asset.quoteCurrency)} is at or above every entry, so it may be reached together with the first.`,
     ),
@@ -54,7 +54,7 @@ export function planWarnings({ levels, waitForEntry }, asset, price) {
   const names = levels.map((level) => formatLevel(level, quoteCurrency))
   const warnings = levels.flatMap((level, index) => [
     price &&
-      !dependsOnEntry({ waitForEntry }, level) &&
+      (isStop(level) || !dependsOnEntry({ waitForEntry }, level)) &&
       isReached(level, price) &&
       `Already reached: ${names[index]}.`,
     price &&
