@@ -169,14 +169,40 @@ describe('Copy plan', () => {
   })
 })
 
-test.each(['stop', 'sell', 'breakout'])(
-  'under a Buy of $250, a level that becomes a %s loses the repeated amount and keeps a typed one',
-  (kind) => {
-    const typed = typedLevel(buy('145', { value: '250' }))
-    expect(withKind(nextLevel(typed), kind, null).amount).toEqual({ text: '', value: null })
-    expect(withKind(typed, kind, null)).toMatchObject({ inMoney: true, amount: { value: '250' } })
-  },
-)
+describe('a change of kind', () => {
+  const [inMoney, inCoins] = [
+    typedLevel(buy('145', { value: '250' })),
+    typedLevel(stop('135', { amount: '7' })),
+  ]
+  const amountAfter = (above, ...kinds) => {
+    const row = kinds.reduce(
+      (last, kind) => withKind(last, kind, null, above),
+      nextLevel(above.at(-1)),
+    )
+    return `${row.amount.text} ${row.inMoney ? 'money' : 'coins'}`.trim()
+  }
+
+  test.each([
+    [[inMoney], ['stop'], 'coins'],
+    [[inMoney], ['sell'], 'coins'],
+    [[inMoney], ['breakout'], 'money'],
+    [[inMoney], ['stop', 'breakout'], 'money'],
+    [[inMoney, inCoins], ['breakout'], 'money'],
+    [[inMoney], ['sell', 'buy'], '250 money'],
+    [[inMoney, inCoins], ['buy'], '250 money'],
+    [[inCoins, inMoney], ['stop'], '7 coins'],
+    [[typedLevel(buy('149', { amount: '1' })), inMoney, inCoins], ['buy'], '250 money'],
+  ])('repeats the last amount of the new kind, or else none (%#)', (above, kinds, amount) => {
+    expect(amountAfter(above, ...kinds)).toBe(amount)
+  })
+
+  test('keeps a typed amount', () => {
+    expect(withKind(inMoney, 'stop', null, [inCoins])).toMatchObject({
+      inMoney: true,
+      amount: { value: '250' },
+    })
+  })
+})
 
 test.each([
   ['0.005', '$250 = 0.005 BTC'],

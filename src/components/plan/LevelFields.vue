@@ -7,7 +7,6 @@ import {
   readLevel,
   likelierKind,
   withDistance,
-  withKind,
   withPrice,
 } from '../../helpers/journal/typed/typedLevel.js'
 import {
@@ -132,7 +131,7 @@ async function addNote() {
         :options="KIND_NAMES"
         :disabled="readonly"
         compact
-        @update:model-value="emit('kind', $event)"
+        @update:model-value="emit('kind', { kind: $event })"
       />
       <div v-if="!readonly" class="tools">
         <button type="button" class="link glyph" aria-label="Note" @click="addNote">
@@ -182,7 +181,7 @@ async function addNote() {
     />
     <div v-if="offer" class="row">
       <p class="small">This is {{ KINDS[offer].trigger }} the price, so it is already reached.</p>
-      <button type="button" class="offer" @click="emit('edit', withKind(row, offer, null))">
+      <button type="button" class="offer" @click="emit('kind', { kind: offer, keepsPrice: true })">
         Make it a {{ KIND_NAMES[offer] }}
       </button>
     </div>

@@ -141,8 +141,11 @@ export function useTypedPlan(record, freshPrice) {
 
     edit,
 
-    /** @type {(row: Row, kind: Kind) => void} */
-    setKind: (row, kind) => edit(row.key, withKind(row, kind, freshPrice() ?? null)),
+    /** @type {(row: Row, change: { kind: Kind, keepsPrice?: boolean }) => void} */
+    setKind(row, { kind, keepsPrice }) {
+      const above = rows.value.slice(0, rows.value.indexOf(row))
+      edit(row.key, withKind(row, kind, (!keepsPrice && freshPrice()) || null, above))
+    },
 
     /**
      * A reading that was tapped answers every level that repeats the ambiguous amount.

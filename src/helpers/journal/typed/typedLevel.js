@@ -2,7 +2,7 @@ import { boundPrice, Decimal } from '../../values/decimal.js'
 import { noteField, numberField } from '../../values/field.js'
 import { formatEditable } from '../../values/format.js'
 import { coinsOf, plannedAmount } from './typedAmount.js'
-import { directionOf, distance as distanceOf, KINDS, kindOf } from '../level.js'
+import { directionOf, distance as distanceOf, isEntry, KINDS, kindOf } from '../level.js'
 
 /** @import { Field } from '../../values/field.js' */
 /** @import { Kind, PlannedLevel } from '../level.js' */
@@ -93,11 +93,23 @@ export const followPrice = (row, freshPrice) =>
     : row
 
 /**
- * A repeated amount was meant for the other kind, so it goes. With no fresh price, the price stays.
- * @type {(row: TypedLevel, kind: Kind, freshPrice: string | null) => TypedLevel}
+ * What a level of this kind repeats: the amount of the last one like it. With none it is empty, in
+ * coins on an exit, and otherwise in the unit of the last entry.
+ * @type {(kind: Kind, above: TypedLevel[]) => Pick<TypedLevel, 'amount' | 'inMoney'>}
  */
-export function withKind(row, kind, freshPrice) {
-  const changed = { ...row, kind, amount: row.isAmountRepeated ? numberField() : row.amount }
+function repeatedAmount(kind, above) {
+  const alike = above.findLast((row) => row.kind === kind)
+  if (alike) return { amount: alike.amount, inMoney: alike.inMoney }
+  const entry = above.findLast((row) => isEntry(KINDS[row.kind])) ?? above.at(-1)
+  return { amount: numberField(), inMoney: isEntry(KINDS[kind]) && Boolean(entry?.inMoney) }
+}
+
+/**
+ * A typed amount stays as it is. With no fresh price, so does the price.
+ * @type {(row: TypedLevel, kind: Kind, freshPrice: string | null, above: TypedLevel[]) => TypedLevel}
+ */
+export function withKind(row, kind, freshPrice, above) {
+  const changed = { ...row, kind, ...(row.isAmountRepeated && repeatedAmount(kind, above)) }
   return row.by === 'distance' && freshPrice
     ? withDistance(changed, row.distance, freshPrice)
     : withPrice(changed, row.price)
