@@ -26,13 +26,13 @@ test('a Stop under a Buy of $250 starts empty, a typed $250 stays, and Arm says 
   await expect(app.sheet.getByRole('listitem')).toHaveText([
     /Sell.*\$250 = 0.00416666 BTC/,
     /Buy.*\$250 = 0.005 BTC/,
-    /Stop.*it will be asked for/,
+    /Stop.*No amount: As planned asks for it/,
   ])
 })
 
 for (const [answer, left] of [
   ['All 6 SOL', '0'],
-  ['10 SOL', '-4'],
+  ['Planned 10 SOL', '-4'],
 ]) {
   test(`a Stop for more than is held asks, and ${answer} leaves ${left}`, async ({ app }) => {
     const [ten, four] = [{ amount: '10' }, { amount: '4' }]
@@ -43,6 +43,8 @@ for (const [answer, left] of [
     await app.tap('As planned')
     await app.tap('Save decision')
     await expect(app.sheet.getByRole('alert')).toContainText(QUESTION)
+    await expect(app.field('Amount')).toBeFocused()
+    await expect(app.field('Amount')).toHaveAttribute('aria-invalid', 'false')
     await app.tap(answer)
     await app.confirm('Save decision')
     expect(await holdings(app)).toBe(left)
@@ -76,6 +78,73 @@ for (const size of ['100%', '200%']) {
     expect(await holdings(app)).toBe('6')
   })
 }
+
+test('a Stop under a Buy in money is in coins, and a slip of the kind loses no amount', async ({
+  app,
+}) => {
+  await app.launch([draft([], { symbol: 'SOL' })], { path: '/asset/SOL/plan' })
+  await app.addLevel('Buy', '145', { amount: '$500' })
+  await app.tap('Add level')
+  await app.choose('Sell', app.level(2))
+  await app.choose('Buy', app.level(2))
+  await app.field('Price', app.level(2)).fill('140')
+  await app.addLevel('Stop', '135', { amount: '7' })
+  await app.addLevel('Breakout', '160', { amount: '200' })
+  await app.tap('Arm')
+  await expect(app.sheet.getByRole('listitem')).toHaveText([
+    /\$200 = /,
+    /\$500 = /,
+    /\$500 = /,
+    /\$1357 SOL/,
+  ])
+})
+
+test('a Stop that sold All and is corrected to Missed asks to put the coins back', async ({
+  app,
+}) => {
+  await app.launch([sol([stop('135')], '6')], SOL)
+  await app.asPlanned('$135', 'All 6 SOL')
+  await app.tap('Correct')
+  await app.choose('Missed')
+  await expect(app.field('Amount')).toHaveValue('')
+  await app.answerHoldings('Save decision', 'Change to 6 SOL')
+  expect(await holdings(app)).toBe('6')
+})
+
+test.describe('the question about the holdings stays open', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launch([sol([sell('160')], '10')], SOL)
+    await app.decide('$160', 'Followed', { Amount: '4' })
+    await app.tap('Correct')
+    await app.field('Amount').fill('5')
+  })
+
+  async function expectOneQuestion({ page, read, record }) {
+    await read()
+    await expect(
+      page.getByRole('heading', { name: 'Change your holdings?', includeHidden: true }),
+    ).toHaveCount(1)
+    expect((await record('SOL')).cycle.decisions).toMatchObject([{ amount: '4' }])
+  }
+
+  for (const name of ['Save decision', 'Take back']) {
+    test(`after a slow double tap on ${name}`, async ({ app }) => {
+      await app.button(name).click({ trial: true })
+      const { x, y, width, height } = await app.button(name).boundingBox()
+      const [point, now] = [{ x: x + width / 2, y: y + height / 2 }, Date.now()]
+      await app.tapAt(point, now)
+      await app.button('Keep 6 SOL').click({ trial: true })
+      await app.tapAt(point, now + 600)
+      await expectOneQuestion(app)
+    })
+  }
+
+  test('once, after Enter twice', async ({ app, page }) => {
+    await app.button('Save decision').focus()
+    await Promise.all([page.keyboard.press('Enter'), page.keyboard.press('Enter')])
+    await expectOneQuestion(app)
+  })
+})
 
 test('All leaves out the sale that is being corrected', async ({ app }) => {
   await app.launch([sol([sell('160')], '10')], SOL)
@@ -118,6 +187,7 @@ test('taking back a trade that was never counted asks, and names an excess', asy
   await expect(app.sheet.getByRole('button', { name: /^Change to 0 SOL/ })).toContainText(
     'exceed your holdings by 4 SOL',
   )
+  await app.read()
   await app.tap('Keep 6 SOL')
   await expect(app.rung('$145')).toContainText('Taken back')
   expect(await holdings(app)).toBe('6')

@@ -28,7 +28,7 @@ test('a Stop that is raised after the entry flags, and the filled Buy stays behi
   await app.choose('Keep prices')
   await expect(
     app.sheet.getByRole('switch', { name: 'Leave out followed levels', checked: true }),
-  ).toHaveAccessibleDescription('You followed Buy $145.')
+  ).toHaveAccessibleDescription('You followed Buy $145. A Stop is always kept.')
   await app.startCycle('SOL')
   await app.field('Price', app.level(1)).fill('149')
   await app.arm('SOL')
@@ -60,8 +60,8 @@ test('after a stop-out, a reached Sell takes Did not apply with no note', async 
 }) => {
   await app.launch([swing()], DETAIL)
   await moveTo(app, clock, '130')
-  await app.asPlanned('$135')
   await app.asPlanned('$145')
+  await app.asPlanned('$135')
   await moveTo(app, clock, '161')
   await app.decide('$160', 'Did not apply')
   await expect(app.screen).toContainText('Score 100%')

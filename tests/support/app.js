@@ -131,6 +131,8 @@ export function drive(page) {
     /** Saves or takes back, and answers the question about the holdings. */
     async answerHoldings(action, answer) {
       await app.tap(action, sheet)
+      await expect(page.locator('ion-modal')).toHaveCount(2)
+      await app.read()
       await page.getByRole('button', { name: RegExp(`^${answer}`) }).click()
       await expect(page.locator('ion-modal')).toHaveCount(0)
     },

@@ -8,6 +8,7 @@ import {
   asPlanned,
   choiceOf,
   coinsToSell,
+  keepsAmounts,
   lacksAmount,
   typedDecision,
   withOffered,
@@ -34,8 +35,17 @@ describe('As planned', () => {
     ['an exit while nothing is held', sell('160', { amount: '10' }), '-1', false, '10'],
     ['an entry', buy('145'), '6', false, null],
   ])('on %s', (_, level, holdings, asks, amount) => {
-    const form = asPlanned(typedDecision(level), level, coinsToSell({ holdings }, level))
+    const form = asPlanned(typedDecision(level), level, coinsToSell({ holdings }, level), true)
     expect([lacksAmount(form), ...figures(form)]).toEqual([asks, level.price, amount])
+  })
+
+  test.each([
+    ['an exit', [stop('135'), buy('145', { amount: '10' })], true],
+    ['an entry', [buy('145'), stop('135', { amount: '10' })], false],
+    ['an exit of a plan with no amounts', [stop('135'), buy('145')], false],
+  ])('with nothing held, on %s with no amount', (_, levels, asks) => {
+    const hasAmounts = keepsAmounts(levels, { holdings: '0' })
+    expect(lacksAmount(asPlanned(typedDecision(levels[0]), levels[0], null, hasAmounts))).toBe(asks)
   })
 
   test('waits until an amount is tapped or typed, and spaces are none', () => {
@@ -82,6 +92,26 @@ describe('a change of outcome', () => {
   })
 
   test.each([
+    ['All', withOffered(asPlanned(typedDecision(level), level, '6'), coins('6')), ['160', '6']],
+    ['saved', saved('followed', { executedPrice: '160', amount: '6' }), ['160', '6']],
+    ['saved with no price', saved('followed', { amount: '6' }), [null, '6']],
+  ])('does so too with another amount that was %s', (_, form, back) => {
+    expect([through(form, 'missed'), through(form, 'missed', 'followed')]).toEqual([
+      [null, null],
+      back,
+    ])
+  })
+
+  test.each([
+    [{ price: numberField('150') }, ['150', null]],
+    [coins('2'), [null, '2']],
+  ])('does not bring them back over %j that was typed meanwhile', (typed, kept) => {
+    expect(through(withTyped(withOutcome(planned, 'missed', level), typed), 'followed')).toEqual(
+      kept,
+    )
+  })
+
+  test.each([
     ['typed', withTyped(planned, coins('10')), ['160', '10']],
     ['saved with Missed', saved('missed', { amount: '10' }), [null, '10']],
     [
@@ -89,7 +119,6 @@ describe('a change of outcome', () => {
       asPlanned(saved('missed', { amount: '10' }), level, '10'),
       ['160', '10'],
     ],
-    ['another amount', saved('followed', { executedPrice: '160', amount: '9' }), ['160', '9']],
     ['another price', saved('followed', { executedPrice: '161', amount: '10' }), ['161', '10']],
   ])('keeps figures that are %s', (_, form, kept) => {
     expect(through(form, 'followed', 'missed')).toEqual(kept)
@@ -160,7 +189,7 @@ function createTrader({ price, money, ...asset }, longTerm) {
       for (const [kind, percent, amount] of levels) {
         const added = nextLevel(rows.at(-1))
         const row = withPrice(
-          kind === added.kind ? added : withKind(added, kind, null),
+          kind === added.kind ? added : withKind(added, kind, null, rows),
           numberField(asPrice(priceAt(percent))),
         )
         rows.push(amount ? { ...row, ...typedAmount(amount, row.inMoney, asset) } : row)
@@ -178,7 +207,7 @@ function createTrader({ price, money, ...asset }, longTerm) {
       const level = record.cycle.levels[index]
       const { amount, executedPrice } = { ...exchange.trades[index], ...typo }
       const toSell = coinsToSell(record.asset, level)
-      let form = asPlanned(typedDecision(level), level, toSell)
+      let form = asPlanned(typedDecision(level), level, toSell, true)
       if (executedPrice !== level.price)
         form = withTyped(form, { price: numberField(executedPrice) })
       if (lacksAmount(form))

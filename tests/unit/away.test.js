@@ -489,8 +489,8 @@ test('of one night’s two near misses the closer shows, for the rest of that vi
 describe('an entry that is Followed after a near miss came at that near miss', () => {
   const follow = ({ journal, asset, cycle, pinia }, outcome = 'followed') => {
     const [entry] = cycle().levels
-    const nearMissAt = usePrices(pinia).closest(journal.find('BTC'))[entry.id]?.providerTime
-    return journal.answerLevel(asset(), { ...answer(cycle(), entry, choice(outcome)), nearMissAt })
+    const nearMiss = usePrices(pinia).closest(journal.find('BTC'))[entry.id]
+    return journal.answerLevel(asset(), { ...answer(cycle(), entry, choice(outcome)), nearMiss })
   }
   function night() {
     net.standIn.path = (_, time) => (Math.abs(time - (NOW - 3 * HOUR)) < HOUR ? 128 : 150)
@@ -535,11 +535,46 @@ describe('an entry that is Followed after a near miss came at that near miss', (
     ])
   })
 
-  test('and not at an older one that the picture’s chart shows again', async () => {
-    const [record] = night()
-    const app = await startWithHistory([decided(checkedTo(HOUR)(record), ['followed'])])
+  test.each([
+    ['in that visit', 0],
+    ['at the next visit', 3 * HOUR],
+  ])(
+    'also if only the five-minute points show it, after an hourly chart and the answer, %s',
+    async (_, absence) => {
+      const [nearAt, fallAt] = [NOW - 10 * HOUR + 6 * MINUTE, NOW - 8 * HOUR + 6 * MINUTE]
+      net.standIn.path = (_, time) => ({ [nearAt]: 145.2, [fallAt]: 161 })[time] ?? 150
+      forCharts(({ pathname }) => (pathname.endsWith('range') ? 'ok' : 'drop'))
+      const app = await startWithHistory([
+        since(25 * HOUR, [buy('145'), sell('160')], { anchor: '150', waitForEntry: true }),
+      ])
+      await pass(2)
+      await follow(app)
+      expect([app.cycle().checkedTo, app.cycle().levels[1].status]).toEqual([
+        iso(NOW - 4 * MINUTE),
+        'pending',
+      ])
+      net.standIn.mode = 'ok'
+      if (absence) await leave(app, absence)
+      await pass(130)
+      expect([app.cycle().enteredAt, app.cycle().levels[1].status]).toEqual([iso(nearAt), 'away'])
+    },
+  )
+
+  test('and not at an older one that a later one has replaced, though a chart shows it again', async () => {
+    const app = await startWithHistory(night())
     await pass(2)
-    expect(app.cycle().levels[1].status).toBe('pending')
+    net.standIn.path = (_, time) =>
+      time > NOW + 3 * HOUR ? 159.5 : time > NOW ? 150 : time > NOW - 4 * HOUR ? 128 : 150
+    await leave(app, 4 * HOUR)
+    await pass(2)
+    await follow(app)
+    await pass(70)
+    const { cycle } = await startWithHistory(null)
+    await pass(70)
+    expect([cycle().enteredAt > iso(NOW + 3 * HOUR), cycle().levels[1].status]).toEqual([
+      true,
+      'pending',
+    ])
   })
 })
 

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { startCycle } from '../../src/helpers/journal/asset.js'
 import { proposeCycle } from '../../src/helpers/journal/cycle.js'
-import { answerLevel, finish, previewAnswer } from '../../src/helpers/journal/decisions.js'
+import { answerLevel, finish, withAnswer } from '../../src/helpers/journal/decisions.js'
 import { withHoldings } from '../../src/helpers/journal/holdings.js'
 import { needsAnswer } from '../../src/helpers/journal/level.js'
 import { cardSummary } from '../../src/helpers/journal/text/card.js'
@@ -192,15 +192,15 @@ describe('"No Stop is watched"', () => {
   })
 
   test('is said before the decision that would bring it, and only then', () => {
-    const warning = (record, index, made, holdings) => {
+    const warning = (record, index, made) => {
       const given = answer(record.cycle, record.cycle.levels[index], made)
-      return noStopWarning(record, previewAnswer(record, given, holdings), '150')
+      return noStopWarning(record, withAnswer(record, given, NOW), '150')
     }
     expect([
-      warning(holding, STOP, choice('missed'), '5'),
-      warning(holding, STOP, choice('missed'), '0'),
-      warning(holding, STOP, choice('followed'), '5'),
-      warning(give(holding, STOP, 'missed'), SELL, choice('missed'), '10'),
+      warning(holding, STOP, choice('missed', { amount: '5' })),
+      warning(holding, STOP, choice('missed', { amount: '10' })),
+      warning(holding, STOP, choice('followed', { amount: '5' })),
+      warning(give(holding, STOP, 'missed'), SELL, choice('missed')),
     ]).toEqual([
       'After this: No Stop is watched · 5 SOL held',
       '',

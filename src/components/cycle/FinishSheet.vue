@@ -1,7 +1,8 @@
 <script setup>
 import { computed } from 'vue'
+import { inOrderReached } from '../../helpers/journal/answerOrder.js'
 import { finish as finishCycle } from '../../helpers/journal/decisions.js'
-import { highestFirst, inOrderReached, isUnreached } from '../../helpers/journal/level.js'
+import { highestFirst, isUnreached } from '../../helpers/journal/level.js'
 import { formatLevel, formatScore } from '../../helpers/journal/text/labels.js'
 import { formatClosest } from '../../helpers/journal/text/levelFacts.js'
 import { noStopWarning } from '../../helpers/journal/text/stopText.js'

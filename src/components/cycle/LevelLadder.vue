@@ -1,5 +1,6 @@
 <script setup>
 import { computed, onMounted, useTemplateRef } from 'vue'
+import { inOrderReached } from '../../helpers/journal/answerOrder.js'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { formatWayToGo } from '../../helpers/journal/text/labels.js'
 import { usePrices } from '../../stores/prices.js'
@@ -18,6 +19,7 @@ const cycle = computed(() => props.record.cycle)
 const ladder = useTemplateRef('ladder')
 const market = usePrice(() => asset.value)
 const closest = computed(() => prices.closest(props.record))
+const reached = computed(() => inOrderReached(cycle.value.levels))
 
 const rungs = computed(() => {
   const price = market.value?.quote?.price
@@ -56,7 +58,15 @@ onMounted(async () => {
       :key="level?.id ?? 0"
       :class="level ? (needsAnswer(level) ? 'reached' : level.status) : 'market'"
     >
-      <LevelRung v-if="level" :asset :cycle :level :distance :closest="closest[level.id]" />
+      <LevelRung
+        v-if="level"
+        :asset
+        :cycle
+        :level
+        :distance
+        :is-first="level === reached[0]"
+        :closest="closest[level.id]"
+      />
       <p v-else class="row">
         <span>{{ market?.isLive ? 'Current price' : 'Last price' }}</span>
         <span>{{ market?.text }}</span>

@@ -24,6 +24,8 @@ const props = defineProps({
   asset: ASSET,
   cycle: CYCLE,
   level: LEVEL,
+  /** It is the next to be answered, and has the large button. */
+  isFirst: Boolean,
   distance: { type: String, default: '' },
   closest: { type: /** @type {import('vue').PropType<Mark>} */ (Object), default: undefined },
 })
@@ -50,9 +52,9 @@ const amount = computed(() => {
 
 <template>
   <LevelRow :level :currency="asset.quoteCurrency" :amount :distance>
-    <DecisionButton v-if="!needsAnswer(level)" :asset :cycle :level class="beside" />
+    <DecisionButton v-if="!isFirst" :asset :cycle :level class="beside" />
   </LevelRow>
-  <p v-if="closest" class="small">
+  <p v-if="closest && !full.decision" class="small">
     {{ formatClosest(closest, level, asset.quoteCurrency, format.nearTime) }}
   </p>
   <InSight v-if="needsAnswer(level)" :levels="[level]" :data-level="level.id">
@@ -66,7 +68,7 @@ const amount = computed(() => {
     </button>
     <LevelFacts v-if="isOpen" :facts="levelFacts(full, format)" />
   </template>
-  <DecisionButton v-if="needsAnswer(level)" :asset :cycle :level class="main" />
+  <DecisionButton v-if="isFirst" :asset :cycle :level class="main" />
 </template>
 
 <style scoped>

@@ -14,6 +14,7 @@ export const openDecision = (symbol, cycle, level) =>
     opened: useJournal().find(symbol),
     cycle,
     level,
+    answerFirst: openDecision,
   })
 
 /**

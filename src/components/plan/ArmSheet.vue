@@ -3,6 +3,7 @@ import { computed } from 'vue'
 import { canWaitForEntry, highestFirst, isEntry } from '../../helpers/journal/level.js'
 import { formatAmount, formatDistance, formatLevel } from '../../helpers/journal/text/labels.js'
 import { noHoldingsWarning, planWarnings } from '../../helpers/journal/text/warnings.js'
+import { keepsAmounts } from '../../helpers/journal/typed/typedDecision.js'
 import { ASSET } from '../composables/props.js'
 import { usePrice } from '../feed/usePrice.js'
 import AppNotice from '../ui/AppNotice.vue'
@@ -11,8 +12,6 @@ import WaitForEntry from './WaitForEntry.vue'
 
 /** @import { PropType } from 'vue' */
 /** @import { Plan } from '../../helpers/journal/cycle.js' */
-
-const ASKED_FOR = 'No amount: it will be asked for'
 
 const props = defineProps({
   asset: ASSET,
@@ -30,6 +29,7 @@ const warnings = computed(() =>
     Boolean,
   ),
 )
+const noExitAmount = `No amount${keepsAmounts(levels.value, props.asset) ? ': As planned asks for it' : ''}`
 const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.value.waitForEntry)
 </script>
 
@@ -59,7 +59,7 @@ const showsWaiting = canWaitForEntry(levels.value) && (noHoldings.value || plan.
         <p>{{ formatLevel(level, asset.quoteCurrency) }}</p>
         <p class="row small">
           <span>{{
-            formatAmount(level, asset) || (isEntry(level) ? 'No amount' : ASKED_FOR)
+            formatAmount(level, asset) || (isEntry(level) ? 'No amount' : noExitAmount)
           }}</span>
           <span v-if="price?.quote">{{ formatDistance(level.price, price.quote.price) }}</span>
         </p>

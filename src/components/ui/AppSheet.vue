@@ -28,7 +28,7 @@ const props = defineProps({
   destructive: Boolean,
   disabled: Boolean,
   dirty: Boolean,
-  /** Its action cannot be undone, as a destructive one cannot. */
+  /** Its action cannot be undone, or must be read first, so it takes no early tap. */
   final: Boolean,
 })
 const emit = defineEmits(['close', 'state'])

@@ -3,6 +3,7 @@ import { pushBackHandler } from '../composables/backStack.js'
 import AppSheet from './AppSheet.vue'
 
 let openSheets = 0
+let isOpening = false
 
 /**
  * Shows a sheet built on AppSheet. Resolves with its result, or undefined if it is cancelled.
@@ -11,6 +12,9 @@ let openSheets = 0
  * @returns {Promise<any>}
  */
 export async function openSheet(component, props) {
+  // Until a sheet has the focus, a second Enter goes to the control that opened it.
+  if (isOpening) return
+  isOpening = true
   let state = { dirty: false, busy: false }
   const onState = (next = state) => (state = next)
   const close = async (/** @type {unknown} */ result = undefined) => (await created).dismiss(result)
@@ -25,7 +29,7 @@ export async function openSheet(component, props) {
   const release = pushBackHandler({ isActive: () => true, handle: () => void close() })
   const isStacked = ++openSheets > 1
   const modal = await created
-  modal.present()
+  modal.present().finally(() => (isOpening = false))
   // Ionic leaves the page hidden from screen readers if two stacked sheets close at once.
   const { data } = await (isStacked ? modal.onDidDismiss() : modal.onWillDismiss())
   openSheets--

@@ -9,7 +9,7 @@ import { Refusal } from './refusal.js'
 import { decisionOn, deriveCycle, endWait, endWaitNow } from './status.js'
 import { withoutUnsavedAnswers, withUnsavedDecision } from './typed/typing.js'
 
-/** @import { Asset, AssetRecord, Cycle, Decision, Level } from './schema.js' */
+/** @import { Asset, AssetRecord, Cycle, Decision, Level, Mark } from './schema.js' */
 
 /** @typedef {Pick<Decision, 'outcome' | 'reason' | 'executedPrice' | 'amount' | 'note'>} Choice */
 
@@ -20,7 +20,7 @@ import { withoutUnsavedAnswers, withUnsavedDecision } from './typed/typing.js'
  * @property {Choice | null} choice Null takes the decision back.
  * @property {boolean} updateHoldings
  * @property {number} providerNow The present by the clock that dates history.
- * @property {string} [nearMissAt] When the price came close to the level, if it did.
+ * @property {Mark} [nearMiss] The price that came close to an entry, if one did.
  */
 
 const NO_TRADE = { reason: null, executedPrice: null, amount: null }
@@ -57,7 +57,6 @@ export const findLevel = (cycle, levelId) => cycle.levels.find(({ id }) => id ==
 
 /** @type {(cycle: Cycle, level: Level, choice: Choice, now: number) => Cycle} */
 function decide(cycle, level, choice, now) {
-  if (decisionOn(cycle.decisions, level)) throw new Refusal('This level already has a decision.')
   const decision = createDecision(level, choice, isoOf(now))
   return deriveCycle({ ...cycle, decisions: [...cycle.decisions, decision] }, now)
 }
@@ -82,13 +81,9 @@ export function finish(record, cycleId, now) {
 
 /**
  * Changes a decision, or takes it back if there is no choice. The level keeps the earlier answer.
- * @type {(cycle: Cycle, level: Level, answer: Answer, now: number) => Cycle}
+ * @type {(cycle: Cycle, level: Level, before: Decision, choice: Choice | null, now: number) => Cycle}
  */
-function correct(cycle, level, { level: seen, choice }, now) {
-  const before = decisionOn(cycle.decisions, level)
-  if (!before || level.corrections.length !== seen.corrections.length) {
-    throw new Refusal('This decision was changed in another tab. Open it again to see it.')
-  }
+function correct(cycle, level, before, choice, now) {
   const after = choice && createDecision(level, choice, before.recordedAt)
   const fields = /** @type {(keyof Decision)[]} */ (Object.keys(before))
   if (after && fields.every((field) => after[field] === before[field])) return cycle
@@ -112,61 +107,64 @@ function correct(cycle, level, { level: seen, choice }, now) {
  * An entry that is Followed or Missed ends the wait. One that is Followed after a near miss came then.
  * @type {(cycle: Cycle, answer: Answer) => Cycle}
  */
-function withEntry(cycle, { level, choice, providerNow, nearMissAt }) {
+function withEntry(cycle, { level, choice, providerNow, nearMiss }) {
   if (!isEntry(level) || !choice || choice.outcome === 'did_not_apply') return cycle
-  return nearMissAt && choice.outcome === 'followed'
-    ? endWait(cycle, Date.parse(nearMissAt))
+  return nearMiss && choice.outcome === 'followed'
+    ? endWait(cycle, Date.parse(nearMiss.providerTime))
     : endWaitNow(cycle, providerNow)
 }
 
-/**
- * The record as an answer and these holdings would leave it, for a sheet to warn from. It refuses nothing.
- * @type {(record: AssetRecord, answer: Answer, holdings: string) => AssetRecord}
- */
-export function previewAnswer(record, answer, holdings) {
-  const { level, choice, providerNow } = answer
-  const counted = withHoldings(record, holdings, providerNow)
-  if (level.cycleId !== record.cycle.id) return counted
-  const decisions = record.cycle.decisions
-    .filter(({ levelId }) => levelId !== level.id)
-    .concat(choice ? createDecision(level, choice, isoOf(providerNow)) : [])
-  return {
-    ...counted,
-    cycle: deriveCycle({ ...withEntry(counted.cycle, answer), decisions }, providerNow),
+/** @type {(record: AssetRecord, cycle: Cycle, answer: Answer) => void} */
+function requireAnswerable(record, cycle, { level: seen, choice }) {
+  const level = cycle.armedAt && findLevel(cycle, seen.id)
+  if (!level) throw new Refusal('This level is not in an armed plan.')
+  if (!choice && !canTakeBack(record, cycle)) {
+    throw new Refusal('A new cycle has started, so this can only be corrected.')
+  }
+  if (choice && !choice.note && needsNote(level, choice.outcome, record.asset)) {
+    throw new Refusal(NOTE_NEEDED)
+  }
+  const before = decisionOn(cycle.decisions, level)
+  if (choice && (isUnreached(seen) || needsAnswer(seen))) {
+    if (before) throw new Refusal('This level already has a decision.')
+  } else if (!before || level.corrections.length !== seen.corrections.length) {
+    throw new Refusal('This decision was changed in another tab. Open it again to see it.')
   }
 }
 
 /**
  * Records, corrects or takes back a decision, and counts its trade in the holdings, as one change.
- * @type {(record: AssetRecord, answer: Answer, now: number) => AssetRecord}
+ * With no `check` it refuses nothing, so that a sheet can warn of what a save would leave.
+ * @type {(record: AssetRecord, answer: Answer, now: number, check?: typeof requireAnswerable) => AssetRecord}
  */
-export function answerLevel(record, answer, now) {
-  const { cycleNumber, level: seen, choice, updateHoldings } = answer
+export function withAnswer(record, answer, now, check) {
+  const { cycleNumber, level: seen, choice, updateHoldings, nearMiss } = answer
   let { asset } = record
 
   /** @param {Cycle} cycle */
   function rule(cycle) {
-    const level = cycle.armedAt && findLevel(cycle, seen.id)
-    if (!level) throw new Refusal('This level is not in an armed plan.')
-    if (!choice && !canTakeBack(record, cycle)) {
-      throw new Refusal('A new cycle has started, so this can only be corrected.')
-    }
-    if (choice && !choice.note && needsNote(level, choice.outcome, asset)) {
-      throw new Refusal(NOTE_NEEDED)
-    }
+    check?.(record, cycle, answer)
+    const level = findLevel(cycle, seen.id) ?? seen
     const before = decisionOn(cycle.decisions, level)
     if (updateHoldings) asset = withTrade(asset, level, { before, after: choice })
-    if (Decimal(asset.holdings).e >= MAX_WHOLE_DIGITS) {
-      throw new Refusal(`Holdings take at most ${MAX_WHOLE_DIGITS} digits before the decimal mark.`)
-    }
-    const isNew = choice && (isUnreached(seen) || needsAnswer(seen))
     const entered = withEntry(cycle, answer)
-    return isNew ? decide(entered, level, choice, now) : correct(entered, level, answer, now)
+    if (before) return correct(entered, level, before, choice, now)
+    return choice ? decide(entered, level, choice, now) : cycle
   }
 
   const isPast = cycleNumber < record.cycle.number
   const answered = isPast ? changePast(record, cycleNumber, rule) : changeCycle(record, rule)
   const counted =
     asset === record.asset ? answered : withHoldings(answered, asset.holdings, answer.providerNow)
-  return withUnsavedDecision(counted, seen.id, null)
+  // A later chart is weighed against the near miss that dated the entry.
+  return nearMiss ? { ...counted, closest: { ...counted.closest, [seen.id]: nearMiss } } : counted
+}
+
+/** @type {(record: AssetRecord, answer: Answer, now: number) => AssetRecord} */
+export function answerLevel(record, answer, now) {
+  const answered = withAnswer(record, answer, now, requireAnswerable)
+  if (Decimal(answered.asset.holdings).e >= MAX_WHOLE_DIGITS) {
+    throw new Refusal(`Holdings take at most ${MAX_WHOLE_DIGITS} digits before the decimal mark.`)
+  }
+  return withUnsavedDecision(answered, answer.level.id, null)
 }

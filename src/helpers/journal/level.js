@@ -111,18 +111,6 @@ export const highestFirst = (levels) =>
   levels.toSorted((a, b) => Number(b.price) - Number(a.price) || Decimal(b.price).cmp(a.price))
 
 /**
- * The levels that need an answer, in the order in which they were reached. Of those that one price
- * reached, the entries come first, since an exit sells what they bought.
- * @param {Level[]} levels
- */
-export const inOrderReached = (levels) =>
-  highestFirst(levels.filter(needsAnswer)).sort(
-    (a, b) =>
-      Date.parse(reachedAt(a) ?? '') - Date.parse(reachedAt(b) ?? '') ||
-      Number(isEntry(b)) - Number(isEntry(a)),
-  )
-
-/**
  * Keeps a level's % offset while its anchor moves to the price. An amount in money stays the same.
  * @type {(level: PlannedLevel, anchorPrice: string, to: string) => PlannedLevel}
  */

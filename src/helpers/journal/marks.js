@@ -1,10 +1,10 @@
 import { HOUR, isoOf, MINUTE } from '../values/time.js'
-import { directionOf, isEntry, isPending, isReached, reachedAt } from './level.js'
-import { closestOf, nearMiss } from './nearMiss.js'
+import { directionOf, isEntry, isPending, isReached } from './level.js'
+import { closestOf, closestTo, isDatedByNearMiss } from './nearMiss.js'
 import { certainPrice, toMark } from './sighting.js'
 import { decisionOn, deriveCycle, endWait, watchedFrom } from './status.js'
 
-/** @import { Candidate } from './nearMiss.js' */
+/** @import { Closest } from './nearMiss.js' */
 /** @import { AssetRecord, Cycle, Level } from './schema.js' */
 /** @import { SeenPrice, Sighting } from './sighting.js' */
 
@@ -65,19 +65,17 @@ function firstToReach(level, since, sighting) {
 }
 
 /**
- * An entry that was Followed before its history came is dated by the near miss that this shows.
- * @type {(cycle: Cycle, entry: Level, sighting: Sighting) => Candidate | undefined}
+ * A Followed entry is dated by its near miss, also by one that only a later chart shows.
+ * @type {(cycle: Cycle, entry: Level, closest: Closest, sighting: Sighting) => number | undefined}
  */
-function nearMissBeforeAnswer(cycle, entry, sighting) {
-  const decision = decisionOn(cycle.decisions, entry)
-  if (sighting.kind !== 'chart' || decision?.outcome !== 'followed' || reachedAt(entry)) return
-  const [from, to] = [cycle.checkedTo ?? '', decision.recordedAt].map(Date.parse)
-  const unchecked = sighting[entry.trigger].filter(([time]) => time > from && time < to)
-  return nearMiss(cycle, entry, unchecked)
+function nearMissTime(cycle, entry, closest, sighting) {
+  if (sighting.kind !== 'chart' || !isDatedByNearMiss(cycle, entry)) return
+  const mark = closestTo(cycle, entry, [closest], sighting.awayFrom ?? 0, sighting)
+  return mark && Date.parse(mark.providerTime)
 }
 
-/** @type {(cycle: Cycle, sighting: Sighting, now: number) => Cycle} */
-function markCycle(before, sighting, now) {
+/** @type {(cycle: Cycle, closest: Closest, sighting: Sighting, now: number) => Cycle} */
+function markCycle(before, closest, sighting, now) {
   // Entries go first, since the same prices can then reach the exits that waited for them.
   const entries = before.levels
     .filter((level) => before.waitForEntry && isEntry(level))
@@ -85,8 +83,9 @@ function markCycle(before, sighting, now) {
       const reached = firstToReach(level, before.armedAt, sighting)
       // A price that reached the entry only after its answer does not tell when it was made.
       const isReachedInTime = reached && isEarliest(reached[0], level, before)
-      const seen = (!isReachedInTime && nearMissBeforeAnswer(before, level, sighting)) || reached
-      return seen ? { time: seen[0], trigger: level.trigger } : []
+      const time =
+        (!isReachedInTime && nearMissTime(before, level, closest, sighting)) || reached?.[0]
+      return time ? { time, trigger: level.trigger } : []
     })
   const entered = entries.reduce((cycle, { time }) => endWait(cycle, time), before)
   const cycle = entered === before ? before : deriveCycle(entered, now)
@@ -135,7 +134,7 @@ export function markLevels(record, sighting, now) {
   const anchored = withAnchor(record.cycle, sighting)
   const { state } = anchored
   const isMarkable = state === 'armed' || (state === 'completed' && sighting.kind === 'chart')
-  const cycle = isMarkable ? markCycle(anchored, sighting, now) : anchored
+  const cycle = isMarkable ? markCycle(anchored, record.closest, sighting, now) : anchored
   const found =
     state === 'armed' && sighting.kind !== 'range'
       ? closestOf(cycle, [record.closest], sighting.awayFrom ?? 0, sighting)

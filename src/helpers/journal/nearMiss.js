@@ -34,7 +34,7 @@ const progressTo = (level) => (price) => directionOf(level) * Number(price)
  * The closest of the prices that are within 0.5% of a level and under half its first distance.
  * @type {(cycle: Cycle, level: Level, candidates: Candidate[]) => Candidate | undefined}
  */
-export function nearMiss(cycle, level, candidates) {
+function nearMiss(cycle, level, candidates) {
   if (candidates.length === 0) return
   const [progress, start, price] = [progressTo(level), startOf(cycle, level), Decimal(level.price)]
   const within = progress(price.minus(price.times(CLOSE_SHARE * directionOf(level))))
@@ -61,26 +61,43 @@ function nearMissToShow(cycle, level, candidates, awayFrom) {
 }
 
 /**
- * Each pending level's near miss, among those that are known and the prices of a sighting.
+ * Whether a level is a Followed entry that only a near miss can date, for the exits that waited.
+ * @type {(cycle: Cycle, level: Level) => boolean}
+ */
+export const isDatedByNearMiss = ({ waitForEntry }, level) =>
+  waitForEntry && isEntry(level) && level.status === 'followed' && !reachedAt(level)
+
+/**
+ * A level's near miss before any answer, among those that are known and the prices of a sighting.
+ * @type {(cycle: Cycle, level: Level, known: Closest[], awayFrom: number, sighting?: Sighting) => Mark | undefined}
+ */
+export function closestTo(cycle, level, known, awayFrom, sighting) {
+  /** @type {Candidate[]} */
+  const marks = known
+    .flatMap((byLevel) => byLevel[level.id] ?? [])
+    .map((mark) => [Date.parse(mark.providerTime), mark.price, mark])
+  // A chart repeats old prices, and must not bring back a near miss that a later one replaced.
+  const replacedUntil = Math.min(
+    awayFrom,
+    Date.parse(cycle.checkedTo ?? ''),
+    Math.max(...marks.map(([time]) => time)) - LATER_MS,
+  )
+  const answeredAt = Date.parse(decisionOn(cycle.decisions, level)?.recordedAt ?? '') || Infinity
+  const seen = sighting?.[level.trigger].filter(([at]) => at > replacedUntil && at < answeredAt)
+  const found = nearMissToShow(cycle, level, marks.concat(seen ?? []), awayFrom)
+  return found && (found[2] ?? (sighting && toMark(sighting, [found[0], found[1]])))
+}
+
+/**
+ * The near miss of each level that is pending, or is dated by one.
  * @type {(cycle: Cycle, known: Closest[], awayFrom: number, sighting?: Sighting) => Closest}
  */
 export function closestOf(cycle, known, awayFrom, sighting) {
   /** @type {Closest} */
   const closest = {}
-  for (const level of cycle.levels.filter(isPending)) {
-    /** @type {Candidate[]} */
-    const marks = known
-      .flatMap((byLevel) => byLevel[level.id] ?? [])
-      .map((mark) => [Date.parse(mark.providerTime), mark.price, mark])
-    // A chart repeats old prices, and must not bring back a near miss that a later one replaced.
-    const replacedUntil = Math.min(
-      awayFrom,
-      Date.parse(cycle.checkedTo ?? ''),
-      Math.max(...marks.map(([time]) => time)) - LATER_MS,
-    )
-    const seen = sighting?.[level.trigger].filter(([time]) => time > replacedUntil) ?? []
-    const found = nearMissToShow(cycle, level, marks.concat(seen), awayFrom)
-    const mark = found && (found[2] ?? (sighting && toMark(sighting, [found[0], found[1]])))
+  for (const level of cycle.levels) {
+    const takesOne = isPending(level) || isDatedByNearMiss(cycle, level)
+    const mark = takesOne && closestTo(cycle, level, known, awayFrom, sighting)
     if (mark) closest[level.id] = mark
   }
   return closest

@@ -20,6 +20,7 @@ defineProps({
   <AppSheet
     v-slot="{ finish }"
     message="The app cannot know whether your holdings include what you recorded for this level before. Choose what you hold now."
+    final
   >
     <div v-for="({ asset, noStop }, answer) in options" :key="answer" class="stack tight">
       <button type="button" class="offer" @click="finish(() => answer)">

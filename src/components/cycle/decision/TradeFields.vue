@@ -1,11 +1,11 @@
 <script setup>
-import { computed, nextTick, shallowRef, useTemplateRef, watch } from 'vue'
+import { computed, useTemplateRef, watchPostEffect } from 'vue'
 import { formatAmount } from '../../../helpers/journal/text/labels.js'
 import { formatGap } from '../../../helpers/journal/text/levelFacts.js'
 import { plannedAmount } from '../../../helpers/journal/typed/typedAmount.js'
 import {
   choiceOf,
-  lacksAmount,
+  isAskingAmount,
   priceOf,
   withOffered,
   withTyped,
@@ -19,8 +19,6 @@ import AmountInput from '../../plan/AmountInput.vue'
 /** @import { PropType } from 'vue' */
 /** @import { TypedDecision } from '../../../helpers/journal/typed/typedDecision.js' */
 
-const QUESTION = 'How much did you sell? Tap or type it.'
-
 const form = defineModel({
   type: /** @type {PropType<TypedDecision>} */ (Object),
   required: true,
@@ -33,12 +31,7 @@ const props = defineProps({
 })
 
 const choice = computed(() => choiceOf(form.value, props.level))
-const isAsking = computed(() => form.value.asksAmount && form.value.outcome === 'followed')
-const amount = computed(() =>
-  lacksAmount(form.value)
-    ? { ...form.value, amount: { ...form.value.amount, error: QUESTION } }
-    : form.value,
-)
+const isAsking = computed(() => isAskingAmount(form.value))
 const amountHint = computed(() => {
   const value = form.value.inMoney ? form.value.amount.value : null
   const text = formatAmount({ amount: choice.value.amount, value }, props.asset)
@@ -46,27 +39,20 @@ const amountHint = computed(() => {
 })
 const planned = computed(() => {
   const { value, amount } = props.level
-  return formatAmount({ value, amount: value ? null : amount }, props.asset) || 'No amount'
+  const text = formatAmount({ value, amount: value ? null : amount }, props.asset)
+  return text ? `Planned ${text}` : 'No amount'
 })
 
-function sellAll() {
-  const all = { amount: numberField(props.toSell), inMoney: false }
-  form.value = { ...withOffered(form.value, all), hasOwnFigure: true }
-}
-
-/** A field that is being typed in keeps its error back, so each question gets a new one. */
-const questions = shallowRef(0)
 const offers = useTemplateRef('offers')
-watch(
-  isAsking,
-  async (asks) => {
-    if (!asks) return
-    questions.value++
-    await nextTick()
-    offers.value?.scrollIntoView({ block: 'nearest' })
-  },
-  { immediate: true },
-)
+const showOffers = () => offers.value?.scrollIntoView({ block: 'nearest' })
+watchPostEffect(() => isAsking.value && showOffers())
+
+const amountField = useTemplateRef('amountField')
+function focusAmount() {
+  amountField.value?.$el.querySelector('input').focus()
+  showOffers()
+}
+defineExpose({ focusAmount })
 </script>
 
 <template>
@@ -80,8 +66,8 @@ watch(
         @update:model-value="form = withTyped(form, { price: $event })"
       />
       <AmountInput
-        :key="questions"
-        :typed="amount"
+        ref="amountField"
+        :typed="form"
         :asset
         :price="priceOf(form, level)"
         :hint="amountHint"
@@ -90,7 +76,15 @@ watch(
       />
     </div>
     <div v-if="toSell || isAsking" ref="offers" class="offers">
-      <button v-if="toSell" type="button" class="offer" @click="sellAll">
+      <p v-if="isAsking" class="minor strong" role="alert">
+        How much did you sell? Tap or type it.
+      </p>
+      <button
+        v-if="toSell"
+        type="button"
+        class="offer"
+        @click="form = withOffered(form, { amount: numberField(toSell), inMoney: false })"
+      >
         {{ `All ${formatCoins(toSell, asset.symbol)}` }}
       </button>
       <button
@@ -113,5 +107,9 @@ watch(
   justify-content: end;
   gap: 8px;
   padding-block: 4px;
+
+  p {
+    width: 100%;
+  }
 }
 </style>

@@ -66,7 +66,7 @@ export function cardRemark(record, closest, now) {
   if (cycle.state === 'armed' && cycle.checkedTo && now - Date.parse(cycle.checkedTo) > DAY) {
     return `Not checked since ${formatNearDay(cycle.checkedTo, now)}`
   }
-  const close = cycle.levels.flatMap((level) => {
+  const close = cycle.levels.filter(isPending).flatMap((level) => {
     const mark = closest[level.id]
     if (!mark) return []
     const isToday = localDay(mark.providerTime) === localDay(now)

@@ -1,6 +1,6 @@
 import { coinsFor, Decimal } from '../../values/decimal.js'
 import { noteField, numberField } from '../../values/field.js'
-import { heldOf, withTrade } from '../holdings.js'
+import { heldOf, holdsNothing, withTrade } from '../holdings.js'
 import { isEntry } from '../level.js'
 import { coinsOf, plannedAmount } from './typedAmount.js'
 
@@ -64,20 +64,28 @@ export function coinsToSell(asset, level, saved) {
 /** @param {import('../../values/field.js').Field} field */
 const isEmpty = ({ text }) => text.trim() === ''
 
+/** @param {TypedDecision} form */
+export const isAskingAmount = ({ asksAmount, outcome }) => asksAmount && outcome === 'followed'
+
 /**
  * Whether Save waits for an answer to As planned's question.
  * @param {TypedDecision} form
  */
-export const lacksAmount = ({ asksAmount, outcome, amount }) =>
-  asksAmount && outcome === 'followed' && isEmpty(amount)
+export const lacksAmount = (form) => isAskingAmount(form) && isEmpty(form.amount)
+
+/** @type {(levels: Pick<Level, 'amount'>[], asset: Asset) => boolean} */
+export const keepsAmounts = (levels, asset) =>
+  !holdsNothing(asset) || levels.some(({ amount }) => amount)
 
 /**
- * Fills in the level's figures. An exit's amount is asked for if the plan has none, or more than
- * can be sold.
- * @type {(form: TypedDecision, level: Level, toSell: string | null) => TypedDecision}
+ * Fills in the level's figures. An exit's amount is asked for if it has none though the trader
+ * keeps amounts, or has more than can be sold.
+ * @type {(form: TypedDecision, level: Level, toSell: string | null, hasAmounts: boolean) => TypedDecision}
  */
-export function asPlanned(form, level, toSell) {
-  const asksAmount = toSell !== null && (!level.amount || Decimal(level.amount).gt(toSell))
+export function asPlanned(form, level, toSell, hasAmounts) {
+  const asksAmount = level.amount
+    ? toSell !== null && Decimal(level.amount).gt(toSell)
+    : toSell !== null || (hasAmounts && !isEntry(level))
   const planned = { ...plannedAmount(level), ...(asksAmount && { amount: numberField() }) }
   /** @type {TypedDecision} */
   const filled = {
@@ -102,8 +110,8 @@ export const withOffered = (form, amount) => ({ ...form, ...amount, asksAmount: 
 export const withTyped = (form, figures) => ({ ...form, ...figures, hasOwnFigure: true })
 
 /**
- * The plan's own figures would pass for a trade that never happened, so they are set aside while
- * the outcome is not Followed.
+ * Figures at the level's own price would pass for a trade that never happened, so they are set
+ * aside while the outcome is not Followed.
  * @type {(form: TypedDecision, outcome: TypedDecision['outcome'], level: Level) => TypedDecision}
  */
 export function withOutcome(form, outcome, level) {
@@ -115,8 +123,7 @@ export function withOutcome(form, outcome, level) {
   const isPlanned =
     form.outcome === 'followed' &&
     !form.hasOwnFigure &&
-    (isEmpty(price) || price.value === level.price) &&
-    (isEmpty(amount) || choiceOf(form, level).amount === level.amount)
+    (isEmpty(price) || price.value === level.price)
   if (!isPlanned) return { ...form, outcome }
   const emptied = { price: numberField(), amount: numberField() }
   return { ...form, ...emptied, outcome, setAside: { price, amount, inMoney } }
