@@ -597,6 +597,15 @@ describe('a check is due', () => {
     expect(chartsAskedFor()).toHaveLength(2)
   })
 
+  test('after five minutes in which every quote arrived stale', async () => {
+    net.standIn.quoteLagMs = 7 * MINUTE
+    await startWithHistory([since(HOUR)])
+    await pass(4 * 60)
+    expect(chartsAskedFor()).toHaveLength(1)
+    await pass(3 * 60)
+    expect(chartsAskedFor()).toHaveLength(2)
+  })
+
   test('when the checked time moves back', async () => {
     const { journal, asset } = await startWithHistory([since(8 * HOUR)])
     await pass(2)

@@ -78,3 +78,10 @@ test('a price that waited for its write never reaches a removed asset’s namesa
   await journal.observe([[asset, (record) => priced(record, '5')]])
   expect(journal.find('BTC')).toMatchObject({ quote: null, cycle: { anchorPrice: null } })
 })
+
+test('a failed chart is only noted, and raises no revision', async () => {
+  const { journal, disk, asset } = await start()
+  const chartFailedAt = new Date().toISOString()
+  await journal.observe([[asset, (record) => ({ ...record, chartFailedAt })]])
+  expect(disk.values.get(KEY)).toMatchObject({ chartFailedAt, revision: 1 })
+})

@@ -1,5 +1,6 @@
 import { isEntry } from '../../journal/level.js'
 import { HOUR, MINUTE, timeLeft } from '../../values/time.js'
+import { FINE_MS } from './check.js'
 
 // All that makes a check of time away due.
 
@@ -26,7 +27,7 @@ import { HOUR, MINUTE, timeLeft } from '../../values/time.js'
 
 const GAP_MS = 5 * MINUTE
 /** An app that is never closed checks again while the five-minute points are still there. */
-const RECHECK_MS = 22.5 * HOUR
+const RECHECK_MS = FINE_MS - HOUR
 
 /**
  * The visit that an accepted quote belongs to. A gap by either clock begins a new one.

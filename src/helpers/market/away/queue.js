@@ -24,25 +24,30 @@ import { pictureNeeds } from './series.js'
 /** @param {AssetToCheck} one */
 export const isDue = ({ record, check }) => check.stage === 'due' && takesCheck(record.cycle)
 
+/** Keeps a distance of 0 from outranking any length of unchecked time. */
+const LEAST_DISTANCE = 0.005
+/** How far a coin with no range is taken to have moved, beside others that have one. */
+const USUAL_MOVE = 0.03
+
 /**
  * The lower it is, the likelier the unchecked time holds a crossing: prices wander with the root
  * of time. A coin whose history failed counts its time from then, or it would soon lead again.
- * @type {(one: AssetToCheck, now: number) => number}
+ * @type {(one: AssetToCheck, assumedMove: number, now: number) => number}
  */
-function unlikeliness({ record: { cycle, chartFailedAt }, price, check: { range } }, now) {
-  const distances = cycle.levels.filter(isPending).flatMap((level) => {
-    const edge = level.trigger === 'below' ? range?.low : range?.high
-    return [price, edge ?? price].map((seen) => directionOf(level) * (1 - +seen / +level.price))
+function unlikeliness({ record, price, check: { range } }, assumedMove, now) {
+  const { cycle, closest, chartFailedAt } = record
+  const distances = cycle.levels.filter(isPending).map((level) => {
+    const direction = directionOf(level)
+    const edge =
+      (direction < 0 ? range?.low : range?.high) ?? +price * (1 + direction * assumedMove)
+    const [toPrice, toEdge] = [price, edge].map((seen) => direction * (1 - +seen / +level.price))
+    // An edge that falls short of a level with a near miss tells nothing new.
+    return closest[level.id] && toEdge > 0 ? toPrice : Math.min(toPrice, toEdge)
   })
   const since = Math.max(checkedTime(cycle), chartFailedAt ? Date.parse(chartFailedAt) : 0)
   const hours = Math.max((now - since) / HOUR, 0.1)
-  return (0.002 + Math.max(Math.min(1, ...distances), 0)) / Math.sqrt(hours)
+  return (LEAST_DISTANCE + Math.max(Math.min(1, ...distances), 0)) / Math.sqrt(hours)
 }
-
-/** @type {(assets: AssetToCheck[], now: number) => AssetToCheck | undefined} */
-const likeliest = (assets, now) =>
-  assets.map((one) => ({ one, score: unlikeliness(one, now) })).sort((a, b) => a.score - b.score)[0]
-    ?.one
 
 /**
  * One range for a check, in the currency with the most assets. It is not worth a request if
@@ -88,7 +93,10 @@ export function nextStep(assets, { symbolOnScreen, freeRequests }, now) {
   const range = rangeStep(due, freeRequests, now)
   if (range) return range
   const hourly = ready.filter(({ check }) => check.stage === 'hourly')
-  const one = likeliest(due.length > 0 ? due : hourly, now)
+  const assumedMove = assets.some(({ check }) => check.range) ? USUAL_MOVE : 0
+  const one = (due.length > 0 ? due : hourly)
+    .map((one) => ({ one, score: unlikeliness(one, assumedMove, now) }))
+    .sort((a, b) => a.score - b.score)[0]?.one
   if (!one) return
   const { record, check } = one
   const chart = isDue(one) ? chartToCheck(record.cycle, check, now) : chartFrom(now, now)
