@@ -5,8 +5,8 @@ const FILES = self.__WB_MANIFEST
 const { scope } = self.registration
 const page = FILES.find(({ names }) => names)
 const CACHE = `journal-${page.revision}-${scope}`
-/** The page's last element and closing tag. A host may add to the page after either. */
-const PAGE_END = /id=["']?reload\b.*<\/html>/s
+/** The page's last element and the two around it. A minifier may drop the end tags after those. */
+const PAGE_END = /id=["']?reload\b.*<\/div>.*<\/div>/is
 
 /** Rejects unless the host has this build's version of the file, and not an older one or a fallback page. */
 async function fetchChecked({ url, integrity, names }) {
@@ -31,25 +31,34 @@ async function keepBuild() {
   await cache.put(page.url, pageReply)
 }
 
-/** Other apps of this host, and this one in another folder, have caches of their own. */
-async function dropOtherBuilds() {
-  const others = (await caches.keys()).filter(
-    (name) => name.endsWith(`-${scope}`) && name !== CACHE,
-  )
-  await Promise.all(others.map((name) => caches.delete(name)))
+/**
+ * A page that has just started still needs its own build's late files, so older builds go only once
+ * a page of this one is alone. A newer one may be on its way in, and caches are listed oldest first.
+ */
+async function dropOlderBuilds(pageId) {
+  await self.clients.get(pageId)
+  if ((await self.clients.matchAll()).some(({ id }) => id !== pageId)) return
+  // Other apps of this host, and this one in another folder, have caches of their own.
+  const builds = (await caches.keys()).filter((name) => name.endsWith(`-${scope}`))
+  const older = builds.filter((_, index) => index < builds.indexOf(CACHE))
+  await Promise.all(older.map((name) => caches.delete(name)))
 }
 
-// An open tab has loaded all that it needs, so a new version takes over without a reload.
+// A new version takes over without a reload, and an open page keeps the one that it started with.
 addEventListener('install', (event) => event.waitUntil(keepBuild().then(() => self.skipWaiting())))
-addEventListener('activate', (event) =>
-  event.waitUntil(dropOtherBuilds().then(() => self.clients.claim())),
-)
+addEventListener('activate', (event) => event.waitUntil(self.clients.claim()))
 
 addEventListener('fetch', (event) => {
-  const address = event.request.url.split(/[?#]/)[0]
+  const { request, resultingClientId } = event
+  const address = request.url.split(/[?#]/)[0]
   const file = address === scope ? page : FILES.find(({ url }) => scope + url === address)
   if (file) event.respondWith(answer(event, file))
+  else if (address.startsWith(`${scope}assets/`)) event.respondWith(answerOlderPage(request))
+  if (file === page) event.waitUntil(dropOlderBuilds(resultingClientId))
 })
+
+const answerOlderPage = async (request) =>
+  (await caches.match(request, { ignoreVary: true })) ?? fetch(request)
 
 /** If the cache was cleared, the host serves whichever build it has, and this one is kept again if it can be. */
 async function answer(event, file) {
