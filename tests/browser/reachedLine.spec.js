@@ -115,6 +115,45 @@ test('on its own screen it brings a level that is out of view into sight', async
   await expect(line(app)).toHaveCount(0)
 })
 
+for (const reducedMotion of ['reduce', 'no-preference']) {
+  for (const [title, button] of [
+    ['Review', 'Review'],
+    ['SOL history', 'History'],
+  ]) {
+    test(`from ${title} it leads to a Stop at the foot of a long ladder (motion: ${reducedMotion})`, async ({
+      app,
+      clock,
+      page,
+    }) => {
+      await page.emulateMedia({ reducedMotion })
+      const targets = Array.from({ length: 14 }, (_, index) => sell(`${160 + index}`))
+      // A Sell above it also needs an answer, and has been seen on its card.
+      await app.launch([priced(sol([...targets, stop('135')]), '160', Date.now() - 3_600_000)])
+      await app.read()
+      if (title !== 'Review') await app.open('SOL')
+      await app.tap(button)
+      await app.at(title)
+      await fall(app, clock, { SOL: '134' })
+      await line(app).click()
+      await app.at('SOL')
+      await app.read()
+      await expect(app.button('Record decision', app.rung('$135'))).toBeInViewport({ ratio: 0.99 })
+      await expect(line(app)).toHaveCount(0)
+    })
+  }
+}
+
+test('the picture keeps a live dip once the price is back', async ({ app, clock }) => {
+  await app.launch([sol()], { path: '/asset/SOL' })
+  await expect(app.screen.locator('figure')).toBeVisible()
+  for (const price of ['137', '149']) {
+    await fall(app, clock, { SOL: price })
+    await expect(app.rung('Current price')).toContainText(price)
+    await fall(app, clock, { SOL: price })
+  }
+  await expect(app.screen.locator('figcaption')).toContainText('low $137.00')
+})
+
 test('a flag’s time gets its day when the app resumes days later, offline', async ({
   app,
   clock,

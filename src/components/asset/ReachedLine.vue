@@ -1,7 +1,7 @@
 <script setup>
 import { watchDebounced } from '@vueuse/core'
 import { computed, shallowRef } from 'vue'
-import { needsAnswer } from '../../helpers/journal/level.js'
+import { inOrderReached } from '../../helpers/journal/answerOrder.js'
 import { reachedLine } from '../../helpers/journal/text/reachedLine.js'
 import { useDevice } from '../../stores/device.js'
 import { useJournal } from '../../stores/journal.js'
@@ -14,7 +14,7 @@ const returnTo = useReturnTo()
 
 const unseen = computed(() =>
   journal.records.flatMap(({ asset, cycle }) => {
-    const levels = cycle.levels.filter((level) => needsAnswer(level) && !device.seen.has(level.id))
+    const levels = inOrderReached(cycle.levels).filter(({ id }) => !device.seen.has(id))
     return levels.length > 0 ? { asset, levels } : []
   }),
 )

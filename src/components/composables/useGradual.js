@@ -9,14 +9,15 @@ import { IS_OPEN } from '../ui/page.js'
  * @template T
  * @param {() => T[]} list
  * @param {number} screenful
+ * @param {() => number} [least] How many cannot wait.
  */
-export function useGradual(list, screenful, first = screenful) {
-  const limit = shallowRef(first)
+export function useGradual(list, screenful, least = () => 0) {
+  const limit = shallowRef(screenful)
   const isOpen = inject(IS_OPEN)
   watch(
     () => isOpen?.value && limit.value <= list().length && limit.value,
     (drawn) => drawn && afterScreenPaint().then(() => (limit.value = drawn + screenful)),
     { immediate: true },
   )
-  return computed(() => list().slice(0, limit.value))
+  return computed(() => list().slice(0, Math.max(limit.value, least())))
 }

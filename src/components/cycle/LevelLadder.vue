@@ -1,8 +1,10 @@
 <script setup>
-import { computed, onMounted, useTemplateRef } from 'vue'
+import { useResizeObserver } from '@vueuse/core'
+import { computed, useTemplateRef } from 'vue'
 import { inOrderReached } from '../../helpers/journal/answerOrder.js'
 import { highestFirst, needsAnswer } from '../../helpers/journal/level.js'
 import { formatWayToGo } from '../../helpers/journal/text/labels.js'
+import { useDevice } from '../../stores/device.js'
 import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 import { useGradual } from '../composables/useGradual.js'
@@ -13,6 +15,7 @@ import LevelRung from './LevelRung.vue'
 
 const props = defineProps({ record: RECORD })
 
+const device = useDevice()
 const prices = usePrices()
 const asset = computed(() => props.record.asset)
 const cycle = computed(() => props.record.cycle)
@@ -35,19 +38,25 @@ const rungs = computed(() => {
 const drawn = useGradual(
   () => rungs.value,
   4,
-  Math.max(4, rungs.value.findIndex(({ level }) => level && needsAnswer(level)) + 2),
+  () => rungs.value.findLastIndex(({ level }) => level && needsAnswer(level)) + 2,
 )
 
-onMounted(async () => {
-  const reached = ladder.value?.querySelector('.reached')
-  const scroller = await reached?.closest('ion-content')?.getScrollElement()
-  requestAnimationFrame(() => {
-    if (!reached || !scroller) return
-    if (reached.getBoundingClientRect().bottom <= scroller.getBoundingClientRect().bottom) return
-    // Past the picture first, which would otherwise be cut in half.
-    reached.closest('section')?.scrollIntoView()
-    reached.scrollIntoView({ block: 'nearest' })
-  })
+// Each time the screen shows, it goes to the level that the amber line named, or at first to the next
+// one to answer. Ionic lays a screen out only after it is mounted, and hides it behind another.
+let [isShown, hasShown] = [false, false]
+useResizeObserver(ladder, ([{ contentRect }]) => {
+  const wasShown = isShown
+  isShown = contentRect.width > 0
+  if (!isShown || wasShown) return
+  const level =
+    reached.value.find(({ id }) => !device.seen.has(id)) ?? (!hasShown && reached.value[0])
+  hasShown = true
+  const rung = level && ladder.value?.querySelector(`li:has([data-level="${level.id}"])`)
+  if (!rung) return
+  const end = rung.closest('ion-content')?.getBoundingClientRect().bottom ?? 0
+  // Past the picture first, which would otherwise be cut in half.
+  if (rung.getBoundingClientRect().bottom > end) rung.closest('section')?.scrollIntoView()
+  rung.scrollIntoView({ block: 'nearest' })
 })
 </script>
 

@@ -11,7 +11,6 @@ import { usePrices } from '../../stores/prices.js'
 import { RECORD } from '../composables/props.js'
 
 /** @import { Level } from '../../helpers/journal/schema.js' */
-/** @import { Point } from '../../helpers/market/away/replies.js' */
 
 const props = defineProps({ record: RECORD })
 
@@ -28,9 +27,9 @@ const picture = computed(() => {
   const from = pictureFrom(cycle, Date.now())
   const history = series.value?.points.filter(([time]) => time >= from) ?? []
   if (history.length < 2) return null
-  const { quote } = prices.trackOf(props.record)
-  /** @type {Point[]} */
-  const latest = quote ? [[Date.parse(quote.providerTime), Number(quote.price)]] : []
+  const { quote, points } = prices.trackOf(props.record)
+  const latest = points.filter(([time]) => time >= from)
+  if (quote) latest.push([Date.parse(quote.providerTime), Number(quote.price)])
   const seen = { history, latest, loaded: loaded.value }
   return layOutPicture(seen, cycle, prices.closest(props.record))
 })

@@ -10,8 +10,12 @@ import { arrivedFresh, isFresh, WILD_TIMES } from './quote.js'
  * @property {PriceQuote | null} quote The last accepted one, from this session or cached.
  * @property {PriceQuote | null} suspect One so far from it that a later one has to agree.
  * @property {number} newest The latest provider time of a fresh quote.
+ * @property {[time: number, price: number][]} points The last fresh prices, for the picture.
  * @property {boolean} isCached No quote has been accepted in this session.
  */
+
+/** A day of one price a minute. */
+const MOST_POINTS = 1440
 
 /** @param {PriceQuote} quote */
 const dateOf = ({ providerTime }) => Date.parse(providerTime)
@@ -24,6 +28,7 @@ export const cachedTrack = (cached, staleAfterSec) => ({
   quote: cached,
   suspect: null,
   newest: cached && arrivedFresh(cached, staleAfterSec) ? dateOf(cached) : 0,
+  points: [],
   isCached: true,
 })
 
@@ -55,7 +60,8 @@ export function admit(track, quote, cycle, staleAfterSec) {
   const isConfirmed =
     suspect && dateOf(quote) > dateOf(suspect) && !isWild(quote.price, suspect.price)
   if (!isConfirmed && isSuspect(quote.price, last, cycle)) return { ...seen, suspect: quote }
-  return { ...seen, quote, suspect: null, isCached: false }
+  const points = track.points.concat(fresh ? [[dateOf(quote), Number(quote.price)]] : [])
+  return { ...seen, quote, suspect: null, points: points.slice(-MOST_POINTS), isCached: false }
 }
 
 /** @type {(track: Track, now: number, staleAfterSec: number) => PriceQuote | null} */

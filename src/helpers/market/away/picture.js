@@ -59,7 +59,7 @@ function thin(run, size, kept) {
  * Lays out a price line through every mark, and its levels from when each was watched, in % of the
  * width and height. A level so far off that it would flatten the line is left out.
  * @param {{ history: Point[], latest: Point[], loaded: { from: number, to: number } }} prices At
- *   least two in order, the last quote, and the time for which history is loaded with no break.
+ *   least two in order, the live prices, and the time for which history is loaded with no break.
  * @param {Cycle} cycle One that was armed.
  * @param {Record<string, Mark>} closest
  */
