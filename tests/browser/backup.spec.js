@@ -293,3 +293,31 @@ test.describe('in a Safari tab', () => {
     await expect(notice).toHaveCount(0)
   })
 })
+
+test('a second backup of a day has a name of its own, and a near miss that is not stored yet', async ({
+  app,
+  clock,
+  page,
+}) => {
+  app.standIn.mode = 'ok'
+  await app.launch([armed([buy('50000')], { anchor: '51000' })])
+  await expect(app.screen).toContainText('Prices checked up to')
+  await app.tap('Export')
+  async function backUp() {
+    const [file] = await Promise.all([page.waitForEvent('download'), app.tap('Back up journal')])
+    return {
+      name: file.suggestedFilename(),
+      ...JSON.parse(readFileSync(await file.path(), 'utf8')),
+    }
+  }
+  const first = await backUp()
+  app.standIn.prices.BTC = '50100'
+  await clock.pass(61)
+  await app.back('Journal')
+  await expect(app.card('BTC')).toContainText('Came within 0.2%')
+  await app.tap('Export')
+  const second = await backUp()
+  expect(second.name).toMatch(/^journal-backup-\d{4}-\d\d-\d\d-\d{6}\.json$/)
+  expect(second.name).not.toBe(first.name)
+  expect(Object.values(second.records[0].closest)).toMatchObject([{ price: '50100' }])
+})

@@ -297,7 +297,7 @@ describe('Use backup says what would go', () => {
     ],
   ])('%s', (_, own, theirs, text) => {
     expect(replacementText(own, theirs)).toBe(
-      `Use backup replaces the whole of BTC, and cannot be undone. ${text}`,
+      `Use backup replaces the whole of BTC, reached levels too, and cannot be undone. ${text}`,
     )
   })
 })

@@ -1,6 +1,7 @@
 import { formatCount, formatNumber, isolate } from '../../values/format.js'
+import { planVersion } from '../cycle.js'
 import { findLevel } from '../decisions.js'
-import { needsAnswer, plannedLevel } from '../level.js'
+import { needsAnswer } from '../level.js'
 import { countDecisions, cyclesApart } from '../past.js'
 import { hasTyping } from '../typed/typing.js'
 import { formatHeld } from './holdingsText.js'
@@ -38,9 +39,6 @@ const decisionsApart = (record, other) =>
     }),
   )
 
-/** @param {AssetRecord} record */
-const planOf = ({ cycle }) => JSON.stringify([cycle.levels.map(plannedLevel), cycle.waitForEntry])
-
 /**
  * What would go if the backup's record took the place of the journal's.
  * @type {(own: AssetRecord, theirs: AssetRecord) => string}
@@ -48,12 +46,13 @@ const planOf = ({ cycle }) => JSON.stringify([cycle.levels.map(plannedLevel), cy
 export function replacementText(own, theirs) {
   const kept = new Set(decisionsApart(theirs, own))
   const lost = decisionsApart(own, theirs).filter((decision) => !kept.has(decision)).length
+  const isOtherPlan = planVersion(own.cycle) !== planVersion({ ...theirs.cycle, id: own.cycle.id })
   return [
-    `Use backup replaces the whole of ${isolate(own.asset.symbol)}, and cannot be undone.`,
+    `Use backup replaces the whole of ${isolate(own.asset.symbol)}, reached levels too, and cannot be undone.`,
     lost > 0
       ? `You lose ${formatCount(lost, 'decision')} that the backup lacks or has otherwise.`
       : countDecisions(own) > 0 && 'The backup has all your decisions.',
-    planOf(own) !== planOf(theirs) && 'Your current plan differs from the backup’s, and goes.',
+    isOtherPlan && 'Your current plan differs from the backup’s, and goes.',
     hasTyping(own) && 'Your typing that is not saved goes too.',
   ]
     .filter(Boolean)
