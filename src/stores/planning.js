@@ -56,11 +56,11 @@ export const usePlanning = defineStore('planning', () => {
   return {
     searchCoinGecko,
 
-    /** @param {Parameters<typeof journal.addAsset>[0]} asset */
-    async addAsset(asset) {
+    /** @type {(asset: Parameters<typeof journal.addAsset>[0], defaultQuote: string) => Promise<void>} */
+    async addAsset(asset, defaultQuote) {
       await journal.addAsset(asset)
       // The asset is stored, so a lost preference is no reason to say "Not saved".
-      settings.remember({ defaultQuote: asset.quoteCurrency }).catch(logUnexpected)
+      settings.remember({ defaultQuote }).catch(logUnexpected)
     },
 
     // These read the price once they have the lock, since it can lapse while a write waits.

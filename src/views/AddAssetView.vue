@@ -62,13 +62,8 @@ const save = () =>
   run(async () => {
     if (!coin.value || step.value !== 'form' || !(await fieldsAreValid(form.value))) return
     const { symbol, name, coinId } = coin.value
-    await planning.addAsset({
-      symbol,
-      name,
-      coinId,
-      quoteCurrency: currency.value,
-      holdings: holdings.value.value ?? '0',
-    })
+    const entered = { quoteCurrency: currency.value, holdings: holdings.value.value ?? '0' }
+    await planning.addAsset({ symbol, name, coinId, ...entered }, chosenCurrency.value)
     step.value = 'saved'
     returnTo(assetPath(symbol, 'plan'))
   })
@@ -79,7 +74,13 @@ const save = () =>
     <!-- The list keeps its search and its results while the form shows. -->
     <IonContent v-show="!picked"><CoinPicker @pick="pick" /></IonContent>
     <IonContent v-if="picked">
-      <form ref="form" class="stack" tabindex="-1" @submit.prevent="save">
+      <!-- Enter leads on to the currency, since that cannot be changed once it is saved. -->
+      <form
+        ref="form"
+        class="stack"
+        tabindex="-1"
+        @submit.prevent="form?.querySelector('select')?.focus()"
+      >
         <div class="leaf row">
           <h2>{{ formatCoin(picked) }}</h2>
           <button type="button" class="link" @click="showList">Change</button>

@@ -169,3 +169,45 @@ test('Enter on new text searches for it while an older search hangs', async ({ a
   await expect(page.getByRole('button', { name: /^MOON Moonlit/ })).toBeVisible()
   await expect(page.getByRole('alert')).toHaveCount(0)
 })
+
+for (const [name, text] of [
+  ['Amount', '0.1'],
+  ['Amount', '$25'],
+  ['Price', '0.09'],
+]) {
+  test(`no field moves while ${text} is typed as the ${name}`, async ({ app, page }) => {
+    await app.launch([sol()], EDITOR)
+    await app.tap('Add level')
+    await app.field(name).focus()
+    const boxes = () =>
+      Promise.all(['Price', 'Distance', 'Amount'].map((one) => app.field(one).boundingBox()))
+    const before = await boxes()
+    for (const key of text) {
+      await page.keyboard.press(key)
+      expect(await boxes()).toEqual(before)
+    }
+  })
+}
+
+test('a pair’s currency does not stay for the next asset, and Enter in Holdings saves nothing', async ({
+  app,
+  page,
+}) => {
+  const [search, currency] = [page.getByRole('searchbox'), page.getByLabel('Quote currency')]
+  await app.launch()
+  await app.tap('Add asset')
+  await search.fill('BTC/EUR')
+  await search.press('Enter')
+  await app.field('Holdings').fill('2')
+  await page.keyboard.press('Enter')
+  await expect(currency).toBeFocused()
+  expect(await app.record()).toBeUndefined()
+  await app.tap('Save asset')
+  await app.at('BTC plan')
+  await app.back('Journal')
+  await app.addAsset('ADA')
+  expect(await app.stored()).toMatchObject({
+    'asset-BTC': { asset: { quoteCurrency: 'EUR', holdings: '2' } },
+    'asset-ADA': { asset: { quoteCurrency: 'USD' } },
+  })
+})

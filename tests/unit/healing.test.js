@@ -389,7 +389,7 @@ describe('a search', () => {
     const { planning, price } = await start('coinGecko')
     await pass(10)
     for (let count = 0; count < 4; count++) await planning.searchCoinGecko('moon')
-    await planning.addAsset(draft([], ETH).asset)
+    await planning.addAsset(draft([], ETH).asset, 'USD')
     await pass(1)
     expect(price('ETH').text).toBe('No price yet: next request in 50 s')
   })

@@ -53,6 +53,26 @@ describe('entry by distance from 92000', () => {
   })
 })
 
+test.each([
+  [
+    '10.12345',
+    [buy('9.61728'), stop('9.1111'), sell('12.1481')],
+    ['47500', '45000', '60000'],
+    ['5', '10', '20'],
+  ],
+  ['92000', [buy('85000'), stop('93000')], ['46195', '50545'], ['7.61', '1.09']],
+  ['51000', [buy('1')], ['5'], ['99.99']],
+])(
+  'a copy from %s to 50000 has its offsets to a hundredth of a percent',
+  (anchor, levels, prices, distances) => {
+    const rows = copyPlan(armed(levels, { anchor }), 'USD', '50000')
+    expect([
+      rows.map(({ price }) => price.value),
+      rows.map(({ distance }) => distance.text),
+    ]).toEqual([prices, distances])
+  },
+)
+
 test('a typed distance follows the fresh price, so that a copy keeps it', () => {
   const typed = withDistance(typedLevel(), typedNumber('5', 'percent', '%'), '2.50')
   const level = readLevel(followPrice(typed, '2.575'))
@@ -152,7 +172,7 @@ describe('Copy plan', () => {
   test('keeps kinds and offsets, and amounts in the same currency’s money', () => {
     expect(copyPlan(from, 'USD', '3000').map(readLevel)).toEqual([
       buy('2850', { value: '250', amount: '0.08771929' }),
-      stop('2771.74'),
+      stop('2771.7'),
       sell('2940'),
     ])
     expect(readLevel(copyPlan(from, 'EUR', '3000')[0])).toEqual(buy('2850'))
@@ -163,7 +183,7 @@ describe('Copy plan', () => {
     const moved = copyPlan(from, 'USD', '3000').map((entry) => followPrice(entry, '3060'))
     expect(moved.map(({ distance, price }) => [distance.text, price.value])).toEqual([
       ['5', '2907'],
-      ['7.6', '2827.17'],
+      ['7.61', '2827.13'],
       ['2', '2998.8'],
     ])
   })

@@ -18,6 +18,7 @@ const props = defineProps({
 const id = useId()
 /** The error at the last check. It keeps its room while the user retypes, so nothing jumps. */
 const refusal = shallowRef('')
+/** Set before the text changes too, since Vue redraws before the input event has come up to here. */
 const typing = shallowRef(false)
 const isRefused = computed(() => !typing.value && refusal.value !== '' && props.error !== '')
 
@@ -47,6 +48,7 @@ const control = computed(() => ({
     class="field"
     :class="{ refused: refusal }"
     :style="{ '--digits': roomFor }"
+    @beforeinput="typing = true"
     @input="typing = true"
     @focusin="leaving.stop()"
     @focusout="leaving.start()"

@@ -2,7 +2,7 @@ import { boundPrice, Decimal } from '../../values/decimal.js'
 import { noteField, numberField } from '../../values/field.js'
 import { formatEditable } from '../../values/format.js'
 import { coinsOf, plannedAmount } from './typedAmount.js'
-import { directionOf, distance as distanceOf, isEntry, KINDS, kindOf } from '../level.js'
+import { directionOf, isEntry, KINDS, kindOf } from '../level.js'
 
 /** @import { Field } from '../../values/field.js' */
 /** @import { Kind, PlannedLevel } from '../level.js' */
@@ -126,7 +126,7 @@ export function likelierKind({ kind, price }, marketPrice) {
 }
 
 /**
- * Another asset's kinds and % offsets around a price, as distances that follow it. Amounts in this
+ * Another asset's kinds and offsets, to 0.01%, as distances that follow a price. Amounts in this
  * currency's money come along. A plan with no anchor has no offsets.
  * @type {(from: AssetRecord, currency: string, price: string) => TypedLevel[]}
  */
@@ -134,12 +134,11 @@ export function copyPlan({ asset, cycle: { levels, anchorPrice } }, currency, pr
   if (!anchorPrice) return []
   return levels.map((level) => {
     const value = asset.quoteCurrency === currency ? level.value : null
-    const offset = Decimal(level.price).minus(anchorPrice).times(100).div(anchorPrice)
-    // The field shows it rounded, and keeps it exact until it is typed in.
-    const distance = {
-      text: formatEditable(distanceOf(level.price, anchorPrice).toFixed()),
-      value: offset.times(directionOf(level)).toFixed(),
-    }
+    const exact = Decimal(level.price).minus(anchorPrice).times(100).div(anchorPrice)
+    // Rounding must not take a level down to 0.
+    const offset = exact.lt(-99.99) ? Decimal(-99.99) : exact.round(2)
+    const text = formatEditable(offset.abs().toFixed())
+    const distance = { text, value: offset.times(directionOf(level)).toFixed() }
     return withDistance(typedLevel({ ...level, amount: null, value, note: null }), distance, price)
   })
 }
