@@ -75,6 +75,7 @@ export async function tour({ browser, standIn, url, backupFile }, check) {
     await app.tap('Missed')
     await app.fill('Note', NOTE)
   })
+  await sheet('One sheet over another', 'Answer Buy .* first')
   await visit('Discard', () => app.tap('Close'))
   await app.tap('Discard')
   await sheet('Remove asset', 'Remove asset')

@@ -10,7 +10,7 @@ export const HELP_TOPICS = {
         'Type a level as a price, or as a distance in % from the live price. An amount is optional, and the arrows in its field switch between coins and money. Copy plan starts from another asset’s levels.',
         'Not in the trade yet? Turn on Wait for entry. Your Sells and Stops are then watched only once a Buy or Breakout is reached, Followed or Missed, or your holdings rise. You choose this again for each cycle.',
         'Save plan keeps a Draft, which you can change. It is not watched until you arm it.',
-        'New cycle opens your levels as a new Draft. Move with price keeps each one’s distance from the market. Keep prices leaves them where they are, and can leave out those that you followed.',
+        'New cycle opens your levels as a new Draft. Move with price keeps each one’s distance from the market. Keep prices leaves them where they are, and can leave out those that you followed, but never a Stop.',
       ],
     },
     {
@@ -19,7 +19,7 @@ export const HELP_TOPICS = {
         'Tap Arm to lock your levels and have them watched. When a live price reaches one, it shows Needs attention until you answer it. On any other screen, an amber line under the title tells you and leads there.',
         'When you come back to the app, it checks CoinGecko’s history. A level that was reached meanwhile shows Reached while away. That takes about a minute for four coins, or a moment with a free CoinGecko key.',
         '“Came within 0.2%” means that the price nearly reached a level. A brief move can fall between two prices, so see whether your order filled.',
-        '“No Stop is watched” means that you hold coins or followed an entry, and your Stop cannot alert you: it is in a Draft, already has an answer, or is still waiting. The asset’s screen says what to do.',
+        '“No Stop is watched” means that you hold coins or followed an entry, and your Stop cannot alert you: it is in a Draft, already has an answer, or is still waiting. Arm a Stop below the price or, if the coins are sold, correct your holdings.',
       ],
     },
     {
@@ -37,6 +37,7 @@ export const HELP_TOPICS = {
       title: 'Discipline',
       paragraphs: [
         'Tap Record decision and say what you did. For a routine fill, tap As planned and save. The app never marks a level as missed by itself.',
+        'Answer reached levels in the order in which they were reached, since what you can sell depends on the trades before. The first has the large button, and the others lead to it.',
         'Followed means that you did what the level said. Missed means that you did not, as when you sell in a panic before your stop, or chase a price. You can add a reason, which changes no score.',
         'Did not apply is for a level that the price never came to, or that another trade made unnecessary. It counts in no score. Once every reached level has its answer, Finish cycle gives it to the rest.',
         'A cycle’s score is the share of Followed among Followed and Missed. The ring counts completed cycles. Review counts unfinished ones too, each decision in the month when its level was reached.',
@@ -64,7 +65,7 @@ export const HELP_TOPICS = {
     {
       title: 'Will I be alerted while the app is closed?',
       paragraphs: [
-        'No. Nothing runs while it is closed, and it sends no notifications. It checks that time when you come back.',
+        'No. Nothing runs while it is closed, and it sends no notifications. It checks that time when you come back, and can miss a brief crash. So a Stop here is no substitute for one on your exchange.',
       ],
     },
     {
@@ -87,7 +88,7 @@ export const HELP_TOPICS = {
       paragraphs: [
         'When you type them on the asset’s screen, and when you record a trade with an amount. The sheet shows the change beside Update holdings. Turn that off if your holdings already include the trade.',
         'If you later correct that trade or take it back, the app asks whether to change your holdings or keep them. Choose the figure that your exchange shows.',
-        'You can record trades in any order. While sales exceed your holdings, they show as 0 and the screen says by how much.',
+        'While sales exceed your holdings, they show as 0 and the screen says by how much.',
       ],
     },
     {
