@@ -3,6 +3,7 @@ import { withinClock } from '../../src/helpers/journal/checkedTime.js'
 import { answerLevel, finish } from '../../src/helpers/journal/decisions.js'
 import { withHoldings } from '../../src/helpers/journal/holdings.js'
 import { nearestLevel } from '../../src/helpers/journal/level.js'
+import { cardRemark } from '../../src/helpers/journal/text/card.js'
 import { DAY, HOUR, MINUTE } from '../../src/helpers/values/time.js'
 import {
   answer,
@@ -194,6 +195,31 @@ test.each([
     expect(cycle.enteredAt).toBe(new Date(at(minute)).toISOString())
   },
 )
+
+test('an entry keeps the live near miss that dated it, so no chart dates it by one of long before', () => {
+  const points = [
+    [at(10), 145.1],
+    [at(20), 161],
+    [at(600), 150],
+  ]
+  const checked = charted(swing(), points)
+  const nearMiss = {
+    price: '145.5',
+    source: 'CoinGecko',
+    providerTime: new Date(at(610)).toISOString(),
+  }
+  const made = answer(checked.cycle, checked.cycle.levels[0], choice('followed'), true, at(611))
+  const followed = answerLevel(checked, { ...made, nearMiss }, at(611))
+  // The Sell's own near miss makes the app store them all anew.
+  const later = charted(priced(followed, '159.9', at(612), at(600)), points, at(600))
+  expect([statuses(later), later.cycle.enteredAt]).toEqual([
+    'followed pending pending',
+    nearMiss.providerTime,
+  ])
+  expect(cardRemark(later, later.closest, at(612))).toMatch(
+    /^Came within 0.1% of Sell \$160 [^·]+$/,
+  )
+})
 
 test('a live price changes nothing in a completed cycle', () => {
   const record = finish(swing(), swing().cycle.id, NOW)
