@@ -50,7 +50,7 @@ describe('As planned', () => {
 
   test('waits until an amount is tapped or typed, and spaces are none', () => {
     const level = stop('135')
-    const asked = asPlanned(typedDecision(level), level, '6')
+    const asked = asPlanned(typedDecision(level), level, '6', true)
     const forms = [
       withTyped(asked, { amount: { text: ' ', value: null } }),
       withOutcome(withOutcome(asked, 'missed', level), 'followed', level),

@@ -1,5 +1,12 @@
 import { Decimal } from '../values/decimal.js'
-import { canWaitForEntry, createLevels, isStop, plannedLevel, recentre } from './level.js'
+import {
+  canWaitForEntry,
+  createLevels,
+  isFollowed,
+  isStop,
+  plannedLevel,
+  recentre,
+} from './level.js'
 import { Refusal } from './refusal.js'
 import { MAX_LEVELS } from './schema.js'
 import { deriveCycle } from './status.js'
@@ -97,7 +104,7 @@ export function arm(cycle, freshPrice, time) {
  * A Stop is never left out, or the next cycle's coins would have none, and no warning.
  * @param {Level} level
  */
-export const canLeaveOut = (level) => level.status === 'followed' && !isStop(level)
+export const canLeaveOut = (level) => isFollowed(level) && !isStop(level)
 
 /**
  * The next cycle's levels. With no anchor or no fresh price they cannot move, and are copied.

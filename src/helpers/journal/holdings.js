@@ -25,7 +25,7 @@ export const excessOf = ({ holdings }) => (holdings.startsWith('-') ? holdings.s
  * Release 1.1 could store an amount with a Did not apply, and that is no trade.
  * @param {Answered} answer
  */
-export const tradedBy = (answer) => (answer?.outcome !== 'did_not_apply' && answer?.amount) || 0
+const tradedBy = (answer) => (answer?.outcome !== 'did_not_apply' && answer?.amount) || 0
 
 /**
  * Adds an answer's trade to the holdings, and takes away the one that it replaces.

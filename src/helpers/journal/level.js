@@ -56,6 +56,9 @@ export const canWaitForEntry = (levels) => levels.some(isEntry) && !levels.every
 /** @param {Level} level */
 export const isPending = ({ status }) => status === 'pending'
 
+/** @param {Level} level */
+export const isFollowed = ({ status }) => status === 'followed'
+
 /**
  * Undecided, and with no mark.
  * @param {Level} level
@@ -74,6 +77,12 @@ export const reachedAt = ({ reachedAway: away, flaggedBy: flag }) =>
  * @param {Level} level
  */
 export const needsAnswer = ({ status }) => status === 'attention' || status === 'away'
+
+/**
+ * Of an armed plan: it has no answer, and does not wait for an entry.
+ * @param {Level} level
+ */
+export const isWatched = (level) => isPending(level) || needsAnswer(level)
 
 /**
  * 1 for a level that a rising price reaches, and -1 for one that a falling price does.

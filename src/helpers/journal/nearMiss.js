@@ -1,6 +1,6 @@
 import { Decimal } from '../values/decimal.js'
 import { HOUR } from '../values/time.js'
-import { directionOf, isEntry, isPending, reachedAt } from './level.js'
+import { directionOf, isEntry, isFollowed, isPending, reachedAt } from './level.js'
 import { toMark } from './sighting.js'
 import { decisionOn, dependsOnEntry, watchedFrom } from './status.js'
 
@@ -65,7 +65,7 @@ function nearMissToShow(cycle, level, candidates, awayFrom) {
  * @type {(cycle: Cycle, level: Level) => boolean}
  */
 export const isDatedByNearMiss = ({ waitForEntry }, level) =>
-  waitForEntry && isEntry(level) && level.status === 'followed' && !reachedAt(level)
+  waitForEntry && isEntry(level) && isFollowed(level) && !reachedAt(level)
 
 /**
  * A level's near miss before any answer, among those that are known and the prices of a sighting.

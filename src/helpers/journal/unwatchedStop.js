@@ -1,11 +1,8 @@
 import { holdsNothing } from './holdings.js'
-import { isEntry, isPending, isReached, isStop, kindOf, needsAnswer } from './level.js'
+import { isEntry, isFollowed, isReached, isStop, isWatched, kindOf } from './level.js'
 import { decisionOn } from './status.js'
 
-/** @import { AssetRecord, Cycle, Level } from './schema.js' */
-
-/** @param {Level} level */
-const isFollowed = ({ status }) => status === 'followed'
+/** @import { AssetRecord, Cycle } from './schema.js' */
 
 /**
  * An entry that was Followed with no amount is a position until a Stop, or every Sell, is Followed.
@@ -27,6 +24,6 @@ export function hasUnwatchedStop({ asset, cycle }, price) {
   const stops = cycle.levels.filter(isStop)
   if (stops.length === 0 || (holdsNothing(asset) && !hasUncountedPosition(cycle))) return false
   if (cycle.state === 'draft') return true
-  if (stops.some((stop) => isPending(stop) || needsAnswer(stop))) return false
+  if (stops.some(isWatched)) return false
   return stops.some((stop) => stop.status !== 'waiting' || (price && isReached(stop, price)))
 }

@@ -1,4 +1,4 @@
-import { isPending, isReached, isStop, nearestLevel, needsAnswer } from '../level.js'
+import { isPending, isReached, isStop, isWatched, nearestLevel, needsAnswer } from '../level.js'
 import { formatCount } from '../../values/format.js'
 import { formatNearDay } from '../../values/formatTime.js'
 import { DAY, localDay } from '../../values/time.js'
@@ -36,8 +36,7 @@ function planSummary({ asset, cycle }, price) {
 function notWatched({ asset, cycle }, price) {
   if (cycle.state !== 'armed') return 'Not watched'
   const passed = cycle.levels.find(
-    (level) =>
-      isStop(level) && !isPending(level) && !needsAnswer(level) && price && isReached(level, price),
+    (level) => isStop(level) && !isWatched(level) && price && isReached(level, price),
   )
   return passed ? `${formatBriefly(passed, asset.quoteCurrency)} not watched` : ''
 }

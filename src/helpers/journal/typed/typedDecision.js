@@ -85,7 +85,7 @@ export const keepsAmounts = (levels, asset) =>
 export function asPlanned(form, level, toSell, hasAmounts) {
   const asksAmount = level.amount
     ? toSell !== null && Decimal(level.amount).gt(toSell)
-    : toSell !== null || (hasAmounts && !isEntry(level))
+    : hasAmounts && !isEntry(level)
   const planned = { ...plannedAmount(level), ...(asksAmount && { amount: numberField() }) }
   /** @type {TypedDecision} */
   const filled = {

@@ -1,4 +1,4 @@
-import { isEntry } from '../../journal/level.js'
+import { isEntry, isFollowed } from '../../journal/level.js'
 import { HOUR, MINUTE, timeLeft } from '../../values/time.js'
 import { FINE_MS } from './check.js'
 
@@ -54,7 +54,7 @@ export function presentCheck(last, { cycle, visit, restarts, restores }, now) {
   const corrections = cycle.levels.flatMap((level) => level.corrections)
   const takeBacks = corrections.filter(({ takenBack }) => takenBack).length
   const entriesFollowed = cycle.levels.filter(
-    (level) => cycle.waitForEntry && isEntry(level) && level.status === 'followed',
+    (level) => cycle.waitForEntry && isEntry(level) && isFollowed(level),
   ).length
   const occasion = { visitBegunAt: visit.begunAt, restarts, restores, takeBacks, entriesFollowed }
   const checkedTo = cycle.checkedTo ?? ''
